@@ -1,0 +1,17 @@
+export interface Locale {
+  /** BCP 47, such as "en-GB". */
+  tag: string;
+  /** ISO 3166, such as "GB". */
+  region: string | null;
+  /** ISO weekday: 1 is Monday, 7 is Sunday. */
+  firstWeekday: number;
+}
+
+export interface System {
+  readonly appVersion: string;
+  locale(): Locale;
+  /** Opens this app's page in the system settings. */
+  openSettings(): Promise<void>;
+  haptic(kind: 'select' | 'success'): void;
+  hideSplash(): void;
+}
