@@ -1,0 +1,51 @@
+import type { Day, DayRange } from './day';
+
+const DAY_STYLES = {
+  /** Thursday, 7 January 2027 */
+  spoken: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
+  /** Thursday 7 January */
+  heading: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** 7 Jan 2027 */
+  medium: { day: 'numeric', month: 'short', year: 'numeric' },
+  /** 7 Jan */
+  short: { day: 'numeric', month: 'short' },
+  monthYear: { month: 'long', year: 'numeric' },
+  month: { month: 'long' },
+  monthShort: { month: 'short' },
+  weekday: { weekday: 'long' },
+  weekdayShort: { weekday: 'short' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DayStyle = keyof typeof DAY_STYLES;
+export type Format = ReturnType<typeof createFormat>;
+
+/** Dates and times as the locale writes them. */
+export function createFormat(locale: string) {
+  const cache = new Map<string, Intl.DateTimeFormat>();
+  // Days and times of day carry no zone, so they are read and written as UTC.
+  const zoneless = (name: string, options: Intl.DateTimeFormatOptions, iso: string) => {
+    const formatter =
+      cache.get(name) ?? new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+    cache.set(name, formatter);
+    return formatter.format(new Date(iso));
+  };
+  const day = (value: Day, style: DayStyle = 'medium') => zoneless(style, DAY_STYLES[style], value);
+
+  return {
+    day,
+    range({ from, to }: DayRange) {
+      if (from === to) return day(to);
+      const sameYear = from.slice(0, 4) === to.slice(0, 4);
+      return `${day(from, sameYear ? 'short' : 'medium')} – ${day(to)}`;
+    },
+    /** `time` is "HH:mm". */
+    time: (time: string) => zoneless('time', { timeStyle: 'short' }, `2000-01-01T${time}:00Z`),
+    instant: (iso: string) =>
+      new Date(iso).toLocaleString(locale, { dateStyle: 'medium', timeStyle: 'short' }),
+  };
+}
+
+/** "1 day", "3 days". */
+export function counted(count: number, one: string, many = `${one}s`): string {
+  return `${count} ${count === 1 ? one : many}`;
+}

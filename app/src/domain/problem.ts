@@ -1,0 +1,19 @@
+/** A failure whose message is written for the person and safe to show. */
+export class Problem extends Error {}
+
+const DISK_FULL =
+  /SQLITE_FULL|disk is full|ENOSPC|no space left|not enough space|out of space|quota/i;
+
+function isDiskFull(error: unknown): boolean {
+  return (
+    error instanceof Error &&
+    (error.cause ? isDiskFull(error.cause) : DISK_FULL.test(error.message))
+  );
+}
+
+/** What to tell the person. Other errors can quote diary text, so their words are never shown. */
+export function explain(error: unknown): string {
+  if (error instanceof Problem) return error.message;
+  if (isDiskFull(error)) return 'Your phone is out of storage. Free some space, then try again.';
+  return 'That didn’t work, and nothing was changed. Please try again.';
+}

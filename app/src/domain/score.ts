@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+export const SCORES = [1, 2, 3, 4, 5] as const;
+export const scoreSchema = z.literal(SCORES, 'Choose a score.');
+export type Score = z.infer<typeof scoreSchema>;
+
+/** The one colour ramp, for screens, share card and PDF. `ink` is the text colour on `fill`. */
+export const SCORE_SCALE: Record<Score, { word: string; fill: string; ink: string }> = {
+  1: { word: 'Calm', fill: '#b4e9f5', ink: '#10231f' },
+  2: { word: 'Mild', fill: '#63c4b4', ink: '#10231f' },
+  3: { word: 'Moderate', fill: '#dc912a', ink: '#10231f' },
+  4: { word: 'Intense', fill: '#c2492f', ink: '#ffffff' },
+  5: { word: 'Very intense', fill: '#8a2659', ink: '#ffffff' },
+};
+
+/** "Score 3, Moderate". */
+export function scoreName(score: Score): string {
+  return `Score ${score}, ${SCORE_SCALE[score].word}`;
+}
+
+export interface ScoreTally {
+  logged: number;
+  /** Days scored 1 or 2. */
+  good: number;
+  /** A whole percent of the logged days; `null` without any. */
+  goodPercent: number | null;
+  mean: number | null;
+}
+
+export function tally(scores: readonly Score[]): ScoreTally {
+  const logged = scores.length;
+  const good = scores.filter((score) => score <= 2).length;
+  if (logged === 0) return { logged, good, goodPercent: null, mean: null };
+  const total = scores.reduce<number>((sum, score) => sum + score, 0);
+  return { logged, good, goodPercent: Math.round((100 * good) / logged), mean: total / logged };
+}
+
+export function meanText(mean: number | null): string {
+  // Rounded first, because toFixed alone turns 2.05 into "2.0".
+  return mean === null ? '—' : (Math.round(mean * 10) / 10).toFixed(1);
+}
+
+export function percentText(percent: number | null): string {
+  return percent === null ? '—' : `${percent}%`;
+}
