@@ -1,0 +1,55 @@
+import type { Device } from '@/ports/device';
+import { createDatabase } from './database';
+import { createDiary, type Diary } from './diary';
+import { migrate, schemaVersion } from './migrate';
+import { createSealedFiles } from './sealed-files';
+import { VaultError } from './vault-error';
+import type { VaultKeys } from './vault-keys';
+
+export type StoragePorts = Pick<Device, 'sql' | 'files' | 'keychain' | 'crypto'>;
+
+const PRAGMAS = [
+  'locking_mode = EXCLUSIVE',
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'secure_delete = ON',
+  'temp_store = MEMORY',
+];
+
+const vaultFolder = ({ files }: StoragePorts) => `${files.documents}/vault`;
+
+function pathsOf(ports: StoragePorts, generation: string) {
+  const folder = `${vaultFolder(ports)}/${generation}`;
+  return { folder, database: `${folder}/diary.db`, sealed: `${folder}/files` };
+}
+
+export function listGenerations(ports: StoragePorts): Promise<string[]> {
+  return ports.files.list(vaultFolder(ports));
+}
+
+/** Opens the generation that the keys name, creating and migrating it as needed. */
+export async function openGeneration(ports: StoragePorts, keys: VaultKeys): Promise<Diary> {
+  const { files, sql, crypto } = ports;
+  const paths = pathsOf(ports, keys.generation);
+  await files.makeFolder(paths.folder);
+  const connection = await sql.open(paths.database, keys.databaseKey);
+  try {
+    // Photos beside a blank database mean that the database was lost, not that the diary is new.
+    if ((await schemaVersion(connection)) === 0 && (await files.list(paths.sealed)).length > 0) {
+      throw new VaultError('unreadable');
+    }
+    for (const pragma of PRAGMAS) await connection.run(`PRAGMA ${pragma}`, []);
+    await migrate(connection);
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+  const sealed = createSealedFiles(ports, paths.sealed, crypto.decode(keys.fileKey, 'hex'));
+  return createDiary(createDatabase(connection), sealed, crypto);
+}
+
+export async function removeGeneration(ports: StoragePorts, generation: string): Promise<void> {
+  const paths = pathsOf(ports, generation);
+  await ports.sql.remove(paths.database);
+  await ports.files.remove(paths.folder);
+}
