@@ -1,0 +1,4 @@
+export * from './ai';
+export * from './errors';
+export * from './limits';
+export * from './weather';
