@@ -1,0 +1,46 @@
+import * as fs from 'node:fs';
+import { dirname } from 'node:path';
+import type { Files } from '@/ports/files';
+
+const makeFolder = (uri: string) => void fs.mkdirSync(uri, { recursive: true });
+const remove = async (uri: string) => fs.rmSync(uri, { recursive: true, force: true });
+
+export function createNodeFiles(root: string): Files {
+  const scratch = `${root}/scratch`;
+  return {
+    documents: `${root}/documents`,
+    scratch,
+    remove,
+    makeFolder: async (uri) => makeFolder(uri),
+    read: async (uri) => new Uint8Array(fs.readFileSync(uri)),
+    async write(uri, bytes) {
+      makeFolder(dirname(uri));
+      fs.writeFileSync(uri, bytes);
+    },
+    async openReader(uri) {
+      const file = fs.openSync(uri, 'r');
+      return {
+        size: fs.fstatSync(file).size,
+        async read(length) {
+          const bytes = new Uint8Array(length);
+          return bytes.subarray(0, fs.readSync(file, bytes, 0, length, null));
+        },
+        close: async () => fs.closeSync(file),
+      };
+    },
+    async openWriter(uri) {
+      makeFolder(dirname(uri));
+      const file = fs.openSync(uri, 'w');
+      return {
+        write: async (bytes) => fs.writeFileSync(file, bytes),
+        close: async () => fs.closeSync(file),
+      };
+    },
+    list: async (uri) => (fs.existsSync(uri) ? [...fs.readdirSync(uri)] : []),
+    async freeBytes() {
+      const { bavail, bsize } = fs.statfsSync(root);
+      return bavail * bsize;
+    },
+    clearScratch: () => remove(scratch),
+  };
+}

@@ -1,0 +1,42 @@
+import { addDays, dayOf, momentOf, weekdayOf } from '@/domain/day';
+import type { LocalNotification, Notifications } from '@/ports/notifications';
+import type { Controls } from './controls';
+import { createFakePermission } from './permission';
+
+/** As a phone would have them at `now`: delivered one-offs are gone, and repeats have moved on. */
+export function stillPending(scheduled: LocalNotification[], now: number): LocalNotification[] {
+  return scheduled.flatMap((notification) => {
+    const { at, repeat } = notification;
+    if (at > now) return notification;
+    if (!repeat) return [];
+    for (let day = dayOf(new Date(now)); ; day = addDays(day, 1)) {
+      const next = momentOf(day, repeat.time).getTime();
+      const isItsDay = repeat.weekday === null || repeat.weekday === weekdayOf(day);
+      if (isItsDay && next > now) return { ...notification, at: next };
+    }
+  });
+}
+
+export function createFakeNotifications(controls: Controls): Notifications {
+  const without = (ids: string[]) => controls.get().scheduled.filter(({ id }) => !ids.includes(id));
+
+  return {
+    permission: createFakePermission(controls, 'notifications'),
+    pending: async () => stillPending(controls.get().scheduled, Date.now()),
+    async schedule(notification) {
+      if (notification.at <= Date.now()) throw new Error('A notification must be in the future');
+      controls.set({ scheduled: [...without([notification.id]), notification] });
+    },
+    cancel: async (ids) => controls.set({ scheduled: without(ids) }),
+    onOpen(listener) {
+      const deliver = () => {
+        const { tapped } = controls.get();
+        if (!tapped) return;
+        controls.set({ tapped: null });
+        listener(tapped);
+      };
+      deliver();
+      return controls.subscribe(deliver);
+    },
+  };
+}
