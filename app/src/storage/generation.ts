@@ -1,3 +1,4 @@
+import { validate as isUuid } from 'uuid';
 import type { Device } from '@/ports/device';
 import { createDatabase } from './database';
 import { createDiary, type Diary } from './diary';
@@ -16,15 +17,17 @@ const PRAGMAS = [
   'temp_store = MEMORY',
 ];
 
+const SEALED_FOLDER = 'files';
+
 const vaultFolder = ({ files }: StoragePorts) => `${files.documents}/vault`;
 
 function pathsOf(ports: StoragePorts, generation: string) {
   const folder = `${vaultFolder(ports)}/${generation}`;
-  return { folder, database: `${folder}/diary.db`, sealed: `${folder}/files` };
+  return { folder, database: `${folder}/diary.db`, sealed: `${folder}/${SEALED_FOLDER}` };
 }
 
-export function listGenerations(ports: StoragePorts): Promise<string[]> {
-  return ports.files.list(vaultFolder(ports));
+export async function listGenerations(ports: StoragePorts): Promise<string[]> {
+  return (await ports.files.list(vaultFolder(ports))).filter(isUuid);
 }
 
 /** Opens the generation that the keys name, creating and migrating it as needed. */
@@ -34,14 +37,15 @@ export async function openGeneration(ports: StoragePorts, keys: VaultKeys): Prom
   await files.makeFolder(paths.folder);
   const connection = await sql.open(paths.database, keys.databaseKey);
   try {
-    // Photos beside a blank database mean that the database was lost, not that the diary is new.
-    if ((await schemaVersion(connection)) === 0 && (await files.list(paths.sealed)).length > 0) {
+    // The folder of sealed files is made last. A blank database beside it was lost, and isn't new.
+    const isEstablished = (await files.list(paths.folder)).includes(SEALED_FOLDER);
+    if (isEstablished && (await schemaVersion(connection)) === 0)
       throw new VaultError('unreadable');
-    }
     for (const pragma of PRAGMAS) await connection.run(`PRAGMA ${pragma}`, []);
     await migrate(connection);
+    if (!isEstablished) await files.makeFolder(paths.sealed);
   } catch (error) {
-    await connection.close();
+    await connection.close().catch(() => {});
     throw error;
   }
   const sealed = createSealedFiles(ports, paths.sealed, crypto.decode(keys.fileKey, 'hex'));

@@ -9,6 +9,8 @@ export interface SealedFiles {
   read(name: string): Promise<Uint8Array>;
   write(name: string, bytes: Uint8Array): Promise<void>;
   remove(name: string): Promise<void>;
+  /** Bytes on disk. */
+  size(name: string): Promise<number>;
 }
 
 export function thumbnailOf(name: string): string {
@@ -48,5 +50,11 @@ export function createSealedFiles(
       return plain;
     },
     remove: (name) => files.remove(`${folder}/${name}`),
+    async size(name) {
+      const file = await files.openReader(`${folder}/${name}`);
+      const { size } = file;
+      await file.close();
+      return size;
+    },
   };
 }

@@ -15,12 +15,13 @@ export function freshKeys(crypto: Crypto): VaultKeys {
   return { generation: newId(crypto), databaseKey: key(), fileKey: key() };
 }
 
+/** `null` without an item, or with one that holds no keys. */
 export async function readKeys(keychain: Keychain): Promise<VaultKeys | null> {
   const item = await keychain.read().catch(keychainFault);
   try {
     return item === null ? null : keysSchema.parse(JSON.parse(item));
   } catch {
-    throw new VaultError('missing-key');
+    return null;
   }
 }
 

@@ -1,5 +1,6 @@
 import type { Diary } from './diary';
 import { listGenerations, openGeneration, removeGeneration, type StoragePorts } from './generation';
+import { createQueue } from './queue';
 import { VaultError } from './vault-error';
 import { freshKeys, readKeys, writeKeys } from './vault-keys';
 
@@ -30,30 +31,41 @@ export interface StagedDiary {
   diary: Diary;
   /** Makes this the diary with one keychain write, then closes and removes the one it replaces. */
   commit(replaced: Diary | null): Promise<void>;
-  /** Removes this diary, unless it has been committed. */
+  /** Removes this diary, unless it has been committed. Never rejects: the next launch tries again. */
   abandon(): Promise<void>;
 }
 
 export async function stageDiary(ports: StoragePorts): Promise<StagedDiary> {
   const keys = freshKeys(ports.crypto);
-  const diary = await openGeneration(ports, keys);
+  const remove = () => removeGeneration(ports, keys.generation).catch(() => {});
+  const diary = await openGeneration(ports, keys).catch(async (error: unknown) => {
+    await remove();
+    throw error;
+  });
+  // An abandon that overtook a commit would remove the diary that the keychain is about to name.
+  const inTurn = createQueue();
   const isCommitted = async () => (await ports.keychain.read())?.includes(keys.generation) ?? false;
 
   return {
     diary,
-    async commit(replaced) {
-      await writeKeys(ports.keychain, keys).catch(async (error: unknown) => {
-        // The keychain decides which diary opens next time, whatever the write reported.
-        if (!(await isCommitted())) throw error;
-      });
-      await replaced?.close().catch(() => {});
-      await removeAllBut(ports, keys.generation);
-    },
-    async abandon() {
-      if (await isCommitted()) return;
-      await diary.close();
-      await removeGeneration(ports, keys.generation);
-    },
+    commit: (replaced) =>
+      inTurn(async () => {
+        // Rejects once this diary is closed, so the keychain never names an abandoned one.
+        await diary.read((db) => db.run('SELECT 1'));
+        await writeKeys(ports.keychain, keys).catch(async (error: unknown) => {
+          // The keychain decides which diary opens next time, whatever the write reported.
+          if (!(await isCommitted())) throw error;
+        });
+        await replaced?.close().catch(() => {});
+        await removeAllBut(ports, keys.generation);
+      }),
+    abandon: () =>
+      inTurn(async () => {
+        // While the keychain can't be read, this may be the only diary there is.
+        if (await isCommitted().catch(() => true)) return;
+        await diary.close().catch(() => {});
+        await remove();
+      }),
   };
 }
 

@@ -13,6 +13,7 @@ export async function putSettings(db: Db, changes: Partial<Settings>): Promise<v
   // A value that `readSettings` would refuse must never reach the disk.
   settingsSchema.parse(changes);
   for (const [name, setting] of Object.entries(changes)) {
+    if (setting === undefined) continue;
     const value = JSON.stringify(setting);
     await db
       .insert(settings)

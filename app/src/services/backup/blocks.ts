@@ -1,0 +1,52 @@
+import type { z } from 'zod';
+import { Problem } from '@/domain/problem';
+import { BackupError } from './backup-error';
+import { uint32, uint32At } from './bytes';
+import type { FrameReader, FrameWriter } from './frames';
+import { fileCount, recordSchema, type Item } from './records';
+
+const JSON_LIMIT = 8 * 1024 * 1024;
+const FILE_LIMIT = 64 * 1024 * 1024;
+
+const unfit = () => new Problem('One of your records doesn’t fit a backup, so none was made.');
+
+// Writing applies every check that reading does: a backup that was made can be opened.
+
+async function writeBlock(stream: FrameWriter, bytes: Uint8Array, limit: number) {
+  if (bytes.length > limit) throw unfit();
+  await stream.write(uint32(bytes.length));
+  await stream.write(bytes);
+}
+
+async function readBlock(stream: FrameReader, limit: number) {
+  const length = uint32At(await stream.read(4), 0);
+  if (length > limit) throw new BackupError('damaged');
+  return stream.read(length);
+}
+
+export async function writeJson<T>(stream: FrameWriter, schema: z.ZodType<T>, value: T) {
+  const { success, data } = schema.safeParse(value);
+  if (!success) throw unfit();
+  await writeBlock(stream, new TextEncoder().encode(JSON.stringify(data)), JSON_LIMIT);
+}
+
+export async function readJson<T>(stream: FrameReader, schema: z.ZodType<T>): Promise<T> {
+  const bytes = await readBlock(stream, JSON_LIMIT);
+  try {
+    return schema.parse(JSON.parse(new TextDecoder().decode(bytes)));
+  } catch {
+    throw new BackupError('damaged');
+  }
+}
+
+export async function writeItem(stream: FrameWriter, { record, files }: Item) {
+  await writeJson(stream, recordSchema, record);
+  for (const file of files) await writeBlock(stream, file, FILE_LIMIT);
+}
+
+export async function readItem(stream: FrameReader): Promise<Item> {
+  const record = await readJson(stream, recordSchema);
+  const files: Uint8Array[] = [];
+  while (files.length < fileCount(record)) files.push(await readBlock(stream, FILE_LIMIT));
+  return { record, files };
+}

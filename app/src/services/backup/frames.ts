@@ -1,0 +1,106 @@
+import type { Crypto } from '@/ports/crypto';
+import type { FileReader, FileWriter } from '@/ports/files';
+import { BackupError } from './backup-error';
+import { uint32 } from './bytes';
+import type { FrameKey } from './header';
+import { started } from './overlap';
+
+const FRAME_BYTES = 1024 * 1024;
+const TAG_BYTES = 16;
+
+/** Ties a frame to its place, so that none can be moved, dropped or passed off as the last. */
+function nonceOf(index: number, isLast: boolean): Uint8Array {
+  const nonce = new Uint8Array(12);
+  nonce.set([...uint32(index), Number(isLast)], 7);
+  return nonce;
+}
+
+export type FrameWriter = ReturnType<typeof writeFrames>;
+
+/** Encrypts a stream of any length, holding two frames at most. */
+export function writeFrames(crypto: Crypto, file: FileWriter, key: FrameKey) {
+  const frame = new Uint8Array(FRAME_BYTES);
+  let filled = 0;
+  let index = 0;
+  let size = key.associated.length;
+  let writing = started(file.write(key.associated));
+
+  async function flush(isLast: boolean) {
+    const nonce = nonceOf(index++, isLast);
+    const sealed = await crypto.encrypt({ ...key, nonce, data: frame.subarray(0, filled) });
+    filled = 0;
+    size += sealed.length;
+    await writing;
+    writing = started(file.write(sealed));
+  }
+
+  return {
+    async write(bytes: Uint8Array) {
+      for (let offset = 0; offset < bytes.length;) {
+        if (filled === FRAME_BYTES) await flush(false);
+        const part = bytes.subarray(offset, offset + FRAME_BYTES - filled);
+        frame.set(part, filled);
+        filled += part.length;
+        offset += part.length;
+      }
+    },
+    /** Writes the last frame and returns the size of the file. */
+    async end() {
+      await flush(true);
+      await writing;
+      return size;
+    },
+    async close() {
+      await Promise.allSettled([writing]);
+      await file.close();
+    },
+  };
+}
+
+export type FrameReader = ReturnType<typeof readFrames>;
+
+/** Decrypts the stream that follows the header. It hands out no byte that isn't verified. */
+export function readFrames(crypto: Crypto, file: FileReader, key: FrameKey) {
+  const readAhead = () => started(file.read(FRAME_BYTES + TAG_BYTES));
+  let unread = file.size - key.associated.length;
+  let reading = unread > 0 ? readAhead() : null;
+  let frame: Uint8Array = new Uint8Array();
+  let index = 0;
+
+  async function nextFrame() {
+    const data = await reading;
+    if (!data || data.length <= TAG_BYTES) throw new BackupError('damaged');
+    unread -= data.length;
+    reading = unread > 0 ? readAhead() : null;
+    const plain = await crypto.decrypt({ ...key, nonce: nonceOf(index++, !reading), data });
+    if (!plain) throw new BackupError('damaged');
+    return plain;
+  }
+
+  async function upTo(length: number) {
+    if (frame.length === 0 && length > 0) frame = await nextFrame();
+    const part = frame.subarray(0, length);
+    frame = frame.subarray(part.length);
+    return part;
+  }
+
+  return {
+    /** Exactly `length` bytes. */
+    async read(length: number) {
+      const first = await upTo(length);
+      if (first.length === length) return first;
+      const bytes = new Uint8Array(length);
+      bytes.set(first);
+      for (let offset = first.length; offset < length;) {
+        const part = await upTo(length - offset);
+        bytes.set(part, offset);
+        offset += part.length;
+      }
+      return bytes;
+    },
+    isAtEnd: () => !reading && frame.length === 0,
+    shareRead: () => 1 - unread / file.size,
+    /** Waits for the read that is under way, so that the file can be closed. */
+    settle: () => Promise.allSettled([reading]),
+  };
+}

@@ -1,0 +1,84 @@
+import type { DiaryContents } from '@/domain/backup';
+import type { Device } from '@/ports/device';
+import type { FileReader } from '@/ports/files';
+import { countContents, insertRows, noRows, type Rows } from '@/storage/queries/backup';
+import { stageDiary, type StagedDiary } from '@/storage/vault';
+import type { Session } from '../session';
+import { BackupError } from './backup-error';
+import { readItem, readJson } from './blocks';
+import { readFrames, type FrameReader } from './frames';
+import { readHeader, unlockHeader } from './header';
+import { createCheckpoint, requireSpace, type Job } from './job';
+import { overlap } from './overlap';
+import { manifestSchema, type Manifest } from './records';
+import { unpack } from './unpack';
+
+/** A backup that was verified to its last byte and unpacked beside the current diary. */
+export interface OpenedBackup extends Manifest {
+  staged: StagedDiary;
+  contents: DiaryContents;
+}
+
+const RECORDS_PER_BATCH = 200;
+
+/** Such as two entries for one day, or a reminder without its product. */
+function breaksConstraint(error: unknown): boolean {
+  const cause = error instanceof Error ? error.cause : null;
+  return /constraint failed/i.test(String(cause));
+}
+
+async function fill(session: Session, stream: FrameReader, job: Job) {
+  const checkpoint = createCheckpoint(job);
+  await session.diary.write([], async (db) => {
+    let batch = noRows();
+    let records = 0;
+    await overlap<(batch: Rows) => void>(
+      async (add) => {
+        while (!stream.isAtEnd()) await add(unpack(session, await readItem(stream)));
+      },
+      async (addRows) => {
+        addRows(batch);
+        if (++records % RECORDS_PER_BATCH === 0) {
+          await insertRows(db, batch);
+          batch = noRows();
+        }
+        await checkpoint(stream.shareRead());
+      },
+    );
+    await insertRows(db, batch);
+  });
+  await checkpoint(1);
+}
+
+async function stage(device: Device, stream: FrameReader, job: Job): Promise<OpenedBackup> {
+  const manifest = await readJson(stream, manifestSchema);
+  const staged = await stageDiary(device);
+  try {
+    await fill({ device, diary: staged.diary }, stream, job);
+    return { ...manifest, staged, contents: await staged.diary.read(countContents) };
+  } catch (error) {
+    await staged.abandon();
+    throw breaksConstraint(error) ? new BackupError('damaged') : error;
+  }
+}
+
+async function withFile<T>(device: Device, uri: string, work: (file: FileReader) => Promise<T>) {
+  const file = await device.files.openReader(uri);
+  return work(file).finally(() => file.close().catch(() => {}));
+}
+
+/** Refuses a file that no password could open, before the person is asked for one. */
+export async function inspectBackup(device: Device, uri: string): Promise<void> {
+  await withFile(device, uri, (file) => readHeader(device.crypto, file));
+}
+
+/** Needs no open diary, and changes none: `restoreBackup` does that. */
+export function openBackup(device: Device, uri: string, password: string, job: Job = {}) {
+  return withFile(device, uri, async (file) => {
+    const header = await readHeader(device.crypto, file);
+    await requireSpace(device.files, file.size);
+    const key = await unlockHeader(device.crypto, header, password);
+    const stream = readFrames(device.crypto, file, key);
+    return stage(device, stream, job).finally(stream.settle);
+  });
+}

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { instantSchema } from '@/domain/day';
+import { disclosureSchema } from '@/domain/disclosure';
+import { entryInputSchema } from '@/domain/draft';
+import { entrySchema } from '@/domain/entry';
+import { periodSchema } from '@/domain/period';
+import { ANGLES, shotSchema } from '@/domain/photo';
+import { productSchema } from '@/domain/product';
+import { reminderSchema } from '@/domain/reminder';
+import { savedReportSchema } from '@/domain/saved-report';
+import { scoreSchema } from '@/domain/score';
+import { portableSettingsSchema } from '@/domain/settings';
+
+// Parsing drops unknown fields. That keeps file names, notification ids and the settings of one
+// phone out of a backup, and out of a diary that is read from one.
+
+export const manifestSchema = z.object({
+  createdAt: instantSchema,
+  settings: portableSettingsSchema,
+});
+
+const photos = z.array(shotSchema.omit({ filePath: true })).max(ANGLES.length);
+const kind = <Type extends string, Data extends z.ZodType>(type: Type, data: Data) =>
+  z.object({ type: z.literal(type), data });
+
+export const recordSchema = z.discriminatedUnion('type', [
+  kind('product', productSchema),
+  kind('reminder', reminderSchema.omit({ notificationIds: true })),
+  kind(
+    'period',
+    periodSchema.refine(({ startDate, endDate }) => startDate <= (endDate ?? startDate)),
+  ),
+  kind('disclosure', disclosureSchema),
+  kind('report', savedReportSchema.omit({ pdfPath: true }).extend({ hasPdf: z.boolean() })),
+  kind(
+    'draft',
+    entryInputSchema.extend({ score: scoreSchema.nullable(), note: z.string(), photos }),
+  ),
+  kind('day', entrySchema.extend({ photos })),
+]);
+
+export type Manifest = z.infer<typeof manifestSchema>;
+export type BackupRecord = z.infer<typeof recordSchema>;
+
+/** A record with the files that follow it: each photo and then its thumbnail, or a report's PDF. */
+export interface Item {
+  record: BackupRecord;
+  files: Uint8Array[];
+}
+
+export function fileCount({ data }: BackupRecord): number {
+  if ('photos' in data) return 2 * data.photos.length;
+  return 'hasPdf' in data && data.hasPdf ? 1 : 0;
+}
