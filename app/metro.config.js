@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('./plugins/metro');
+
+module.exports = createMetroConfig(__dirname);

@@ -1,0 +1,19 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const path = require('node:path');
+const { withUniwindConfig } = require('uniwind/metro');
+
+/** Metro for an Expo project that bundles this app for a phone. */
+exports.createMetroConfig = (projectRoot) => {
+  const inApp = (file) => path.relative(projectRoot, path.join(__dirname, '..', file));
+  const config = getDefaultConfig(projectRoot);
+
+  // A module is evaluated when it is first used, so launch doesn't pay for every screen.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
+
+  return withUniwindConfig(config, {
+    cssEntryFile: inApp('global.css'),
+    dtsFile: inApp('src/uniwind-types.d.ts'),
+  });
+};
