@@ -1,5 +1,14 @@
+import type { z } from 'zod';
+
 /** A failure whose message is written for the person and safe to show. */
 export class Problem extends Error {}
+
+/** The parsed value, or a `Problem` with the schema's first message. */
+export function checked<Output>(schema: z.ZodType<Output>, value: unknown): Output {
+  const result = schema.safeParse(value);
+  if (!result.success) throw new Problem(result.error.issues[0]?.message);
+  return result.data;
+}
 
 const DISK_FULL =
   /SQLITE_FULL|disk is full|ENOSPC|no space left|not enough space|out of space|quota/i;

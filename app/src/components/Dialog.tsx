@@ -1,0 +1,52 @@
+import { Dialog as HeroDialog } from 'heroui-native/dialog';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, type ButtonProps } from './Button';
+import { IconWell, type WellTone } from './Icon';
+
+const FADE = { entering: FadeIn.duration(150), exiting: FadeOut.duration(150) };
+
+export interface DialogProps {
+  title: string;
+  text: string;
+  icon?: LucideIcon;
+  tone?: WellTone;
+  /** More under the text. It is drawn at the app's root, so it can't use the diary's hooks. */
+  details?: ReactNode;
+  actions: readonly ButtonProps[];
+  onDismiss(): void;
+}
+
+/** Open for as long as it is mounted. Screens reach it through `useAsk` and `useConfirm`. */
+export function Dialog({ title, text, icon, tone, details, actions, onDismiss }: DialogProps) {
+  const insets = useSafeAreaInsets();
+  const maxHeight = useSafeAreaFrame().height - 2 * Math.max(insets.top, insets.bottom, 16);
+  return (
+    <HeroDialog isOpen onOpenChange={onDismiss} className="absolute">
+      <HeroDialog.Portal unstable_accessibilityContainerViewIsModal>
+        <HeroDialog.Overlay accessible={false} tabIndex={-1} />
+        <HeroDialog.Content
+          animation={FADE}
+          isSwipeable={false}
+          className="gap-5"
+          style={{ maxHeight }}
+        >
+          <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerClassName="gap-3">
+            {icon && <IconWell icon={icon} tone={tone} size={48} round />}
+            <HeroDialog.Title className="font-bold text-xl">{title}</HeroDialog.Title>
+            <HeroDialog.Description>{text}</HeroDialog.Description>
+            {details}
+          </ScrollView>
+          <View className="gap-2">
+            {actions.map((action) => (
+              <Button key={action.label} {...action} />
+            ))}
+          </View>
+        </HeroDialog.Content>
+      </HeroDialog.Portal>
+    </HeroDialog>
+  );
+}

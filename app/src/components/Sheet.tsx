@@ -1,0 +1,75 @@
+import { BottomSheet, type BottomSheetRef } from 'heroui-native/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useConfirm } from './ask';
+import { IconButton } from './IconButton';
+import { Heading } from './Text';
+
+interface SheetProps {
+  title: string;
+  /** Called once the person has closed it. The parent then unmounts it. */
+  onClose(): void;
+  /** Fills the screen. Otherwise the sheet is as high as its content. */
+  tall?: boolean;
+  /** Asks before closing, so that nothing typed is lost by accident. */
+  unsaved?: boolean;
+  /** Stays above the keyboard while the content scrolls. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A bottom sheet, open for as long as it is mounted. */
+export function Sheet({ title, onClose, tall, unsaved, footer, children }: SheetProps) {
+  const sheet = useRef<BottomSheetRef>(null);
+  const scroller = useRef<ScrollView>(null);
+  const confirm = useConfirm();
+
+  async function close() {
+    const leave =
+      !unsaved ||
+      (await confirm({
+        title: 'Discard your changes?',
+        text: 'What you entered here hasn’t been saved.',
+        tone: 'danger',
+        confirm: 'Discard',
+        cancel: 'Keep editing',
+      }));
+    if (leave) await sheet.current?.dismiss();
+  }
+
+  return (
+    <BottomSheet
+      ref={sheet}
+      initialDetentIndex={0}
+      detents={[tall ? 0.94 : 'auto']}
+      cornerRadius={32}
+      dismissible={!unsaved}
+      onDismissAttempt={close}
+      onDidDismiss={() => onClose()}
+      scrollableRef={scroller}
+      accessibilityOptions={{ paneTitle: title }}
+      style={tall ? { flex: 1 } : { flexShrink: 1 }}
+      header={
+        <View className="flex-row items-center gap-3 px-5 pt-6 pb-3">
+          <Heading variant="section" maxFontSizeMultiplier={1.5} className="flex-1">
+            {title}
+          </Heading>
+          <IconButton icon={X} label="Close" onPress={close} />
+        </View>
+      }
+      footer={
+        footer ? <View className="gap-2 bg-overlay px-5 pt-3 pb-4">{footer}</View> : undefined
+      }
+    >
+      <ScrollView
+        ref={scroller}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-4 px-5 pt-1 pb-5"
+      >
+        {children}
+      </ScrollView>
+    </BottomSheet>
+  );
+}
