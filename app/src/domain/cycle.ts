@@ -1,0 +1,90 @@
+import { addDays, daysBetween, type Day } from './day';
+import type { PeriodLog } from './period';
+
+export const PHASES = ['menstrual', 'follicular', 'ovulation', 'luteal'] as const;
+export type Phase = (typeof PHASES)[number];
+
+export const PHASE_NAMES: Record<Phase, string> = {
+  menstrual: 'Menstrual',
+  follicular: 'Follicular',
+  ovulation: 'Ovulation window',
+  luteal: 'Luteal',
+};
+
+const DEFAULT_LENGTH = 28;
+const DEFAULT_PERIOD_DAYS = 5;
+const RECENT_GAPS = 5;
+
+/** From one period's start to the day before the next. */
+export interface Cycle {
+  start: Day;
+  /** The logged end, or the fifth day. */
+  periodEnd: Day;
+  /** A finished cycle's own length; the estimate for the latest one. */
+  length: number;
+  finished: boolean;
+  /** Over twice the median gap, so a period may be missing from it. */
+  unusuallyLong: boolean;
+}
+
+export interface CycleDay {
+  cycle: Cycle;
+  /** 1 on the start date. */
+  number: number;
+  /** `null` when too long has passed since a logged period to estimate one. */
+  phase: Phase | null;
+  /** Past the estimated length. */
+  late: boolean;
+}
+
+function median(values: readonly number[]): number {
+  const sorted = [...values].sort((one, other) => one - other);
+  const middle = (sorted.length - 1) / 2;
+  return mean(sorted.slice(Math.floor(middle), Math.ceil(middle) + 1));
+}
+
+function mean(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
+
+/** Oldest first. */
+export function cyclesOf(periods: readonly PeriodLog[]): Cycle[] {
+  const sorted = [...periods].sort((one, other) => daysBetween(other.startDate, one.startDate));
+  const gaps = sorted.flatMap(({ startDate }, index) => {
+    const next = sorted[index + 1];
+    return next ? daysBetween(startDate, next.startDate) : [];
+  });
+  const estimate = gaps.length ? Math.round(mean(gaps.slice(-RECENT_GAPS))) : DEFAULT_LENGTH;
+  const longest = 2 * median(gaps);
+
+  return sorted.map(({ startDate, endDate }, index) => {
+    const gap = gaps[index];
+    return {
+      start: startDate,
+      periodEnd: endDate ?? addDays(startDate, DEFAULT_PERIOD_DAYS - 1),
+      length: gap ?? estimate,
+      finished: gap !== undefined,
+      unusuallyLong: gap !== undefined && gap > longest,
+    };
+  });
+}
+
+function phaseOf({ periodEnd, length, unusuallyLong }: Cycle, day: Day, number: number) {
+  if (day <= periodEnd) return 'menstrual';
+  if (unusuallyLong || number > 2 * length) return null;
+  if (number < length - 15) return 'follicular';
+  return number <= length - 13 ? 'ovulation' : 'luteal';
+}
+
+/** Where the day falls in its cycle; `null` before the first logged period. */
+export function cycleDayOf(cycles: readonly Cycle[], day: Day): CycleDay | null {
+  const cycle = cycles.findLast(({ start }) => start <= day);
+  if (!cycle) return null;
+  const number = daysBetween(cycle.start, day) + 1;
+  return { cycle, number, phase: phaseOf(cycle, day, number), late: number > cycle.length };
+}
+
+/** "Luteal (estimated)". A phase is never shown without that word. */
+export function phaseLabel(phase: Phase): string {
+  return `${PHASE_NAMES[phase]} (estimated)`;
+}
