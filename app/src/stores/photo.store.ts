@@ -1,0 +1,24 @@
+import type { Day } from '@/domain/day';
+import type { Angle, PhotoSize } from '@/domain/photo';
+import { photoDataUri } from '@/services/photo';
+import { findEarlierPhoto } from '@/storage/queries/entries';
+import { useDiaryQuery } from './query';
+
+/** A photo as a data URI. A full-size one leaves memory as soon as nothing shows it. */
+export function usePhotoUri(filePath: string, size: PhotoSize) {
+  return useDiaryQuery({
+    key: ['photo', filePath, size],
+    reads: [],
+    load: (session) => photoDataUri(session, filePath, size),
+    gcTime: size === 'full' ? 0 : 10_000,
+  });
+}
+
+export function useEarlierPhoto(date: Day, angle: Angle) {
+  return useDiaryQuery({
+    key: ['earlier-photo', date, angle],
+    reads: ['entries'],
+    load: ({ diary }) => diary.read((db) => findEarlierPhoto(db, date, angle)),
+    gcTime: 0,
+  });
+}

@@ -1,0 +1,87 @@
+import {
+  keepPreviousData,
+  QueryClient,
+  queryOptions,
+  useMutation,
+  useQuery,
+} from '@tanstack/react-query';
+import { createContext, use } from 'react';
+import { explain } from '@/domain/problem';
+import { requiredContext } from '@/lib/required-context';
+import type { Session } from '@/services/session';
+import type { Diary, Subject } from '@/storage/diary';
+import { useSession } from './context';
+
+/** False inside a screen that is out of view, whose reads then wait until it returns. */
+export const InViewContext = createContext(true);
+
+/** Shows the message of a failed action that has no place of its own for it. */
+const [FailureContext, useReportFailure] = requiredContext<(message: string) => void>('Failure');
+export { FailureContext };
+
+/** A cache of reads that goes stale only when the diary says what has changed. */
+export function createQueryClient(diary: Diary): QueryClient {
+  const client = new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', staleTime: Infinity, gcTime: 10_000, retry: false },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+  diary.onChange(async (changed) => {
+    const affected = {
+      predicate: ({ meta }: { meta?: Record<string, unknown> }) =>
+        changed.some((subject) => meta?.[subject]),
+    };
+    // A first read that is still under way may have started before the write.
+    await client.cancelQueries(affected);
+    await client.invalidateQueries(affected);
+  });
+  return client;
+}
+
+export interface DiaryQuery<Data> {
+  /** Names the read, and holds every value that `load` depends on. */
+  key: readonly unknown[];
+  /** A write to any of these loads it again. */
+  reads: readonly Subject[];
+  load(session: Session): Promise<Data>;
+  /** Keeps showing the last result while a new key loads. */
+  keepPrevious?: boolean;
+  enabled?: boolean;
+  /** How long an unused result is kept, in milliseconds. */
+  gcTime?: number;
+}
+
+/** The read as TanStack Query takes it, for prefetching. */
+export function optionsOf<Data>(
+  session: Session,
+  { key, reads, load, keepPrevious, ...options }: DiaryQuery<Data>,
+) {
+  return queryOptions<Data>({
+    queryKey: key,
+    queryFn: () => load(session),
+    meta: Object.fromEntries(reads.map((subject) => [subject, true])),
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    ...options,
+  });
+}
+
+export function useDiaryQuery<Data>(query: DiaryQuery<Data>) {
+  return useQuery({ ...optionsOf(useSession(), query), subscribed: use(InViewContext) });
+}
+
+/**
+ * Runs a service. It settles after the reads in view have caught up with its writes. A failure is
+ * shown as a toast, unless the screen shows `error` itself and says so with `inlineError`.
+ */
+export function useAction<Result, Input = void>(
+  run: (session: Session, input: Input) => Promise<Result>,
+  { inlineError = false } = {},
+) {
+  const session = useSession();
+  const report = useReportFailure();
+  return useMutation({
+    mutationFn: (input: Input) => run(session, input),
+    onError: inlineError ? undefined : (error) => report(explain(error)),
+  });
+}
