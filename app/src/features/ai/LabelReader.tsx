@@ -1,0 +1,5 @@
+export function LabelReader(_props: {
+  onRead(label: { name: string; brand: string | null }): void;
+}) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DeleteAllSection() {
+  return null;
+}

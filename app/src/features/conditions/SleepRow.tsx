@@ -1,0 +1,3 @@
+export function SleepRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WeatherRow() {
+  return null;
+}

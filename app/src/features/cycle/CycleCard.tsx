@@ -1,0 +1,3 @@
+export function CycleCard() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CycleRow() {
+  return null;
+}

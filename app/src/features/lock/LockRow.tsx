@@ -1,0 +1,3 @@
+export function LockRow() {
+  return null;
+}

@@ -1,0 +1,21 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { CalendarScreen } from '@/screens/calendar/Calendar.screen';
+import { ProgressScreen } from '@/screens/progress/Progress.screen';
+import { RoutineScreen } from '@/screens/routine/Routine.screen';
+import { SettingsScreen } from '@/screens/settings/Settings.screen';
+import { TodayScreen } from '@/screens/today/Today.screen';
+import { ScreenFrame } from './ScreenFrame';
+import { TabBar } from './TabBar';
+
+export const Tabs = createBottomTabNavigator({
+  tabBar: (props) => <TabBar {...props} />,
+  screenLayout: ({ children }) => <ScreenFrame>{children}</ScreenFrame>,
+  screenOptions: { headerShown: false },
+  screens: {
+    Today: { screen: TodayScreen, linking: '' },
+    Calendar: { screen: CalendarScreen, linking: 'calendar' },
+    Routine: { screen: RoutineScreen, linking: 'routine' },
+    Progress: { screen: ProgressScreen, linking: 'progress' },
+    Settings: { screen: SettingsScreen, linking: 'settings' },
+  },
+});

@@ -1,0 +1,5 @@
+import { CycleScreen } from '@/screens/cycle/Cycle.screen';
+
+export const cycleRoutes = {
+  Cycle: { screen: CycleScreen, linking: 'cycle' },
+};

@@ -1,0 +1,78 @@
+import {
+  StackActions,
+  useIsFocused,
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import { View } from 'react-native';
+import { IconButton } from '@/components/IconButton';
+import { Segmented } from '@/components/Segmented';
+import type { Day } from '@/domain/day';
+import { ANGLE_NAMES, ANGLES, type Angle } from '@/domain/photo';
+import { CameraAccess } from '@/features/camera/CameraAccess';
+import { Page } from '@/layouts/Page.layout';
+import { usePaidOpen } from '@/stores/access';
+import { useFormat } from '@/stores/context';
+import { useDayForm } from '@/stores/draft.store';
+import { Camera } from './components/Camera';
+
+const ANGLE_OPTIONS = ANGLES.map((angle) => ({ value: angle, label: ANGLE_NAMES[angle] }));
+
+export function CaptureScreen({ route }: StaticScreenProps<{ date: Day; angle: Angle }>) {
+  const { date, angle } = route.params;
+  const navigation = useNavigation();
+  const sidesOpen = usePaidOpen();
+  const inView = useIsFocused();
+  const taken = useDayForm(date).data?.values.photos ?? [];
+  const missing = ANGLES.find(
+    (other) => other !== angle && !taken.some((shot) => shot.angle === other),
+  );
+
+  // Without a subscription the paywall goes on top, so that Back returns to the front photo.
+  const turnTo = (other: Angle) =>
+    sidesOpen || other === 'front'
+      ? navigation.navigate('Capture', { date, angle: other })
+      : navigation.dispatch(StackActions.push('Capture', { date, angle: other }));
+  const leave = () => {
+    const cameras = navigation.getState()?.routes.filter(({ name }) => name === 'Capture');
+    navigation.dispatch(StackActions.pop(cameras?.length));
+  };
+
+  return (
+    <Page
+      title="Photo"
+      subtitle={useFormat().day(date, 'heading')}
+      scroll={false}
+      actions={
+        <IconButton
+          icon={ImagePlus}
+          label="Choose from library"
+          onPress={() =>
+            navigation.dispatch(StackActions.replace('LibraryPhotos', { date, angle }))
+          }
+        />
+      }
+    >
+      <CameraAccess purpose="photograph your skin">
+        <View className="flex-1 gap-3 px-4 py-3">
+          <Segmented
+            role="tab"
+            label="Angle"
+            options={ANGLE_OPTIONS}
+            value={angle}
+            onChange={turnTo}
+          />
+          {inView && (
+            <Camera
+              date={date}
+              angle={angle}
+              next={sidesOpen ? missing : undefined}
+              onKept={(next) => (next ? turnTo(next) : leave())}
+            />
+          )}
+        </View>
+      </CameraAccess>
+    </Page>
+  );
+}

@@ -1,0 +1,7 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { DayRange } from '@/domain/day';
+import { Page } from '@/layouts/Page.layout';
+
+export function PdfScreen(_props: StaticScreenProps<DayRange>) {
+  return <Page title="PDF">{null}</Page>;
+}

@@ -1,0 +1,80 @@
+import Check from 'lucide-react-native/icons/check';
+import Eye from 'lucide-react-native/icons/eye';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import { useState } from 'react';
+import { Pressable, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Icon, IconWell } from '@/components/Icon';
+import { ListSection } from '@/components/List';
+import { Text } from '@/components/Text';
+import { DISCLAIMER_POINTS } from '@/domain/disclaimer';
+import { SleepRow } from '@/features/conditions/SleepRow';
+import { WeatherRow } from '@/features/conditions/WeatherRow';
+import { CycleRow } from '@/features/cycle/CycleRow';
+import { LockRow } from '@/features/lock/LockRow';
+import { Page } from '@/layouts/Page.layout';
+import { useUpdateSettings } from '@/stores/settings.store';
+
+const POINTS = [
+  { icon: NotebookPen, ...DISCLAIMER_POINTS.records },
+  { icon: Eye, ...DISCLAIMER_POINTS.noAdvice },
+  { icon: Stethoscope, ...DISCLAIMER_POINTS.doctor },
+];
+
+/** The disclaimer, which must be acknowledged, and the optional features. */
+export function Setup({ onBack }: { onBack(): void }) {
+  const [understood, setUnderstood] = useState(false);
+  const update = useUpdateSettings();
+
+  const footer = (
+    <>
+      <Pressable
+        role="checkbox"
+        aria-label="I understand"
+        aria-checked={understood}
+        onPress={() => setUnderstood(!understood)}
+        className="min-h-11 flex-row items-center gap-3 px-2 active:opacity-70"
+      >
+        <View
+          className={`size-6 items-center justify-center rounded-lg ${understood ? 'bg-accent' : 'border-2 border-separator'}`}
+        >
+          {understood && <Icon icon={Check} size={16} strokeWidth={3} colour="accent-foreground" />}
+        </View>
+        <Text variant="label" className="flex-1">
+          I understand
+        </Text>
+      </Pressable>
+      <Button
+        label="Start my diary"
+        disabled={!understood}
+        onPress={() => update.mutate({ disclaimerAckAt: new Date().toISOString() })}
+      />
+    </>
+  );
+
+  return (
+    <Page title="Before you start" onBack={onBack} footer={footer}>
+      <Card title="Skin Diary is not a medical device">
+        {POINTS.map(({ icon, title, text }) => (
+          <View key={title} className="flex-row gap-3">
+            <IconWell icon={icon} round />
+            <View className="flex-1">
+              <Text variant="label">{title}</Text>
+              <Text variant="small" className="text-muted">
+                {text}
+              </Text>
+            </View>
+          </View>
+        ))}
+      </Card>
+      <ListSection title="Optional" footnote="You can change these at any time in Settings.">
+        <LockRow />
+        <WeatherRow />
+        <SleepRow />
+        <CycleRow />
+      </ListSection>
+    </Page>
+  );
+}

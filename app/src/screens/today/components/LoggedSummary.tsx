@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import Camera from 'lucide-react-native/icons/camera';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { TAG_ICONS } from '@/components/tag-icons';
+import { Text } from '@/components/Text';
+import { TAG_NAMES, type LoggedDay } from '@/domain/entry';
+import { ANGLE_NAMES } from '@/domain/photo';
+import type { Product } from '@/domain/product';
+import { SCORE_SCALE, scoreName } from '@/domain/score';
+import { SealedPhoto } from '@/features/photo/SealedPhoto';
+import { DayHeading } from './DayHeading';
+
+interface LoggedSummaryProps {
+  day: LoggedDay;
+  products: Product[];
+  onEdit(): void;
+  children: ReactNode;
+}
+
+/** What Today shows once its day is saved. */
+export function LoggedSummary({ day, products, onEdit, children }: LoggedSummaryProps) {
+  const navigation = useNavigation();
+  const { date, score, tags, note, photos } = day;
+  const { word, fill, ink } = SCORE_SCALE[score];
+  const listed = products.filter(({ id }) => day.productIds.includes(id));
+
+  return (
+    <>
+      <View aria-live="polite" className="gap-3">
+        <DayHeading date={date} title="This day is logged" />
+        <View
+          accessible
+          role="img"
+          aria-label={scoreName(score)}
+          className="min-h-25 flex-row items-center gap-4 rounded-3xl px-6 py-3"
+          style={{ backgroundColor: fill }}
+        >
+          <Text
+            allowFontScaling={false}
+            className="font-bold text-[56px] leading-[68px]"
+            style={{ color: ink }}
+          >
+            {score}
+          </Text>
+          <View className="flex-1">
+            <Text variant="section" maxFontSizeMultiplier={1.4} style={{ color: ink }}>
+              {word}
+            </Text>
+            <Text variant="small" style={{ color: ink }}>
+              Saved on this phone
+            </Text>
+          </View>
+          <CircleCheck size={28} color={ink} />
+        </View>
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        <Button label="Edit" icon={Pencil} variant="secondary" className="grow" onPress={onEdit} />
+        {photos.length === 0 && (
+          <Button
+            label="Add photo"
+            icon={Camera}
+            variant="secondary"
+            className="grow"
+            onPress={() => navigation.navigate('Capture', { date, angle: 'front' })}
+          />
+        )}
+      </View>
+      {children}
+      <Card
+        title="Day detail"
+        caption="All that this day holds"
+        onPress={() => navigation.navigate('Day', { date })}
+      >
+        {photos.length > 0 && (
+          <View className="flex-row gap-2">
+            {photos.map(({ id, angle, filePath }) => (
+              <SealedPhoto
+                key={id}
+                filePath={filePath}
+                size="thumbnail"
+                label={`${ANGLE_NAMES[angle]} photo`}
+                className="w-[31%]"
+              />
+            ))}
+          </View>
+        )}
+        {note !== '' && <Text numberOfLines={4}>{note}</Text>}
+        {tags.length + listed.length > 0 && (
+          <View className="flex-row flex-wrap gap-2">
+            {tags.map((tag) => (
+              <Badge key={tag} tone="accent" icon={TAG_ICONS[tag]} label={TAG_NAMES[tag]} />
+            ))}
+            {listed.map(({ id, name }) => (
+              <Badge key={id} label={name} />
+            ))}
+          </View>
+        )}
+      </Card>
+    </>
+  );
+}
