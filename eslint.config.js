@@ -37,6 +37,11 @@ const zones = [
     message: 'What two areas share belongs in components/ or features/.',
   })),
   {
+    target: src('lib'),
+    from: Object.keys(LAYERS).map(src),
+    message: 'lib/ knows nothing of the app.',
+  },
+  {
     target: src('stores/*.store.ts'),
     from: src('stores/*.store.ts'),
     message: 'Stores are independent.',

@@ -6,10 +6,7 @@ import { z } from 'zod';
 export type Day = string;
 
 /** Includes both ends. */
-export interface DayRange {
-  from: Day;
-  to: Day;
-}
+export type DayRange = { from: Day; to: Day };
 
 export const daySchema = z.iso.date();
 export const instantSchema = z.iso.datetime();
