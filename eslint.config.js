@@ -74,6 +74,25 @@ const DEVICE_MODULES = [
   'node:*',
 ];
 
+/** Node and Chromium have these, so no test would notice that a phone doesn't. */
+const NOT_IN_HERMES = [
+  ...[
+    'toSorted',
+    'groupBy',
+    'fromAsync',
+    'withResolvers',
+    'throwIfAborted',
+    'toWellFormed',
+    'isWellFormed',
+    'isSubsetOf',
+    'toArray',
+    'formatRange',
+  ].map((property) => ({ property })),
+  ...['PluralRules', 'ListFormat', 'RelativeTimeFormat', 'Segmenter', 'Locale', 'DisplayNames'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+].map((rule) => ({ ...rule, message: 'Hermes lacks it.' }));
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '**/.cache', '**/public/sqlite', '**/uniwind-types.d.ts']),
   expo,
@@ -116,6 +135,7 @@ module.exports = defineConfig([
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-console': 'error',
+      'no-restricted-properties': ['error', ...NOT_IN_HERMES],
       'no-restricted-globals': [
         'error',
         'Buffer',
