@@ -28,6 +28,7 @@ export function createFakeNotifications(controls: Controls): Notifications {
       controls.set({ scheduled: [...without([notification.id]), notification] });
     },
     cancel: async (ids) => controls.set({ scheduled: without(ids) }),
+    cancelAll: async () => controls.set({ scheduled: [] }),
     onOpen(listener) {
       const deliver = () => {
         const { tapped } = controls.get();

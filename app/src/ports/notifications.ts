@@ -21,6 +21,8 @@ export interface Notifications {
   schedule(notification: LocalNotification): Promise<void>;
   /** Cancels pending notifications and clears them from the tray. */
   cancel(ids: string[]): Promise<void>;
+  /** Cancels every pending notification and empties the tray. */
+  cancelAll(): Promise<void>;
   /** Also reports the tap that launched the app. Returns the unsubscribe function. */
   onOpen(listener: (target: NotificationTarget) => void): () => void;
 }

@@ -8,7 +8,10 @@ export interface PickedFile {
 }
 
 export interface Sharing {
-  /** Resolves when the share sheet has closed. The receiver sees the last part of `uri` as the name. */
+  /**
+   * Resolves when the share sheet has closed. The receiver sees the last part of `uri` as the name.
+   * Afterwards the file can be shared again or removed, but not read.
+   */
   shareFile(uri: string, type: SharedFileType): Promise<void>;
   shareText(text: string): Promise<void>;
   /** `null` when the person cancels. */
