@@ -1,0 +1,17 @@
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import type { Network } from '@/ports/network';
+
+// Not knowing counts as online: the request itself will tell.
+const isOnline = ({ isConnected }: NetworkState) => isConnected !== false;
+
+export function createNetwork(apiUrl: string): Network {
+  return {
+    apiUrl,
+    fetch: (url, init) => fetch(url, { ...init, credentials: 'omit' }),
+    isOnline: () => getNetworkStateAsync().then(isOnline, () => true),
+    onChange(listener) {
+      const subscription = addNetworkStateListener((state) => listener(isOnline(state)));
+      return () => subscription.remove();
+    },
+  };
+}

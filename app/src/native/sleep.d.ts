@@ -1,0 +1,3 @@
+import type { Sleep } from '@/ports/sleep';
+
+export const sleep: Sleep;
