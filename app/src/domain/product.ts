@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { daySchema, instantSchema, type Day } from './day';
-import { characterCount } from './text';
+import { daysBetween, daySchema, instantSchema, type Day } from './day';
+import { characterCount, folded } from './text';
 
 export const CATEGORIES = [
   'cleanser',
@@ -13,7 +13,20 @@ export const CATEGORIES = [
 ] as const;
 export type Category = (typeof CATEGORIES)[number];
 
+export const CATEGORY_NAMES: Record<Category, { one: string; many: string }> = {
+  cleanser: { one: 'Cleanser', many: 'Cleansers' },
+  moisturiser: { one: 'Moisturiser', many: 'Moisturisers' },
+  serum: { one: 'Serum', many: 'Serums' },
+  sunscreen: { one: 'Sunscreen', many: 'Sunscreens' },
+  treatment: { one: 'Treatment', many: 'Treatments' },
+  medication: { one: 'Medication', many: 'Medication' },
+  other: { one: 'Other', many: 'Other' },
+};
+
 export const NAME_LIMIT = 80;
+export const PAO_LIMIT = 36;
+
+const PAO_RULE = `Enter a whole number of months from 1 to ${PAO_LIMIT}.`;
 
 /** One course of a product. Starting it again adds a record, so that earlier dates stay. */
 export const productSchema = z.object({
@@ -31,7 +44,8 @@ export const productSchema = z.object({
   startDate: daySchema,
   endDate: daySchema.nullable(),
   openedDate: daySchema.nullable(),
-  paoMonths: z.int().min(1).max(36).nullable(),
+  /** The period after opening. */
+  paoMonths: z.int(PAO_RULE).min(1, PAO_RULE).max(PAO_LIMIT, PAO_RULE).nullable(),
   createdAt: instantSchema,
   /** Set on a deleted product that entries still list, so that those days keep its name. */
   deletedAt: instantSchema.nullable(),
@@ -42,4 +56,35 @@ export type Product = z.infer<typeof productSchema>;
 /** Whether the course is part of the routine on that day. Its end date still counts. */
 export function isActiveOn(product: Product, day: Day): boolean {
   return !product.deletedAt && product.startDate <= day && day <= (product.endDate ?? day);
+}
+
+/** Neither stopped nor deleted. Only these courses send reminders and expiry alerts. */
+export function isInUse(product: Product): boolean {
+  return !product.deletedAt && !product.endDate;
+}
+
+/** The courses of one product, newest first. */
+export function coursesOf(products: readonly Product[], seriesId: string): Product[] {
+  return products
+    .filter((course) => course.seriesId === seriesId && !course.deletedAt)
+    .sort((one, other) => daysBetween(one.startDate, other.startDate));
+}
+
+/** The newest course of each product. */
+export function latestCourses(products: readonly Product[]): Product[] {
+  const latest = new Map<string, Product>();
+  for (const course of products) {
+    const newest = latest.get(course.seriesId)?.startDate ?? '';
+    if (!course.deletedAt && course.startDate >= newest) latest.set(course.seriesId, course);
+  }
+  return [...latest.values()];
+}
+
+/** Whether its name or brand holds every word of the search, whatever the case or accents. */
+export function matchesSearch({ name, brand }: Product, search: string): boolean {
+  if (search === '') return true;
+  const text = folded(`${name} ${brand ?? ''}`);
+  return folded(search)
+    .split(/\s+/)
+    .every((word) => text.includes(word));
 }

@@ -1,0 +1,37 @@
+import { addMonths } from 'date-fns/addMonths';
+import { dayOf, daysBetween, momentOf, type Day } from './day';
+import { counted } from './format';
+import type { Product } from './product';
+
+export const WARNING_DAYS = 14;
+export const ALERT_TIME = '09:00';
+
+export type Pack = Pick<Product, 'openedDate' | 'paoMonths'>;
+
+export interface Expiry {
+  date: Day;
+  /** Negative once it has expired. */
+  daysLeft: number;
+  state: 'fresh' | 'expiring' | 'expired';
+  /** How much of the period after opening is left, from 1 down to 0. */
+  shareLeft: number;
+}
+
+/** `null` unless both the opening and the period are known. A short month ends on its last day. */
+export function expiryOf({ openedDate, paoMonths }: Pack, today: Day): Expiry | null {
+  if (openedDate === null || paoMonths === null) return null;
+  const date = dayOf(addMonths(momentOf(openedDate), paoMonths));
+  const daysLeft = daysBetween(today, date);
+  return {
+    date,
+    daysLeft,
+    state: daysLeft < 0 ? 'expired' : daysLeft <= WARNING_DAYS ? 'expiring' : 'fresh',
+    shareLeft: Math.min(1, Math.max(0, daysLeft / daysBetween(openedDate, date))),
+  };
+}
+
+export function countdownText({ daysLeft }: Expiry): string {
+  if (daysLeft === 0) return 'Expires today';
+  if (daysLeft === -1) return 'Expired yesterday';
+  return daysLeft < 0 ? `Expired ${-daysLeft} days ago` : `${counted(daysLeft, 'day')} left`;
+}

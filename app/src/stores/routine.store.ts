@@ -1,0 +1,50 @@
+import type { DayRange } from '@/domain/day';
+import type { Product } from '@/domain/product';
+import type { ProductFields } from '@/domain/product-form';
+import { deleteCourses, saveProduct } from '@/services/products';
+import { deleteReminder, saveReminder } from '@/services/reminders';
+import { countDaysListing, countListings } from '@/storage/queries/products';
+import { readRoutine } from '@/storage/queries/reminders';
+import { useAction, useDiaryQuery } from './query';
+
+export function useRoutine() {
+  return useDiaryQuery({
+    key: ['routine'],
+    reads: ['products', 'reminders', 'settings'],
+    load: ({ diary }) => diary.read(readRoutine),
+    gcTime: Infinity,
+  });
+}
+
+export function useListings(id: string, range: DayRange) {
+  return useDiaryQuery({
+    key: ['listings', id, range],
+    reads: ['entries'],
+    load: ({ diary }) => diary.read((db) => countListings(db, id, range)),
+    keepPrevious: true,
+  });
+}
+
+export function useCountDaysListing() {
+  return useAction(({ diary }, ids: string[]) => diary.read((db) => countDaysListing(db, ids)));
+}
+
+export function useSaveProduct() {
+  return useAction((session, fields: ProductFields) => saveProduct(session, fields, new Date()), {
+    inlineError: true,
+  });
+}
+
+export function useDeleteCourses() {
+  return useAction((session, courses: readonly Product[]) =>
+    deleteCourses(session, courses, new Date()),
+  );
+}
+
+export function useSaveReminder(options?: { inlineError: boolean }) {
+  return useAction(saveReminder, options);
+}
+
+export function useDeleteReminder() {
+  return useAction(deleteReminder, { inlineError: true });
+}
