@@ -1,0 +1,78 @@
+import { z } from 'zod';
+
+import { ApiError } from '../api-error';
+import type { Settings } from '../config/env.config';
+import type { Prompt } from './prompts';
+import { fetchJson } from './upstream';
+
+export interface ChatInput {
+  text: string;
+  /** In base64. */
+  jpeg?: string;
+}
+
+export type Chat = <T>(prompt: Prompt<T>, input: ChatInput, signal: AbortSignal) => Promise<T>;
+
+const choiceSchema = z.object({
+  finish_reason: z.string().nullish(),
+  message: z.object({ content: z.string().nullish() }),
+});
+const completionSchema = z.object({ choices: z.tuple([choiceSchema], z.unknown()) });
+
+/** No prompt's token limit allows more, so this bounds the work on a runaway reply. */
+const MAX_ANSWER_LENGTH = 8_000;
+
+function userContent({ text, jpeg }: ChatInput) {
+  if (!jpeg) return text;
+  return [
+    { type: 'image_url', image_url: { url: `data:image/jpeg;base64,${jpeg}` } },
+    { type: 'text', text },
+  ];
+}
+
+function readAnswer<T>(content: string, schema: z.ZodType<T>): T {
+  // Some templates put the opening <think> in the prompt, so only the closing tag is certain.
+  const json = content
+    .replace(/^[\s\S]*<\/think>/, '')
+    .trim()
+    .replace(/^```(?:json)?|```$/g, '');
+  if (json.length > MAX_ANSWER_LENGTH) throw new ApiError('reply_incomplete', { reason: 'long' });
+  try {
+    return schema.parse(JSON.parse(json));
+  } catch {
+    throw new ApiError('reply_incomplete', { reason: json ? 'malformed' : 'empty' });
+  }
+}
+
+/** The chat-completions protocol, as llama.cpp, Ollama and vLLM serve it. */
+export function createChat({ AI_BASE_URL, AI_MODEL, AI_API_KEY }: Settings): Chat {
+  const headers = {
+    'content-type': 'application/json',
+    ...(AI_API_KEY && { authorization: `Bearer ${AI_API_KEY}` }),
+  };
+
+  return async (prompt, input, signal) => {
+    const body = JSON.stringify({
+      model: AI_MODEL,
+      messages: [
+        { role: 'system', content: prompt.instructions },
+        { role: 'user', content: userContent(input) },
+      ],
+      max_tokens: prompt.maxTokens,
+      temperature: 0.2,
+      stream: false,
+      response_format: {
+        type: 'json_schema',
+        json_schema: { name: 'answer', strict: true, schema: z.toJSONSchema(prompt.answer) },
+      },
+    });
+    const { choices } = await fetchJson(
+      `${AI_BASE_URL}/chat/completions`,
+      { method: 'POST', headers, body, signal },
+      completionSchema,
+    );
+    const [{ finish_reason: finish, message }] = choices;
+    if (finish && finish !== 'stop') throw new ApiError('reply_incomplete', { reason: 'cut off' });
+    return readAnswer(message.content ?? '', prompt.answer);
+  };
+}
