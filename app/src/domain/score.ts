@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Day } from './day';
 
 export const SCORES = [1, 2, 3, 4, 5] as const;
 export const scoreSchema = z.literal(SCORES, 'Choose a score.');
@@ -18,6 +19,11 @@ export function scoreName(score: Score): string {
   return `Score ${score}, ${SCORE_SCALE[score].word}`;
 }
 
+export interface ScoredDay {
+  date: Day;
+  score: Score;
+}
+
 export interface ScoreTally {
   logged: number;
   /** Days scored 1 or 2. */
@@ -35,9 +41,25 @@ export function tally(scores: readonly Score[]): ScoreTally {
   return { logged, good, goodPercent: Math.round((100 * good) / logged), mean: total / logged };
 }
 
+export interface ScoreCount {
+  score: Score;
+  count: number;
+}
+
+/** How many days had each of the five scores. */
+export function spreadOf(scores: readonly Score[]): ScoreCount[] {
+  return SCORES.map((score) => ({ score, count: scores.filter((one) => one === score).length }));
+}
+
 export function meanText(mean: number | null): string {
   // Rounded first, because toFixed alone turns 2.05 into "2.0".
   return mean === null ? '—' : (Math.round(mean * 10) / 10).toFixed(1);
+}
+
+/** The difference of two means as they are shown, so that the three figures add up for a reader. */
+export function meanChange(before: number | null, after: number | null): number | null {
+  if (before === null || after === null) return null;
+  return (Math.round(after * 10) - Math.round(before * 10)) / 10;
 }
 
 export function percentText(percent: number | null): string {

@@ -1,0 +1,58 @@
+import type { Size } from '@/ports/images';
+import { daysBetween, rangeLength, type Day, type DayRange } from './day';
+import { SCORES, type Score, type ScoredDay } from './score';
+
+/** Where some days lie on the time axis of `range`, as fractions of its width. */
+export function spanOnAxis(range: DayRange, span: DayRange): { start: number; size: number } {
+  const length = rangeLength(range);
+  return { start: daysBetween(range.from, span.from) / length, size: rangeLength(span) / length };
+}
+
+/** The middle of a day's bar, as a fraction of the width. */
+export function dayOnAxis(range: DayRange, day: Day): number {
+  return (daysBetween(range.from, day) + 0.5) / rangeLength(range);
+}
+
+const WIDEST_BAR = 28;
+const short = (value: number) => Number(value.toFixed(2));
+
+/** One SVG path per score, with a bar for each logged day. An unlogged day has no bar. */
+export function scoreBars(
+  range: DayRange,
+  days: readonly ScoredDay[],
+  { width, height }: Size,
+): { score: Score; path: string }[] {
+  const slot = width / rangeLength(range);
+  // Thin bars touch, so that the only gaps are the unlogged days.
+  const bar = slot < 3 ? slot : Math.min(slot * 0.74, WIDEST_BAR);
+  const radius = slot < 3 ? 0 : short(Math.min(bar / 2.5, 7, height / SCORES.length));
+  const corner = `a${radius} ${radius} 0 0 1 ${radius}`;
+
+  return SCORES.map((score) => {
+    const side = short((height * score) / SCORES.length - radius);
+    const shape = `v-${side}${corner} -${radius}h${short(bar - 2 * radius)}${corner} ${radius}v${side}z`;
+    const path = days
+      .filter((day) => day.score === score)
+      .map(({ date }) => `M${short(dayOnAxis(range, date) * width - bar / 2)} ${height}${shape}`)
+      .join('');
+    return { score, path };
+  }).filter(({ path }) => path !== '');
+}
+
+/** "A", "B" … "Z", "AA". Letters, since a digit over a bar would be read as a score. */
+export function markLetter(index: number): string {
+  const letter = String.fromCharCode(65 + (index % 26));
+  return index < 26 ? letter : markLetter(Math.floor(index / 26) - 1) + letter;
+}
+
+/** The flags over a chart. Marks (oldest first) that lie closer than `spacing` share one: "B–D". */
+export function pinsOf(range: DayRange, marks: readonly Day[], width: number, spacing: number) {
+  const pins: { x: number; first: string; last?: string }[] = [];
+  marks.forEach((day, index) => {
+    const x = dayOnAxis(range, day) * width;
+    const before = pins.at(-1);
+    if (before && x - before.x < spacing) before.last = markLetter(index);
+    else pins.push({ x, first: markLetter(index) });
+  });
+  return pins.map(({ x, first, last }) => ({ x, label: last ? `${first}–${last}` : first }));
+}

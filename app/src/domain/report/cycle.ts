@@ -1,0 +1,44 @@
+import { cycleDayOf, cyclesOf, PHASES, type Cycle, type Phase } from '../cycle';
+import type { DayRange } from '../day';
+import type { PeriodLog } from '../period';
+import { tally, type ScoredDay, type ScoreTally } from '../score';
+
+export interface PhaseTally extends ScoreTally {
+  phase: Phase;
+}
+
+export interface CycleFigures {
+  /** Period days, cut to the report's range. */
+  periods: DayRange[];
+  /** In the order of `PHASES`. */
+  phases: PhaseTally[];
+}
+
+/** Leaves out cycles so long that a period may be missing from them. */
+export function tallyByPhase(cycles: readonly Cycle[], days: readonly ScoredDay[]): PhaseTally[] {
+  const placed = days.flatMap(({ date, score }) => {
+    const place = cycleDayOf(cycles, date);
+    return place && !place.cycle.unusuallyLong ? { phase: place.phase, score } : [];
+  });
+  return PHASES.map((phase) => ({
+    phase,
+    ...tally(placed.filter((day) => day.phase === phase).map(({ score }) => score)),
+  }));
+}
+
+/** `null` when the logged periods say nothing about the range. */
+export function cycleFiguresOf(
+  range: DayRange,
+  logs: readonly PeriodLog[],
+  days: readonly ScoredDay[],
+): CycleFigures | null {
+  const cycles = cyclesOf(logs);
+  const phases = tallyByPhase(cycles, days);
+  const periods = cycles
+    .filter(({ start, periodEnd }) => start <= range.to && periodEnd >= range.from)
+    .map(({ start, periodEnd }) => ({
+      from: start < range.from ? range.from : start,
+      to: periodEnd > range.to ? range.to : periodEnd,
+    }));
+  return periods.length > 0 || phases.some(({ logged }) => logged > 0) ? { periods, phases } : null;
+}

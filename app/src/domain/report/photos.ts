@@ -1,0 +1,24 @@
+import type { LoggedDay } from '../entry';
+import { ANGLES, type DatedPhoto } from '../photo';
+
+/** All of one angle. With few photos, two or all three are the same one. */
+export interface KeyPhotos {
+  first: DatedPhoto;
+  /** From the highest-scored day that has a photo. */
+  mostIntense: DatedPhoto;
+  latest: DatedPhoto;
+}
+
+export function keyPhotosOf(days: readonly LoggedDay[]): KeyPhotos | null {
+  const all = days.flatMap(({ date, score, photos }) =>
+    photos.map((photo) => ({ ...photo, date, score })),
+  );
+  const angle = ANGLES.find((candidate) => all.some((photo) => photo.angle === candidate));
+  const [first, ...later] = all.filter((photo) => photo.angle === angle);
+  if (!first) return null;
+  // The ends come last, so that a tie shows a third photo where there is one.
+  const mostIntense = [...later, first].reduce((highest, photo) =>
+    photo.score > highest.score ? photo : highest,
+  );
+  return { first, mostIntense, latest: later.at(-1) ?? first };
+}

@@ -1,0 +1,59 @@
+import type { DayRange } from '@/domain/day';
+import { loadReport } from '@/services/report';
+import { deleteReport, saveReport, sharePdf, type NewReport } from '@/services/saved-reports';
+import { shareText } from '@/services/share';
+import { findReport, listReports } from '@/storage/queries/reports';
+import { useAction, useDiaryQuery } from './query';
+
+/** While another range loads the last report stays, so take the dates from the report itself. */
+export function usePeriodReport({ from, to }: DayRange) {
+  return useDiaryQuery({
+    key: ['period-report', from, to],
+    reads: ['entries', 'products', 'periods', 'settings'],
+    load: (session) => loadReport(session, { from, to }),
+    keepPrevious: true,
+    gcTime: 0,
+  });
+}
+
+export function useSavedReports() {
+  return useDiaryQuery({
+    key: ['saved-reports'],
+    reads: ['reports', 'settings'],
+    load: ({ diary }) => diary.read(listReports),
+  });
+}
+
+export function useSavedReport(id: string) {
+  return useDiaryQuery({
+    key: ['saved-report', id],
+    reads: ['reports', 'settings'],
+    load: ({ diary }) => diary.read((db) => findReport(db, id)),
+    gcTime: 0,
+  });
+}
+
+export function useSavedPdf(pdfPath: string) {
+  return useDiaryQuery({
+    key: ['saved-pdf', pdfPath],
+    reads: [],
+    load: ({ diary }) => diary.files.read(pdfPath),
+    gcTime: 0,
+  });
+}
+
+export function useSaveReport() {
+  return useAction((session, report: NewReport) => saveReport(session, report, new Date()));
+}
+
+export function useDeleteReport() {
+  return useAction(deleteReport);
+}
+
+export function useShareText() {
+  return useAction(shareText);
+}
+
+export function useSharePdf() {
+  return useAction(sharePdf);
+}
