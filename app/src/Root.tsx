@@ -20,9 +20,9 @@ const FONTS = { Figtree_400Regular, Figtree_500Medium, Figtree_600SemiBold, Figt
 /** Opens the vault behind the splash screen, then shows the diary or the way to recover it. */
 export function Root() {
   const { system } = useDevice();
-  const { opened, failure, launch } = useVault((vault) => vault);
+  const { opened, fault, launch } = useVault((vault) => vault);
   const [fontsLoaded, fontError] = useFonts(FONTS);
-  const ready = (fontsLoaded || fontError !== null) && (opened ?? failure) !== null;
+  const ready = (fontsLoaded || fontError !== null) && (opened ?? fault) !== null;
 
   useEffect(launch, [launch]);
   useEffect(() => {
@@ -42,7 +42,7 @@ export function Root() {
             </LockGate>
           </DiaryProvider>
         )}
-        {ready && failure && (
+        {ready && fault && (
           <AskProvider>
             <RecoveryScreen />
           </AskProvider>

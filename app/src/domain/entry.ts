@@ -33,6 +33,8 @@ export const entrySchema = z.object({
     .min(0)
     .max(24 * 60)
     .nullable(),
+  /** The later day on which it was first saved, by the clock of that moment. */
+  filledInOn: daySchema.nullable().default(null),
   createdAt: instantSchema,
   updatedAt: instantSchema,
 });

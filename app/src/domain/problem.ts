@@ -13,7 +13,7 @@ export function checked<Output>(schema: z.ZodType<Output>, value: unknown): Outp
 const DISK_FULL =
   /SQLITE_FULL|disk is full|ENOSPC|no space left|not enough space|out of space|quota/i;
 
-function isDiskFull(error: unknown): boolean {
+export function isDiskFull(error: unknown): boolean {
   return (
     error instanceof Error &&
     (error.cause ? isDiskFull(error.cause) : DISK_FULL.test(error.message))

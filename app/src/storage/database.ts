@@ -13,16 +13,29 @@ export interface Database {
   close(): Promise<void>;
 }
 
-export function createDatabase(connection: SqlConnection): Database {
+/**
+ * Lends the connection for as long as `work` runs. When one branch of a `Promise.all` fails, the
+ * others would otherwise go on writing after the rollback.
+ */
+async function lend<T>(connection: SqlConnection, work: Work<T>): Promise<T> {
+  let hasEnded = false;
   const db = drizzle(async (statement, params, method) => {
+    if (hasEnded) throw new Error('This statement came after its work had ended');
     const rows = await connection.run(statement, params);
     return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
   });
-  const enqueue = createQueue();
+  try {
+    return await work(db);
+  } finally {
+    hasEnded = true;
+  }
+}
 
+export function createDatabase(connection: SqlConnection): Database {
+  const enqueue = createQueue();
   return {
-    read: (work) => enqueue(() => work(db)),
-    transact: (work) => enqueue(() => transaction(connection, async () => work(db))),
+    read: (work) => enqueue(() => lend(connection, work)),
+    transact: (work) => enqueue(() => transaction(connection, () => lend(connection, work))),
     close: () => enqueue(() => connection.close()),
   };
 }

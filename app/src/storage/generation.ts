@@ -30,11 +30,16 @@ export async function listGenerations(ports: StoragePorts): Promise<string[]> {
   return (await ports.files.list(vaultFolder(ports))).filter(isUuid);
 }
 
+/** An empty folder is a generation that opens as an empty diary. */
+export function makeGeneration(ports: StoragePorts, generation: string): Promise<void> {
+  return ports.files.makeFolder(pathsOf(ports, generation).folder);
+}
+
 /** Opens the generation that the keys name, creating and migrating it as needed. */
 export async function openGeneration(ports: StoragePorts, keys: VaultKeys): Promise<Diary> {
   const { files, sql, crypto } = ports;
   const paths = pathsOf(ports, keys.generation);
-  await files.makeFolder(paths.folder);
+  await makeGeneration(ports, keys.generation);
   const connection = await sql.open(paths.database, keys.databaseKey);
   try {
     // The folder of sealed files is made last. A blank database beside it was lost, and isn't new.

@@ -23,6 +23,7 @@ export const entries = sqliteTable('entries', {
   sleepMinutes: integer(),
   /** Set while the night may still be incomplete in the health store. */
   sleepPending: integer({ mode: 'boolean' }).notNull().default(false),
+  filledInOn: text(),
   createdAt: text().notNull(),
   updatedAt: text().notNull(),
 });

@@ -40,6 +40,7 @@ export function createSealedFiles(
       const sealed = await files.read(`${folder}/${name}`);
       const plain =
         sealed[0] === FORMAT &&
+        sealed.length > BODY_START &&
         (await crypto.decrypt({
           key,
           nonce: sealed.subarray(1, BODY_START),

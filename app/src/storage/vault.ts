@@ -1,8 +1,14 @@
 import type { Diary } from './diary';
-import { listGenerations, openGeneration, removeGeneration, type StoragePorts } from './generation';
+import {
+  listGenerations,
+  makeGeneration,
+  openGeneration,
+  removeGeneration,
+  type StoragePorts,
+} from './generation';
 import { createQueue } from './queue';
 import { VaultError } from './vault-error';
-import { freshKeys, readKeys, writeKeys } from './vault-keys';
+import { freshKeys, readKeys, writeKeys, type VaultKeys } from './vault-keys';
 
 /** Opens the diary, or starts an empty one on a phone that has none. Rejects with a `VaultError`. */
 export async function openVault(ports: StoragePorts): Promise<Diary> {
@@ -11,25 +17,24 @@ export async function openVault(ports: StoragePorts): Promise<Diary> {
       readKeys(ports.keychain),
       listGenerations(ports),
     ]);
-    if (generations.length === 0) {
-      // The key goes first: a kill in between then leaves nothing that looks like a lost diary.
-      const keys = freshKeys(ports.crypto);
-      await writeKeys(ports.keychain, keys);
-      return await openGeneration(ports, keys);
+    const keys = stored ?? freshKeys(ports.crypto);
+    if (generations.length > 0 && !generations.includes(keys.generation)) {
+      throw new VaultError('missing-key');
     }
-    if (!stored || !generations.includes(stored.generation)) throw new VaultError('missing-key');
-    const diary = await openGeneration(ports, stored);
-    if (generations.length > 1) await removeAllBut(ports, stored.generation);
+    // The key goes first: a kill in between then leaves nothing that looks like a lost diary.
+    if (!stored) await writeKeys(ports.keychain, keys);
+    const diary = await openGeneration(ports, keys);
+    if (generations.length > 1) await removeAllBut(ports, keys.generation);
     return diary;
   } catch (error) {
-    throw error instanceof VaultError ? error : new VaultError('unreadable', error);
+    throw VaultError.from(error);
   }
 }
 
 /** An empty diary beside the current one, which it replaces on `commit`. */
 export interface StagedDiary {
   diary: Diary;
-  /** Makes this the diary with one keychain write, then closes and removes the one it replaces. */
+  /** Makes this the diary that `openVault` opens, and closes both it and the one it replaces. */
   commit(replaced: Diary | null): Promise<void>;
   /** Removes this diary, unless it has been committed. Never rejects: the next launch tries again. */
   abandon(): Promise<void>;
@@ -44,29 +49,46 @@ export async function stageDiary(ports: StoragePorts): Promise<StagedDiary> {
   });
   // An abandon that overtook a commit would remove the diary that the keychain is about to name.
   const inTurn = createQueue();
-  const isCommitted = async () => (await ports.keychain.read())?.includes(keys.generation) ?? false;
+  let state: 'staged' | 'committed' | 'abandoned' = 'staged';
 
   return {
     diary,
     commit: (replaced) =>
       inTurn(async () => {
-        // Rejects once this diary is closed, so the keychain never names an abandoned one.
-        await diary.read((db) => db.run('SELECT 1'));
-        await writeKeys(ports.keychain, keys).catch(async (error: unknown) => {
-          // The keychain decides which diary opens next time, whatever the write reported.
-          if (!(await isCommitted())) throw error;
-        });
-        await replaced?.close().catch(() => {});
-        await removeAllBut(ports, keys.generation);
+        if (state !== 'staged') throw new Error(`This diary is already ${state}`);
+        await switchKeys(ports, keys);
+        state = 'committed';
+        await Promise.allSettled([diary.close(), replaced?.close()]);
       }),
     abandon: () =>
       inTurn(async () => {
-        // While the keychain can't be read, this may be the only diary there is.
-        if (await isCommitted().catch(() => true)) return;
+        if (state !== 'staged') return;
+        state = 'abandoned';
         await diary.close().catch(() => {});
-        await remove();
+        // While the keychain can't be read, this may be the diary that it names.
+        if (!(await isCurrent(ports, keys).catch(() => true))) await remove();
       }),
   };
+}
+
+/** Overwrites the keys, then removes their files. It needs next to no free space. */
+export async function eraseVault(ports: StoragePorts, current: Diary | null): Promise<void> {
+  const keys = freshKeys(ports.crypto);
+  await makeGeneration(ports, keys.generation);
+  await switchKeys(ports, keys);
+  await current?.close().catch(() => {});
+  await removeAllBut(ports, keys.generation);
+}
+
+async function isCurrent({ keychain }: StoragePorts, keys: VaultKeys): Promise<boolean> {
+  return (await readKeys(keychain))?.generation === keys.generation;
+}
+
+/** The one write that replaces a diary. What the keychain holds counts, whatever it reported. */
+function switchKeys(ports: StoragePorts, keys: VaultKeys): Promise<void> {
+  return writeKeys(ports.keychain, keys).catch(async (error: unknown) => {
+    if (!(await isCurrent(ports, keys))) throw error;
+  });
 }
 
 /** The others have lost their keys. What can't be removed now is tried again at the next launch. */

@@ -5,7 +5,7 @@ import { uint32, uint32At } from './bytes';
 import type { FrameReader, FrameWriter } from './frames';
 import { fileCount, recordSchema, type Item } from './records';
 
-const JSON_LIMIT = 8 * 1024 * 1024;
+const JSON_LIMIT = 1024 * 1024;
 const FILE_LIMIT = 64 * 1024 * 1024;
 
 const unfit = () => new Problem('One of your records doesn’t fit a backup, so none was made.');

@@ -3,7 +3,6 @@ import type { FileReader, FileWriter } from '@/ports/files';
 import { BackupError } from './backup-error';
 import { uint32 } from './bytes';
 import type { FrameKey } from './header';
-import { started } from './overlap';
 
 const FRAME_BYTES = 1024 * 1024;
 const TAG_BYTES = 16;
@@ -17,21 +16,19 @@ function nonceOf(index: number, isLast: boolean): Uint8Array {
 
 export type FrameWriter = ReturnType<typeof writeFrames>;
 
-/** Encrypts a stream of any length, holding two frames at most. */
+/** Encrypts the stream that follows the header, holding one frame at a time. */
 export function writeFrames(crypto: Crypto, file: FileWriter, key: FrameKey) {
   const frame = new Uint8Array(FRAME_BYTES);
   let filled = 0;
   let index = 0;
   let size = key.associated.length;
-  let writing = started(file.write(key.associated));
 
   async function flush(isLast: boolean) {
     const nonce = nonceOf(index++, isLast);
     const sealed = await crypto.encrypt({ ...key, nonce, data: frame.subarray(0, filled) });
     filled = 0;
     size += sealed.length;
-    await writing;
-    writing = started(file.write(sealed));
+    await file.write(sealed);
   }
 
   return {
@@ -47,12 +44,7 @@ export function writeFrames(crypto: Crypto, file: FileWriter, key: FrameKey) {
     /** Writes the last frame and returns the size of the file. */
     async end() {
       await flush(true);
-      await writing;
       return size;
-    },
-    async close() {
-      await Promise.allSettled([writing]);
-      await file.close();
     },
   };
 }
@@ -61,18 +53,15 @@ export type FrameReader = ReturnType<typeof readFrames>;
 
 /** Decrypts the stream that follows the header. It hands out no byte that isn't verified. */
 export function readFrames(crypto: Crypto, file: FileReader, key: FrameKey) {
-  const readAhead = () => started(file.read(FRAME_BYTES + TAG_BYTES));
   let unread = file.size - key.associated.length;
-  let reading = unread > 0 ? readAhead() : null;
   let frame: Uint8Array = new Uint8Array();
   let index = 0;
 
   async function nextFrame() {
-    const data = await reading;
-    if (!data || data.length <= TAG_BYTES) throw new BackupError('damaged');
+    const data = await file.read(FRAME_BYTES + TAG_BYTES);
+    if (data.length <= TAG_BYTES) throw new BackupError('damaged');
     unread -= data.length;
-    reading = unread > 0 ? readAhead() : null;
-    const plain = await crypto.decrypt({ ...key, nonce: nonceOf(index++, !reading), data });
+    const plain = await crypto.decrypt({ ...key, nonce: nonceOf(index++, unread === 0), data });
     if (!plain) throw new BackupError('damaged');
     return plain;
   }
@@ -98,9 +87,7 @@ export function readFrames(crypto: Crypto, file: FileReader, key: FrameKey) {
       }
       return bytes;
     },
-    isAtEnd: () => !reading && frame.length === 0,
+    isAtEnd: () => unread === 0 && frame.length === 0,
     shareRead: () => 1 - unread / file.size,
-    /** Waits for the read that is under way, so that the file can be closed. */
-    settle: () => Promise.allSettled([reading]),
   };
 }

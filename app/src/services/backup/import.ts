@@ -1,7 +1,7 @@
 import type { DiaryContents } from '@/domain/backup';
 import type { Device } from '@/ports/device';
 import type { FileReader } from '@/ports/files';
-import { countContents, insertRows, noRows, type Rows } from '@/storage/queries/backup';
+import { countContents, insertRows, noRows } from '@/storage/queries/backup';
 import { stageDiary, type StagedDiary } from '@/storage/vault';
 import type { Session } from '../session';
 import { BackupError } from './backup-error';
@@ -9,7 +9,6 @@ import { readItem, readJson } from './blocks';
 import { readFrames, type FrameReader } from './frames';
 import { readHeader, unlockHeader } from './header';
 import { createCheckpoint, requireSpace, type Job } from './job';
-import { overlap } from './overlap';
 import { manifestSchema, type Manifest } from './records';
 import { unpack } from './unpack';
 
@@ -29,24 +28,14 @@ function breaksConstraint(error: unknown): boolean {
 
 async function fill(session: Session, stream: FrameReader, job: Job) {
   const checkpoint = createCheckpoint(job);
-  await session.diary.write([], async (db) => {
-    let batch = noRows();
-    let records = 0;
-    await overlap<(batch: Rows) => void>(
-      async (add) => {
-        while (!stream.isAtEnd()) await add(unpack(session, await readItem(stream)));
-      },
-      async (addRows) => {
-        addRows(batch);
-        if (++records % RECORDS_PER_BATCH === 0) {
-          await insertRows(db, batch);
-          batch = noRows();
-        }
-        await checkpoint(stream.shareRead());
-      },
-    );
-    await insertRows(db, batch);
-  });
+  while (!stream.isAtEnd()) {
+    const batch = noRows();
+    for (let count = 0; count < RECORDS_PER_BATCH && !stream.isAtEnd(); count++) {
+      await unpack(session, await readItem(stream), batch);
+      await checkpoint(stream.shareRead());
+    }
+    await session.diary.write([], (db) => insertRows(db, batch));
+  }
   await checkpoint(1);
 }
 
@@ -78,7 +67,6 @@ export function openBackup(device: Device, uri: string, password: string, job: J
     const header = await readHeader(device.crypto, file);
     await requireSpace(device.files, file.size);
     const key = await unlockHeader(device.crypto, header, password);
-    const stream = readFrames(device.crypto, file, key);
-    return stage(device, stream, job).finally(stream.settle);
+    return stage(device, readFrames(device.crypto, file, key), job);
   });
 }

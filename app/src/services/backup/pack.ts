@@ -11,7 +11,7 @@ export type LeftOut =
   { kind: 'photo'; date: Day; angle: Angle } | { kind: 'pdf'; from: Day; to: Day };
 
 export interface PackedItem extends Item {
-  leftOut?: LeftOut[];
+  leftOut: LeftOut[];
 }
 
 const tryRead = (sealed: SealedFiles, name: string) => sealed.read(name).catch(() => null);

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { instantSchema } from '@/domain/day';
 import { disclosureSchema } from '@/domain/disclosure';
-import { entryInputSchema } from '@/domain/draft';
 import { entrySchema } from '@/domain/entry';
 import { periodSchema } from '@/domain/period';
 import { ANGLES, shotSchema } from '@/domain/photo';
@@ -34,7 +33,9 @@ export const recordSchema = z.discriminatedUnion('type', [
   kind('report', savedReportSchema.omit({ pdfPath: true }).extend({ hasPdf: z.boolean() })),
   kind(
     'draft',
-    entryInputSchema.extend({ score: scoreSchema.nullable(), note: z.string(), photos }),
+    entrySchema
+      .pick({ date: true, tags: true, productIds: true })
+      .extend({ score: scoreSchema.nullable(), note: z.string(), photos }),
   ),
   kind('day', entrySchema.extend({ photos })),
 ]);

@@ -5,11 +5,8 @@ import { thumbnailOf } from '@/storage/sealed-files';
 import type { Session } from '../session';
 import type { Item } from './records';
 
-/** Seals an item's files under new, random names. Returns the step that adds its rows to a batch. */
-export async function unpack(
-  { device, diary }: Session,
-  { record: { type, data }, files }: Item,
-): Promise<(batch: Rows) => void> {
+/** Seals an item's files under new, random names, and adds its rows to `batch`. */
+export async function unpack({ device, diary }: Session, { record, files }: Item, batch: Rows) {
   async function seal([file, thumbnail]: Uint8Array[]) {
     const name = newId(device.crypto);
     if (file) await diary.files.write(name, file);
@@ -17,6 +14,7 @@ export async function unpack(
     return name;
   }
 
+  const { type, data } = record;
   const photos: Shot[] = [];
   for (const [index, shot] of ('photos' in data ? data.photos : []).entries()) {
     photos.push({ ...shot, filePath: await seal(files.slice(2 * index)) });
@@ -24,24 +22,25 @@ export async function unpack(
 
   switch (type) {
     case 'product':
-      return (batch) => batch.products.push(data);
+      batch.products.push(data);
+      break;
     case 'reminder':
-      return (batch) => batch.reminders.push({ ...data, notificationIds: [] });
+      batch.reminders.push({ ...data, notificationIds: [] });
+      break;
     case 'period':
-      return (batch) => batch.periods.push(data);
+      batch.periods.push(data);
+      break;
     case 'disclosure':
-      return (batch) => batch.disclosures.push(data);
-    case 'report': {
-      const { hasPdf, ...report } = data;
-      const pdfPath = hasPdf ? await seal(files) : null;
-      return (batch) => batch.reports.push({ ...report, pdfPath });
-    }
+      batch.disclosures.push(data);
+      break;
+    case 'report':
+      batch.reports.push({ ...data, pdfPath: data.hasPdf ? await seal(files) : null });
+      break;
     case 'draft':
-      return (batch) => batch.drafts.push({ ...data, photos });
+      batch.drafts.push({ ...data, photos });
+      break;
     case 'day':
-      return (batch) => {
-        batch.entries.push(data);
-        batch.photos.push(...photos.map((shot) => ({ ...shot, entryId: data.id })));
-      };
+      batch.entries.push(data);
+      batch.photos.push(...photos.map((shot) => ({ ...shot, entryId: data.id })));
   }
 }

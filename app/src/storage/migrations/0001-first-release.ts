@@ -11,6 +11,7 @@ export const firstRelease = [
     uvIndex REAL,
     sleepMinutes INTEGER,
     sleepPending INTEGER NOT NULL DEFAULT 0,
+    filledInOn TEXT,
     createdAt TEXT NOT NULL,
     updatedAt TEXT NOT NULL
   )`,
@@ -70,6 +71,8 @@ export const firstRelease = [
   `CREATE TABLE settings (name TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL)`,
   `CREATE TABLE looseFiles (name TEXT PRIMARY KEY NOT NULL)`,
   `CREATE TRIGGER photo_deleted AFTER DELETE ON photos
+    BEGIN INSERT INTO looseFiles VALUES (old.filePath) ON CONFLICT DO NOTHING; END`,
+  `CREATE TRIGGER photo_replaced AFTER UPDATE OF filePath ON photos
     BEGIN INSERT INTO looseFiles VALUES (old.filePath) ON CONFLICT DO NOTHING; END`,
   `CREATE TRIGGER report_deleted AFTER DELETE ON reports WHEN old.pdfPath IS NOT NULL
     BEGIN INSERT INTO looseFiles VALUES (old.pdfPath) ON CONFLICT DO NOTHING; END`,

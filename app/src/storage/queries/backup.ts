@@ -1,4 +1,4 @@
-import { and, asc, countDistinct, gt, inArray, isNull, max, min } from 'drizzle-orm';
+import { and, asc, countDistinct, eq, gt, inArray, isNotNull, isNull, max, min } from 'drizzle-orm';
 import type { DiaryContents } from '@/domain/backup';
 import type { Day } from '@/domain/day';
 import type { Disclosure } from '@/domain/disclosure';
@@ -51,20 +51,18 @@ export async function readAllButDays(db: Db): Promise<Omit<Rows, 'entries' | 'ph
 
 export async function insertRows(db: Db, rows: Rows): Promise<void> {
   const drafts = rows.drafts.map((form) => ({ date: form.date, form }));
+  const drafted = rows.drafts.flatMap((form) =>
+    form.photos.map((shot) => ({ name: shot.filePath })),
+  );
   await insertAll(db, products, rows.products);
   await insertAll(db, table.reminders, rows.reminders);
   await insertAll(db, table.periods, rows.periods);
   await insertAll(db, table.disclosures, rows.disclosures);
   await insertAll(db, table.reports, rows.reports);
   await insertAll(db, table.drafts, drafts);
+  await insertAll(db, table.looseFiles, drafted);
   await insertEntries(db, rows.entries);
   await insertAll(db, photos, rows.photos);
-}
-
-/** Oldest first. */
-export async function listAllDates(db: Db): Promise<Day[]> {
-  const rows = await db.select({ date: entries.date }).from(entries).orderBy(asc(entries.date));
-  return rows.map(({ date }) => date);
 }
 
 /** The first `size` logged days after `date`. */
@@ -106,4 +104,15 @@ export async function countDaysLoggedSince(db: Db, moment: string | null): Promi
   if (!moment) return db.$count(entries);
   // The test on `updatedAt` lets SQLite use its index.
   return db.$count(entries, and(gt(entries.updatedAt, moment), gt(entries.createdAt, moment)));
+}
+
+/** Whether a reminder or an opened product calls for notifications. */
+export async function hasAlerts(db: Db): Promise<boolean> {
+  const expires = and(
+    isNull(products.endDate),
+    isNotNull(products.openedDate),
+    isNotNull(products.paoMonths),
+  );
+  const reminders = await db.$count(table.reminders, eq(table.reminders.enabled, true));
+  return reminders + (await db.$count(products, expires)) > 0;
 }

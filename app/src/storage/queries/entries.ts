@@ -9,7 +9,7 @@ import {
   notInArray,
   type SQL,
 } from 'drizzle-orm';
-import type { Day, DayRange } from '@/domain/day';
+import { dayOf, type Day, type DayRange } from '@/domain/day';
 import type { EntryInput } from '@/domain/draft';
 import type { LoggedDay, SkinEntry } from '@/domain/entry';
 import type { Angle, DatedPhoto } from '@/domain/photo';
@@ -69,9 +69,10 @@ export async function findEarlierPhoto(
 export async function upsertDay(db: Db, input: EntryInput, id: string, now: Date): Promise<void> {
   const { date, photos: shots, ...fields } = input;
   const changes = { ...fields, foldedNote: folded(fields.note), updatedAt: now.toISOString() };
+  const filledInOn = dayOf(now) > date ? dayOf(now) : null;
   const { entryId } = await db
     .insert(entries)
-    .values({ id, date, createdAt: changes.updatedAt, ...changes })
+    .values({ id, date, filledInOn, createdAt: changes.updatedAt, ...changes })
     .onConflictDoUpdate({ target: entries.date, set: changes })
     .returning({ entryId: entries.id })
     .get();
