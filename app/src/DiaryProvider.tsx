@@ -3,7 +3,7 @@ import { useCallback, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Uniwind } from 'uniwind';
 import { useStore } from 'zustand';
 import { useToast } from '@/components/toast';
-import { useSleepCatchUp } from '@/features/conditions/useSleepCatchUp';
+import { useConditionsCatchUp } from '@/features/conditions/useConditionsCatchUp';
 import { useScheduleSync } from '@/features/reminders/useScheduleSync';
 import { useEntitlementSync } from '@/features/subscription/useEntitlementSync';
 import { SessionContext } from '@/stores/context';
@@ -39,6 +39,6 @@ export function DiaryProvider({ opened, children }: { opened: OpenDiary; childre
 function BackgroundWork() {
   useEntitlementSync();
   useScheduleSync();
-  useSleepCatchUp();
+  useConditionsCatchUp();
   return null;
 }

@@ -17,11 +17,22 @@ export interface DialogProps {
   /** More under the text. It is drawn at the app's root, so it can't use the diary's hooks. */
   details?: ReactNode;
   actions: readonly ButtonProps[];
+  /** For two short answers of equal standing. */
+  sideBySide?: boolean;
   onDismiss(): void;
 }
 
 /** Open for as long as it is mounted. Screens reach it through `useAsk` and `useConfirm`. */
-export function Dialog({ title, text, icon, tone, details, actions, onDismiss }: DialogProps) {
+export function Dialog({
+  title,
+  text,
+  icon,
+  tone,
+  details,
+  actions,
+  sideBySide,
+  onDismiss,
+}: DialogProps) {
   const insets = useSafeAreaInsets();
   const maxHeight = useSafeAreaFrame().height - 2 * Math.max(insets.top, insets.bottom, 16);
   return (
@@ -40,9 +51,13 @@ export function Dialog({ title, text, icon, tone, details, actions, onDismiss }:
             <HeroDialog.Description>{text}</HeroDialog.Description>
             {details}
           </ScrollView>
-          <View className="gap-2">
+          <View className={sideBySide ? 'flex-row flex-wrap gap-2' : 'gap-2'}>
             {actions.map((action) => (
-              <Button key={action.label} {...action} />
+              <Button
+                key={action.label}
+                className={sideBySide ? 'min-w-[45%] grow' : undefined}
+                {...action}
+              />
             ))}
           </View>
         </HeroDialog.Content>

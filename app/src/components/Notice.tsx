@@ -15,6 +15,7 @@ const TONES = {
 };
 
 interface NoticeProps {
+  title?: string;
   text: string;
   tone?: keyof typeof TONES;
   icon?: LucideIcon;
@@ -22,10 +23,11 @@ interface NoticeProps {
 }
 
 /** A banner within the page. */
-export function Notice({ text, tone = 'accent', icon, action }: NoticeProps) {
+export function Notice({ title, text, tone = 'accent', icon, action }: NoticeProps) {
   useEffect(() => {
-    if (tone === 'danger') AccessibilityInfo.announceForAccessibility(text);
-  }, [text, tone]);
+    if (tone === 'danger')
+      AccessibilityInfo.announceForAccessibility(title ? `${title}. ${text}` : text);
+  }, [title, text, tone]);
 
   return (
     <View
@@ -34,6 +36,11 @@ export function Notice({ text, tone = 'accent', icon, action }: NoticeProps) {
     >
       <Icon icon={icon ?? TONES[tone].icon} colour={tone} />
       <View className="flex-1 items-start">
+        {title !== undefined && (
+          <Text variant="small" className="font-semibold">
+            {title}
+          </Text>
+        )}
         <Text variant="small">{text}</Text>
         {action && (
           <Pressable

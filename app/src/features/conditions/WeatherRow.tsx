@@ -1,3 +1,39 @@
+import CloudSun from 'lucide-react-native/icons/cloud-sun';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { useConfirm } from '@/components/ask';
+import { SwitchRow } from '@/components/List';
+import type { PermissionState } from '@/ports/permission';
+import { useTurnWeatherOff, useTurnWeatherOn } from '@/stores/conditions.store';
+import { useDevice } from '@/stores/context';
+import { useSettings } from '@/stores/settings.store';
+
 export function WeatherRow() {
-  return null;
+  const { system } = useDevice();
+  const enabled = useSettings((settings) => settings.weatherEnabled);
+  const turnOn = useTurnWeatherOn();
+  const turnOff = useTurnWeatherOff();
+  const confirm = useConfirm();
+
+  async function explain(answer: PermissionState) {
+    if (answer !== 'denied') return;
+    const open = await confirm({
+      icon: MapPinOff,
+      tone: 'warning',
+      title: 'Location is off',
+      text: 'Weather needs your rough position, so it stays off. You can allow location for Skin Diary in your phone’s settings.',
+      confirm: 'Open settings',
+      cancel: 'Not now',
+    });
+    if (open) await system.openSettings();
+  }
+
+  return (
+    <SwitchRow
+      icon={CloudSun}
+      title="Weather"
+      description="Humidity and peak UV. Sends your position, rounded to about 11 km."
+      value={enabled}
+      onChange={(on) => (on ? turnOn.mutate(undefined, { onSuccess: explain }) : turnOff.mutate())}
+    />
+  );
 }

@@ -1,4 +1,5 @@
 import { AiSummaryScreen } from '@/screens/ai/AiSummary.screen';
+import { SentScreen } from '@/screens/ai/Sent.screen';
 import { parseDay } from '../links';
 import { paid } from '../paid';
 
@@ -7,4 +8,5 @@ export const aiRoutes = {
     screen: paid('ai-summary', AiSummaryScreen),
     linking: { path: 'ai-summary/:from/:to', parse: { from: parseDay, to: parseDay } },
   },
+  Sent: { screen: SentScreen, linking: 'sent' },
 };

@@ -1,0 +1,35 @@
+import { useEffect, useState } from 'react';
+import { Problem } from '@/domain/problem';
+import { useCapture } from '@/features/camera/useCapture';
+import type { Picture } from '@/ports/images';
+import { useDevice } from '@/stores/context';
+
+/** A label's picture, from the camera or the library. Its plaintext copy goes when it is let go. */
+export function useLabelPicture() {
+  const { images } = useDevice();
+  const camera = useCapture();
+  const [picked, setPicked] = useState<Picture | null>(null);
+  const [pickError, setPickError] = useState<Problem | null>(null);
+
+  useEffect(() => () => void (picked && images.discard(picked)), [images, picked]);
+
+  const picture = camera.picture ?? picked;
+  return {
+    ...camera,
+    picture,
+    error: picture ? null : (pickError ?? camera.error),
+    async pick() {
+      setPickError(null);
+      try {
+        setPicked((await images.pick(1))[0] ?? null);
+      } catch {
+        setPickError(new Problem('That photo couldn’t be opened. Try another one.'));
+      }
+    },
+    retake() {
+      camera.retake();
+      setPicked(null);
+      setPickError(null);
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import { View } from 'react-native';
+import { Card } from '@/components/Card';
+import { Chip, ChipGroup } from '@/components/Chip';
+import { Overview } from '@/components/Overview';
+import { Text } from '@/components/Text';
+import { disclosureSchema, type Disclosure } from '@/domain/disclosure';
+import { useSettings } from '@/stores/settings.store';
+import { CONTENTS } from './disclosure-names';
+
+type Content = Disclosure['content'];
+const KINDS = disclosureSchema.shape.content.options;
+
+interface SentOverviewProps {
+  counts: Record<Content, number>;
+  /** Without one, all are shown. */
+  shown: Content | undefined;
+  onShow(content?: Content): void;
+}
+
+export function SentOverview({ counts, shown, onShow }: SentOverviewProps) {
+  const position = useSettings(({ lastLat, lastLon }) =>
+    lastLat === null ? null : `${lastLat}, ${lastLon}`,
+  );
+  const sent = KINDS.filter((kind) => counts[kind] > 0);
+  return (
+    <View className="gap-4 pb-4">
+      <Card className="gap-4">
+        <Overview
+          items={KINDS.map((kind) => ({
+            icon: CONTENTS[kind].icon,
+            label: CONTENTS[kind].many,
+            value: String(counts[kind]),
+          }))}
+        />
+        <Text variant="small" className="text-muted">
+          Every request to the Skin Diary server is listed, whether or not it was answered. Files
+          that you share yourself are not.
+          {position && ` The last weather look-up was for ${position}.`}
+        </Text>
+      </Card>
+      {sent.length > 1 && (
+        <ChipGroup label="Show" role="radiogroup">
+          {[undefined, ...sent].map((kind) => (
+            <Chip
+              key={kind ?? 'all'}
+              role="radio"
+              label={kind ? CONTENTS[kind].many : 'All'}
+              selected={shown === kind}
+              onPress={() => onShow(kind)}
+            />
+          ))}
+        </ChipGroup>
+      )}
+    </View>
+  );
+}

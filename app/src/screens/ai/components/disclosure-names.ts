@@ -1,0 +1,17 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import Image from 'lucide-react-native/icons/image';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { Disclosure } from '@/domain/disclosure';
+
+export const FEATURE_NAMES: Record<Disclosure['feature'], string> = {
+  summary: 'AI summary',
+  label: 'Label reading',
+  'photo-analysis': 'Photo description',
+  weather: 'Weather',
+};
+
+export const CONTENTS = {
+  text: { icon: FileText, one: 'Text', many: 'Text' },
+  photo: { icon: Image, one: 'A photo', many: 'Photos' },
+  position: { icon: MapPin, one: 'A rounded position', many: 'Positions' },
+} satisfies Record<Disclosure['content'], unknown>;
