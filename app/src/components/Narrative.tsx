@@ -5,7 +5,7 @@ import Markdown, {
   type RenderFunction,
   type RenderRules,
 } from 'react-native-markdown-display';
-import { DISCLAIMER } from '@/domain/disclaimer';
+import { AI_DISCLAIMER } from '@/domain/disclaimer';
 import { Icon } from './Icon';
 import { Heading, Text } from './Text';
 
@@ -78,7 +78,7 @@ export function Narrative({ text }: { text: string }) {
           <Icon icon={Sparkles} size={14} colour="muted" />
         </View>
         <Text variant="caption" className="flex-1">
-          Written by AI, which can make mistakes. {DISCLAIMER}
+          {AI_DISCLAIMER}
         </Text>
       </View>
     </View>

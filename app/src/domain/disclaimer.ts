@@ -1,6 +1,8 @@
 export const DISCLAIMER =
   'Skin Diary is not a medical device. It shows your own records as observations, and does not diagnose or recommend treatment.';
 
+export const AI_DISCLAIMER = `Written by AI, which can make mistakes. ${DISCLAIMER}`;
+
 export const DISCLAIMER_POINTS = {
   records: {
     title: 'It keeps your record',

@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 import type { ConsentKind } from '@/domain/consent';
 import type { Disclosure } from '@/domain/disclosure';
 import { describePhoto, readLabel } from '@/services/ai';
+import { writeSummary } from '@/services/ai-summary';
 import { grantConsent, revokeConsent } from '@/services/consent';
 import type { Session } from '@/services/session';
 import { countDisclosures, listDisclosures } from '@/storage/queries/disclosures';
@@ -37,6 +38,10 @@ function useAiRun<Input, Result>(
       reset();
     },
   };
+}
+
+export function useSummaryWriting() {
+  return useAiRun(writeSummary);
 }
 
 export function usePhotoDescription() {

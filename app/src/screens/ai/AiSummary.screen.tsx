@@ -1,7 +1,37 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import CalendarSearch from 'lucide-react-native/icons/calendar-search';
+import { EmptyState } from '@/components/EmptyState';
+import { Loaded } from '@/components/Loaded';
 import type { DayRange } from '@/domain/day';
 import { Page } from '@/layouts/Page.layout';
+import { useFormat } from '@/stores/context';
+import { usePeriodReport } from '@/stores/report.store';
+import { SummaryComposer } from './components/SummaryComposer';
 
-export function AiSummaryScreen(_props: StaticScreenProps<DayRange>) {
-  return <Page title="AI summary">{null}</Page>;
+export function AiSummaryScreen({ route }: StaticScreenProps<DayRange>) {
+  const navigation = useNavigation();
+  const query = usePeriodReport(route.params);
+  const range = query.data?.range ?? route.params;
+  const header = { title: 'AI summary', subtitle: useFormat().range(range) };
+
+  // Other dates mean other notes and photos, so the choices start again.
+  if (query.data?.logged)
+    return <SummaryComposer key={header.subtitle} report={query.data} header={header} />;
+  return (
+    <Page {...header}>
+      <Loaded query={query}>
+        {() => (
+          <EmptyState
+            icon={CalendarSearch}
+            title="Nothing to summarise"
+            text="No days were logged in these dates."
+            action={{
+              label: 'Choose other dates',
+              onPress: () => navigation.navigate('Reports', undefined, { pop: true }),
+            }}
+          />
+        )}
+      </Loaded>
+    </Page>
+  );
 }

@@ -1,0 +1,56 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Droplet from 'lucide-react-native/icons/droplet';
+import Images from 'lucide-react-native/icons/images';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { ListRow, ListSection, SwitchRow } from '@/components/List';
+import { endPhotos, type Outgoing, type SummaryChoices } from '@/domain/ai-summary/outgoing';
+import { counted } from '@/domain/format';
+import type { PeriodReport } from '@/domain/report/report';
+import { useFormat } from '@/stores/context';
+import { useSettings } from '@/stores/settings.store';
+
+const NONE = 'None in these dates';
+
+interface SummarySwitchesProps {
+  report: PeriodReport;
+  notes: Outgoing['notes'];
+  choices: SummaryChoices;
+  onChoose(changes: Partial<SummaryChoices>): void;
+}
+
+export function SummarySwitches({ report, notes, choices, onChoose }: SummarySwitchesProps) {
+  const cycleEnabled = useSettings((settings) => settings.cycleEnabled);
+  const photos = endPhotos(report, useFormat());
+  const share = choices.notes && notes.sent < notes.total ? `${notes.sent} of ` : '';
+
+  /** A source with nothing to send is off, and says why. */
+  const source = (name: 'notes' | 'cycle' | 'photos', available: boolean, description: string) => ({
+    description: available ? description : NONE,
+    disabled: !available,
+    value: available && choices[name],
+    onChange: (on: boolean) => onChoose({ [name]: on }),
+  });
+
+  return (
+    <ListSection title="What to include">
+      <ListRow icon={ChartColumn} title="Figures and products" description="Always included" />
+      <SwitchRow
+        icon={NotebookPen}
+        title="Notes"
+        {...source('notes', notes.total > 0, share + counted(notes.total, 'note'))}
+      />
+      {cycleEnabled && (
+        <SwitchRow
+          icon={Droplet}
+          title="Cycle data"
+          {...source('cycle', report.cycle !== null, 'Period days and estimated phases')}
+        />
+      )}
+      <SwitchRow
+        icon={Images}
+        title={photos.length === 1 ? 'Photo' : 'First and latest photos'}
+        {...source('photos', photos.length > 0, photos.map(({ day }) => day).join(' and '))}
+      />
+    </ListSection>
+  );
+}
