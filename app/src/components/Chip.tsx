@@ -8,6 +8,8 @@ import { Text } from './Text';
 
 interface ChipProps {
   label: string;
+  /** What a screen reader says for a shortened label. */
+  spoken?: string;
   role: 'checkbox' | 'radio' | 'button';
   onPress(): void;
   selected?: boolean;
@@ -16,12 +18,20 @@ interface ChipProps {
   className?: string;
 }
 
-export function Chip({ label, role, onPress, selected = false, icon, className }: ChipProps) {
+export function Chip({
+  label,
+  spoken,
+  role,
+  onPress,
+  selected = false,
+  icon,
+  className,
+}: ChipProps) {
   const glyph = icon && selected && role === 'checkbox' ? Check : icon;
   return (
     <Pressable
       role={role}
-      aria-label={label}
+      aria-label={spoken ?? label}
       aria-checked={role === 'button' ? undefined : selected}
       onPress={() => onPress()}
       className={twMerge(

@@ -121,13 +121,20 @@ export function SwitchRow({
       className={PRESSABLE_ROW}
     >
       <RowBody {...row} />
-      <View aria-hidden className="pointer-events-none">
-        <Switch
-          isSelected={value}
-          isDisabled
-          className={row.disabled ? undefined : 'opacity-100 disabled:opacity-100'}
-        />
-      </View>
+      <SwitchMark value={value} disabled={row.disabled} />
     </Pressable>
+  );
+}
+
+/** Only the picture of a switch. The control around it carries the role and takes the press. */
+export function SwitchMark({ value, disabled }: { value: boolean; disabled?: boolean }) {
+  return (
+    <View aria-hidden className="pointer-events-none">
+      <Switch
+        isSelected={value}
+        isDisabled
+        className={disabled ? undefined : 'opacity-100 disabled:opacity-100'}
+      />
+    </View>
   );
 }

@@ -1,9 +1,10 @@
 import { Input } from 'heroui-native/input';
-import type { TextInputProps } from 'react-native';
+import type { Ref } from 'react';
+import type { TextInput, TextInputProps } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { Field, type FieldProps } from './Field';
 
-type TextFieldProps = FieldProps & TextInputProps;
+type TextFieldProps = FieldProps & TextInputProps & { ref?: Ref<TextInput> };
 
 export function TextField({ label, aside, hint, error, className, ...input }: TextFieldProps) {
   return (
