@@ -1,10 +1,7 @@
-import { shotSchema } from '@/domain/photo';
 import { CaptureScreen } from '@/screens/capture/Capture.screen';
 import { EntryScreen } from '@/screens/today/Entry.screen';
-import { parseDay } from '../links';
+import { parseAngle, parseDay } from '../links';
 import { paid } from '../paid';
-
-const parseAngle = (text: string) => shotSchema.shape.angle.catch('front').parse(text);
 
 export const todayRoutes = {
   Entry: { screen: EntryScreen, linking: { path: 'log/:date', parse: { date: parseDay } } },
