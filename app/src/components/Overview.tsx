@@ -4,7 +4,7 @@ import { IconWell } from './Icon';
 import { Text } from './Text';
 
 export interface OverviewItem {
-  icon: LucideIcon;
+  icon?: LucideIcon;
   value: string;
   label: string;
   caption?: string;
@@ -22,7 +22,7 @@ export function Overview({ items }: { items: readonly OverviewItem[] }) {
             className="max-w-full grow items-center border-l border-border"
           >
             <View className="min-w-20 max-w-full items-center gap-0.5">
-              <IconWell icon={icon} round />
+              {icon && <IconWell icon={icon} round />}
               <Text variant="section" className="mt-1 text-center tabular-nums">
                 {value}
               </Text>

@@ -13,10 +13,11 @@ interface SealedPhotoProps {
   label: string;
   /** Sets the width or height; the other follows at 3:4. */
   className?: string;
+  onLoad?(): void;
 }
 
 /** A photo from the vault, or a placeholder when it can't be read. */
-export function SealedPhoto({ filePath, size, label, className }: SealedPhotoProps) {
+export function SealedPhoto({ filePath, size, label, className, onLoad }: SealedPhotoProps) {
   const { data: uri, isError } = usePhotoUri(filePath, size);
   return (
     <View
@@ -33,6 +34,7 @@ export function SealedPhoto({ filePath, size, label, className }: SealedPhotoPro
           source={{ uri }}
           accessibilityLabel=""
           cachePolicy="none"
+          onLoad={onLoad}
           style={StyleSheet.absoluteFill}
         />
       )}
