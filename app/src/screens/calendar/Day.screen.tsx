@@ -1,7 +1,68 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { Loaded } from '@/components/Loaded';
+import { Swipe } from '@/components/Swipe';
 import type { Day } from '@/domain/day';
 import { Page } from '@/layouts/Page.layout';
+import { useDayDetail } from '@/stores/calendar.store';
+import { useToday } from '@/stores/clock';
+import { useFormat } from '@/stores/context';
+import { DayActions } from './components/day/DayActions';
+import { DayRecord } from './components/day/DayRecord';
+import { NoEntry } from './components/day/NoEntry';
+import { Stepper } from './components/Stepper';
+import { useAnnounce } from './hooks/useAnnounce';
+import { useDayRemoval } from './hooks/useDayRemoval';
+import { useWithBackdrop } from './hooks/useWithBackdrop';
 
-export function DayScreen(_props: StaticScreenProps<{ date: Day }>) {
-  return <Page title="Day">{null}</Page>;
+export function DayScreen({ route }: StaticScreenProps<{ date: Day }>) {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const remove = useDayRemoval();
+  const query = useWithBackdrop(useDayDetail(route.params.date));
+  // While the next day loads, the title and the buttons stay with the one that is on screen.
+  const { date = route.params.date, day, previous, next } = query.data ?? {};
+  const weekday = format.day(date, 'weekday');
+  useAnnounce(format.day(date, 'spoken'));
+
+  function step(count: -1 | 1) {
+    const target = count < 0 ? previous : next;
+    if (target) navigation.setParams({ date: target });
+  }
+
+  return (
+    <Page
+      title={format.day(date)}
+      subtitle={date === useToday() ? `Today, ${weekday}` : weekday}
+      actions={
+        <Stepper unit="logged day" hasPrevious={!!previous} hasNext={!!next} onStep={step} />
+      }
+      footer={
+        day && (
+          <DayActions
+            onEdit={() => navigation.navigate('Entry', { date })}
+            onDelete={() => remove(day)}
+          />
+        )
+      }
+    >
+      <Swipe onPrevious={() => step(-1)} onNext={() => step(1)} className="grow gap-4">
+        <Loaded query={query}>
+          {({ products, cycles }) =>
+            day ? (
+              <DayRecord day={day} products={products} cycles={cycles} />
+            ) : (
+              <NoEntry date={date} />
+            )
+          }
+        </Loaded>
+      </Swipe>
+      {previous && <ReadAhead date={previous} />}
+      {next && <ReadAhead date={next} />}
+    </Page>
+  );
+}
+
+function ReadAhead({ date }: { date: Day }) {
+  useDayDetail(date);
+  return null;
 }

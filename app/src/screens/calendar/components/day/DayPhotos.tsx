@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import { Pressable, View } from 'react-native';
+import { Text } from '@/components/Text';
+import type { Day } from '@/domain/day';
+import { ANGLE_NAMES, type Photo, type PhotoSize } from '@/domain/photo';
+import { SealedPhoto } from '@/features/photo/SealedPhoto';
+
+/** One photo fills the width and two share it. Of three, the sides stack beside the front. */
+export function DayPhotos({ date, photos }: { date: Day; photos: Photo[] }) {
+  const [lead, ...others] = photos;
+  if (!lead) return null;
+  const stacked = others.length > 1;
+
+  return (
+    <View className="flex-row gap-1 overflow-hidden rounded-3xl">
+      <View className={stacked ? 'flex-2' : 'flex-1'}>
+        <PhotoTile date={date} photo={lead} size="full" />
+      </View>
+      {others.length > 0 && (
+        <View className="flex-1 gap-1">
+          {others.map((photo) => (
+            <PhotoTile
+              key={photo.angle}
+              date={date}
+              photo={photo}
+              size={stacked ? 'thumbnail' : 'full'}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+function PhotoTile({ date, photo, size }: { date: Day; photo: Photo; size: PhotoSize }) {
+  const navigation = useNavigation();
+  const { angle, filePath } = photo;
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Open the ${angle} photo`}
+      onPress={() => navigation.navigate('Photo', { date, angle })}
+      className="grow active:opacity-80"
+    >
+      <View className="aspect-3/4" />
+      <SealedPhoto
+        filePath={filePath}
+        size={size}
+        label={`${ANGLE_NAMES[angle]} photo`}
+        className="pointer-events-none absolute inset-0 aspect-auto rounded-none"
+      />
+      <View className="absolute bottom-2.5 left-2.5 flex-row items-center gap-1.5 rounded-full bg-black/65 px-2.5 py-1">
+        <Maximize2 aria-hidden size={12} color="white" />
+        <Text
+          maxFontSizeMultiplier={1.3}
+          className="font-semibold text-[12px] leading-[16px] text-white"
+        >
+          {ANGLE_NAMES[angle]}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
