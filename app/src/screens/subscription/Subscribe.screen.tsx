@@ -1,5 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import { EmptyState } from '@/components/EmptyState';
+import { Paywall } from '@/features/subscription/Paywall';
+import { SubscriptionSection } from '@/features/subscription/SubscriptionSection';
 import { Page } from '@/layouts/Page.layout';
+import { usePaidOpen } from '@/stores/access';
 
 export function SubscribeScreen() {
-  return <Page title="Subscribe">{null}</Page>;
+  const navigation = useNavigation();
+  if (!usePaidOpen()) return <Paywall />;
+  return (
+    <Page title="Skin Diary Plus">
+      <EmptyState
+        icon={BadgeCheck}
+        title="You have Plus"
+        text="Every feature is open. You’ll find comparisons, timelapses and longer reports under Progress."
+        action={{ label: 'Done', onPress: () => navigation.goBack() }}
+      />
+      <SubscriptionSection />
+    </Page>
+  );
 }

@@ -1,0 +1,56 @@
+import Gem from 'lucide-react-native/icons/gem';
+import { View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { Heading, Text } from '@/components/Text';
+import type { PaidFeature } from '@/domain/access';
+import { PAID_FEATURES, type Pitch } from './paid-features';
+
+const GENERAL: Pitch = {
+  icon: Gem,
+  headline: 'Get more from your record',
+  text: 'See change over months, and arrive at appointments prepared.',
+};
+
+const FEATURES = Object.values(PAID_FEATURES);
+const COLUMNS = [0, 1].map((side) => FEATURES.filter((_, index) => index % 2 === side));
+
+/** The feature that the person came for, above everything that is paid. */
+export function PaywallHero({ feature }: { feature?: PaidFeature }) {
+  const { icon, headline, text } = feature ? PAID_FEATURES[feature] : GENERAL;
+  return (
+    <View className="overflow-hidden rounded-3xl bg-surface shadow-surface">
+      <View className="gap-1 overflow-hidden bg-accent p-5">
+        <View className="absolute -top-20 -right-14 size-52 rounded-full bg-accent-foreground opacity-5" />
+        <View className="absolute -top-10 -right-4 size-32 rounded-full bg-accent-foreground opacity-5" />
+        <View className="mb-2 size-11 items-center justify-center rounded-2xl bg-accent-foreground">
+          <Icon icon={icon} size={22} colour="accent" />
+        </View>
+        <Heading maxFontSizeMultiplier={1.4} className="font-bold text-2xl text-accent-foreground">
+          {headline}
+        </Heading>
+        <Text variant="small" className="text-accent-foreground">
+          {text}
+        </Text>
+      </View>
+      <View className="gap-3 p-5">
+        <Text variant="overline">Included in Plus</Text>
+        <View className="flex-row flex-wrap gap-3">
+          {COLUMNS.map((column, side) => (
+            <View key={side} className="max-w-full grow gap-3">
+              {column.map((item) => (
+                <View key={item.name} className="flex-row items-center gap-2">
+                  <View>
+                    <Icon icon={item.icon} size={18} colour="accent" />
+                  </View>
+                  <Text variant="small" className="shrink font-medium">
+                    {item.name}
+                  </Text>
+                </View>
+              ))}
+            </View>
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import {
+  loadPlans,
+  manageSubscription,
+  purchasePlan,
+  restorePurchases,
+} from '@/services/subscription';
+import { useAction, useDiaryQuery } from './query';
+
+/** Asked afresh for each paywall, since a purchase uses up the trial. */
+export function usePlans() {
+  return useDiaryQuery({ key: ['plans'], reads: [], load: loadPlans, gcTime: 0 });
+}
+
+export function usePurchase() {
+  return useAction(purchasePlan, { inlineError: true });
+}
+
+export function useRestorePurchases() {
+  return useAction(restorePurchases);
+}
+
+export function useManageSubscription() {
+  return useAction(manageSubscription);
+}
