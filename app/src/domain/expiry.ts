@@ -1,9 +1,9 @@
 import { addMonths } from 'date-fns/addMonths';
-import { dayOf, daysBetween, momentOf, type Day } from './day';
+import { addDays, dayOf, daysBetween, momentOf, type Day } from './day';
 import { counted } from './format';
 import type { Product } from './product';
 
-export const WARNING_DAYS = 14;
+const WARNING_DAYS = 14;
 export const ALERT_TIME = '09:00';
 
 export type Pack = Pick<Product, 'openedDate' | 'paoMonths'>;
@@ -28,6 +28,18 @@ export function expiryOf({ openedDate, paoMonths }: Pack, today: Day): Expiry | 
     state: daysLeft < 0 ? 'expired' : daysLeft <= WARNING_DAYS ? 'expiring' : 'fresh',
     shareLeft: Math.min(1, Math.max(0, daysLeft / daysBetween(openedDate, date))),
   };
+}
+
+/** Of the warning and the alert on the day itself, those that are still to come. */
+export function upcomingAlerts(pack: Pack, now: Date) {
+  const expiry = expiryOf(pack, dayOf(now));
+  if (!expiry) return [];
+  return [WARNING_DAYS, 0]
+    .map((daysBefore) => {
+      const day = addDays(expiry.date, -daysBefore);
+      return { daysBefore, day, at: momentOf(day, ALERT_TIME).getTime() };
+    })
+    .filter(({ at }) => at > now.getTime());
 }
 
 export function countdownText({ daysLeft }: Expiry): string {

@@ -1,18 +1,12 @@
 import type { LocalNotification } from '@/ports/notifications';
-import { addDays, dayOf, momentOf } from './day';
 import { nextDelivery, type Repeat } from './delivery';
-import { ALERT_TIME, expiryOf, WARNING_DAYS } from './expiry';
+import { upcomingAlerts } from './expiry';
 import { counted } from './format';
 import { isInUse, type Product } from './product';
 import type { Reminder } from './reminder';
 import { allotSlots, PENDING_LIMIT, type Routine, type Slot } from './reminder-slots';
 
 const NAMES_IN_TEXT = 5;
-
-const ALERTS = [
-  { daysBefore: WARNING_DAYS, when: `in ${WARNING_DAYS} days` },
-  { daysBefore: 0, when: 'today' },
-];
 
 export interface NotificationPlan {
   notifications: LocalNotification[];
@@ -85,16 +79,17 @@ function logReminder(time: string, now: Date): LocalNotification {
 }
 
 function expiryAlerts(product: Product, routine: Routine, now: Date): LocalNotification[] {
-  const expiry = expiryOf(product, dayOf(now));
-  if (!expiry) return [];
   const name = mayBeNamed(product, routine) ? product.name : 'An item in your routine';
-  return ALERTS.map(({ daysBefore, when }): LocalNotification => ({
-    id: `expiry-${product.id}-${daysBefore}`,
-    title: `Expires ${when}`,
-    body: `${name} reaches the end of its period after opening ${when}.`,
-    channel: 'expiry',
-    target: { screen: 'product', productId: product.id },
-    at: momentOf(addDays(expiry.date, -daysBefore), ALERT_TIME).getTime(),
-    repeat: null,
-  })).filter(({ at }) => at > now.getTime());
+  return upcomingAlerts(product, now).map(({ daysBefore, at }) => {
+    const when = daysBefore === 0 ? 'today' : `in ${daysBefore} days`;
+    return {
+      id: `expiry-${product.id}-${daysBefore}`,
+      title: `Expires ${when}`,
+      body: `${name} reaches the end of its period after opening ${when}.`,
+      channel: 'expiry',
+      target: { screen: 'product', productId: product.id },
+      at,
+      repeat: null,
+    };
+  });
 }

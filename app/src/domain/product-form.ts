@@ -4,7 +4,7 @@ import type { Day } from './day';
 import { coursesOf, NAME_LIMIT, productSchema, type Product } from './product';
 import { characterCount } from './text';
 
-export const COMMON_PAO_MONTHS = [3, 6, 9, 12, 18, 24];
+export const COMMON_PAO_MONTHS = [3, 6, 12, 18, 24];
 export const EARLIEST_DATE = '1900-01-01';
 
 const line = z.string().overwrite((text) => text.replace(/\s+/g, ' ').trim());

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { addDays, timeSchema } from './day';
+import { addDays, dayOf, daysBetween, timeSchema } from './day';
+import { nextDelivery, type Repeat } from './delivery';
 import type { DayStyle, Format } from './format';
 
 /** ISO weekdays: 1 is Monday. */
@@ -38,6 +39,11 @@ export function unusedTime(times: readonly string[]): string {
   return USUAL_HOURS.map((hour) => `${hour}:00`).find((time) => !times.includes(time)) ?? '20:00';
 }
 
+/** Without a `productId`, the person has yet to choose the product. */
+export function newReminder(productId = ''): ReminderFields {
+  return { id: null, productId, times: [unusedTime([])], weekdays: WEEKDAYS, enabled: true };
+}
+
 /** The week as the locale orders it. */
 export function weekFrom(firstWeekday: number): number[] {
   return [...WEEKDAYS.slice(firstWeekday - 1), ...WEEKDAYS.slice(0, firstWeekday - 1)];
@@ -54,4 +60,16 @@ export function weekdaysText(format: Format, weekdays: readonly number[], firstW
   const chosen = weekFrom(firstWeekday).filter((weekday) => weekdays.includes(weekday));
   if (chosen.length === WEEKDAYS.length) return 'Every day';
   return chosen.map((weekday) => weekdayName(format, weekday, 'weekdayShort')).join(', ');
+}
+
+/** "Next today at 21:00". */
+export function nextReminderText(format: Format, repeats: readonly Repeat[], now: Date): string {
+  const [next] = repeats
+    .map((repeat) => ({ time: repeat.time, at: nextDelivery(repeat, now.getTime()) }))
+    .sort((one, other) => one.at - other.at);
+  if (!next) return 'None switched on';
+  const day = dayOf(new Date(next.at));
+  const when =
+    ['today', 'tomorrow'][daysBetween(dayOf(now), day)] ?? `on ${format.day(day, 'weekday')}`;
+  return `Next ${when} at ${format.time(next.time)}`;
 }

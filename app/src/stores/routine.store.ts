@@ -5,6 +5,7 @@ import { deleteCourses, saveProduct } from '@/services/products';
 import { deleteReminder, saveReminder } from '@/services/reminders';
 import { countDaysListing, countListings } from '@/storage/queries/products';
 import { readRoutine } from '@/storage/queries/reminders';
+import { listScores } from '@/storage/queries/scores';
 import { useAction, useDiaryQuery } from './query';
 
 export function useRoutine() {
@@ -21,6 +22,16 @@ export function useListings(id: string, range: DayRange) {
     key: ['listings', id, range],
     reads: ['entries'],
     load: ({ diary }) => diary.read((db) => countListings(db, id, range)),
+    keepPrevious: true,
+  });
+}
+
+/** The result carries its range, so that a chart stays whole while another range loads. */
+export function useScoresIn(range: DayRange) {
+  return useDiaryQuery({
+    key: ['scores-in', range],
+    reads: ['entries'],
+    load: async ({ diary }) => ({ range, days: await diary.read((db) => listScores(db, range)) }),
     keepPrevious: true,
   });
 }

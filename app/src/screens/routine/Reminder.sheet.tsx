@@ -1,0 +1,61 @@
+import Bell from 'lucide-react-native/icons/bell';
+import { Controller } from 'react-hook-form';
+import { Button } from '@/components/Button';
+import { ListSection, SwitchRow } from '@/components/List';
+import { ErrorNotice, Notice } from '@/components/Notice';
+import { Sheet } from '@/components/Sheet';
+import { isInUse } from '@/domain/product';
+import type { ReminderFields } from '@/domain/reminder';
+import { WONT_FIT, type Routine } from '@/domain/reminder-slots';
+import { PermissionBanner } from '@/features/reminders/PermissionBanner';
+import { ProductChoice } from './components/ProductChoice';
+import { TimesField } from './components/TimesField';
+import { WeekdaysField } from './components/WeekdaysField';
+import { useReminderForm } from './hooks/useReminderForm';
+
+interface ReminderSheetProps {
+  routine: Routine;
+  initial: ReminderFields;
+  onClose(): void;
+}
+
+export function ReminderSheet({ routine, initial, onClose }: ReminderSheetProps) {
+  const { control, ...form } = useReminderForm(routine, initial, onClose);
+  return (
+    <Sheet
+      tall
+      title={initial.id === null ? 'New reminder' : 'Edit reminder'}
+      unsaved={form.isDirty}
+      onClose={onClose}
+      footer={
+        <>
+          <ErrorNotice error={form.failure} />
+          <Button label="Save reminder" disabled={!form.fits} onPress={form.submit} />
+        </>
+      }
+    >
+      <PermissionBanner savingAsks />
+      <ProductChoice control={control} products={routine.products.filter(isInUse)} />
+      <TimesField control={control} />
+      {!form.fits && (
+        <Notice
+          tone="warning"
+          text={`${WONT_FIT} Use fewer times or days, share a time with another reminder, or switch it off.`}
+        />
+      )}
+      <WeekdaysField control={control} />
+      <ListSection nested>
+        <Controller
+          control={control}
+          name="enabled"
+          render={({ field: { value, onChange } }) => (
+            <SwitchRow icon={Bell} title="Remind me" value={value} onChange={onChange} />
+          )}
+        />
+      </ListSection>
+      {initial.id !== null && (
+        <Button label="Delete reminder" variant="danger-soft" onPress={form.remove} />
+      )}
+    </Sheet>
+  );
+}
