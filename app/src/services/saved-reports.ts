@@ -2,7 +2,7 @@ import type { DayRange } from '@/domain/day';
 import { checked } from '@/domain/problem';
 import { savedReportSchema, type SavedReport } from '@/domain/saved-report';
 import { newId } from '@/storage/ids';
-import { deleteReportRow, insertReport } from '@/storage/queries/reports';
+import { deleteReportRow, hasSummary, insertReport } from '@/storage/queries/reports';
 import type { Session } from './session';
 import { shareFile } from './share';
 
@@ -33,6 +33,12 @@ export function saveReport(
     await diary.write(['reports'], (db) => insertReport(db, report));
     return report;
   });
+}
+
+/** Keeps a short summary, unless the very same one is already kept. */
+export async function saveSummary(session: Session, range: DayRange, text: string, now: Date) {
+  if (await session.diary.read((db) => hasSummary(db, text))) return;
+  await saveReport(session, { range, kind: 'short', summaryText: text }, now);
 }
 
 export function deleteReport({ diary }: Session, id: string): Promise<void> {

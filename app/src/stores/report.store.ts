@@ -1,6 +1,12 @@
 import type { DayRange } from '@/domain/day';
 import { loadReport } from '@/services/report';
-import { deleteReport, saveReport, sharePdf, type NewReport } from '@/services/saved-reports';
+import {
+  deleteReport,
+  saveReport,
+  saveSummary,
+  sharePdf,
+  type NewReport,
+} from '@/services/saved-reports';
 import { shareText } from '@/services/share';
 import { findReport, listReports } from '@/storage/queries/reports';
 import { useAction, useDiaryQuery } from './query';
@@ -44,6 +50,12 @@ export function useSavedPdf(pdfPath: string) {
 
 export function useSaveReport() {
   return useAction((session, report: NewReport) => saveReport(session, report, new Date()));
+}
+
+export function useSaveSummary() {
+  return useAction((session, { range, text }: { range: DayRange; text: string }) =>
+    saveSummary(session, range, text, new Date()),
+  );
 }
 
 export function useDeleteReport() {

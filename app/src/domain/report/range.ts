@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { daySchema, rangeLength, type DayRange } from '../day';
+import { daySchema, lastDays, rangeLength, type Day, type DayRange } from '../day';
 
 /** The longest report, and the longest one that is free. */
 export const REPORT_DAYS = 365;
@@ -16,6 +16,14 @@ export function rangeSchema(limit = Infinity) {
     });
 }
 
+/** Fills in what a link leaves out. A report never reaches past today. */
+export function reportRangeOf(asked: Partial<DayRange> | undefined, today: Day): DayRange {
+  const to = asked?.to !== undefined && asked.to < today ? asked.to : today;
+  return { from: asked?.from ?? lastDays(FREE_REPORT_DAYS, to).from, to };
+}
+
+/** Whether the report is a paid one. One over the limit isn't: paying wouldn't open it. */
 export function isLongReport(range: DayRange): boolean {
-  return rangeLength(range) > FREE_REPORT_DAYS;
+  const length = rangeLength(range);
+  return length > FREE_REPORT_DAYS && length <= REPORT_DAYS;
 }

@@ -1,15 +1,30 @@
-import type { Day, DayRange } from '../day';
+import { rangeLength, type Day, type DayRange } from '../day';
 import { DISCLAIMER } from '../disclaimer';
 import { TAG_NAMES } from '../entry';
 import { counted, type Format } from '../format';
-import { meanChange, meanText, percentText, SCORE_SCALE, SCORES, type Score } from '../score';
+import {
+  meanChange,
+  meanText,
+  percentText,
+  SCORE_SCALE,
+  SCORES,
+  type Score,
+  type ScoreTally,
+} from '../score';
 import { listedText, type Course } from './courses';
 import type { PeriodReport } from './report';
 import type { Stretch } from './stretches';
 
+type Compared = Pick<PeriodReport, 'mean' | 'range'> & { previous: ScoreTally };
+
 const word = (score: Score) => SCORE_SCALE[score].word.toLowerCase();
 
 export const SCALE_TEXT = `Scores are self-rated, one a day: ${SCORES.map((score) => `${score} ${word(score)}`).join(', ')}. A good day is a 1 or 2.`;
+
+/** What a share of good days rests on: "4 of 10 logged days". */
+export function goodDaysBasis({ good, logged }: ScoreTally): string {
+  return logged === 0 ? 'No logged days' : `${good} of ${counted(logged, 'logged day')}`;
+}
 
 /** A day of the report, with its year only where the period spans two. */
 export function dayText(day: Day, { from, to }: DayRange, format: Format): string {
@@ -49,8 +64,10 @@ function stretchSentences({ stretches, range }: PeriodReport, format: Format): s
   ];
 }
 
-function changeSentences({ mean, length, previous }: PeriodReport): string[] {
+/** How a period's average compares with the one before it. Nothing without a logged day. */
+export function changeSentences({ mean, range, previous }: Compared): string[] {
   if (mean === null) return [];
+  const length = rangeLength(range);
   const before = length === 1 ? 'on the day before' : `in the ${length} days before`;
   const change = meanChange(previous.mean, mean);
   if (change === null) return [`Nothing was logged ${before}, so there is no comparison.`];
@@ -106,4 +123,15 @@ export function summaryText(report: PeriodReport, format: Format): string {
     .filter((lines) => lines.length > 0)
     .map((lines) => lines.join('\n'))
     .join('\n\n');
+}
+
+/** The lists and the small print of a text that `summaryText` wrote, without its title. */
+export function sectionsOf(text: string): { lead: string; items: string[] }[] {
+  return text
+    .split('\n\n')
+    .slice(1)
+    .map((block) => {
+      const [lead = '', ...items] = block.split('\n• ');
+      return { lead, items };
+    });
 }

@@ -1,6 +1,66 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Trash from 'lucide-react-native/icons/trash';
+import { useConfirm } from '@/components/ask';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { Loaded } from '@/components/Loaded';
 import { Page } from '@/layouts/Page.layout';
+import { useFormat } from '@/stores/context';
+import { useDeleteReport, useSavedReport } from '@/stores/report.store';
+import { SavedPdfPage } from './components/SavedPdfPage';
+import { SavedTextPage } from './components/SavedTextPage';
+import { kindOf } from './report-kind';
 
-export function SavedReportScreen(_props: StaticScreenProps<{ reportId: string }>) {
-  return <Page title="Report">{null}</Page>;
+export function SavedReportScreen({ route }: StaticScreenProps<{ reportId: string }>) {
+  const { reportId } = route.params;
+  const navigation = useNavigation();
+  const format = useFormat();
+  const confirm = useConfirm();
+  const query = useSavedReport(reportId);
+  const remove = useDeleteReport();
+  const report = query.data;
+
+  async function askToDelete() {
+    const sure = await confirm({
+      title: 'Delete this report?',
+      text: 'The days that it covers stay in your diary.',
+      tone: 'danger',
+      confirm: 'Delete',
+    });
+    if (sure) remove.mutate(reportId, { onSuccess: () => navigation.goBack() });
+  }
+
+  if (!report) {
+    return (
+      <Page title="Report">
+        <Loaded query={query}>
+          {() =>
+            remove.isIdle && (
+              <EmptyState
+                icon={FolderOpen}
+                title="This report isn’t here"
+                text="It may have been deleted."
+                action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+              />
+            )
+          }
+        </Loaded>
+      </Page>
+    );
+  }
+
+  const range = { from: report.fromDate, to: report.toDate };
+  const header = {
+    title: kindOf(report).name,
+    subtitle: format.range(range),
+    actions: (
+      <IconButton icon={Trash} label="Delete report" colour="danger" onPress={askToDelete} />
+    ),
+  };
+  return report.pdfPath === null ? (
+    <SavedTextPage {...header} report={report} />
+  ) : (
+    <SavedPdfPage {...header} range={range} pdfPath={report.pdfPath} />
+  );
 }

@@ -1,4 +1,4 @@
-import { desc, eq, getTableColumns } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNull } from 'drizzle-orm';
 import type { SavedReport } from '@/domain/saved-report';
 import type { Db } from '../database';
 import { reports } from '../schema';
@@ -23,6 +23,12 @@ export async function listReports(db: Db): Promise<Omit<SavedReport, 'summaryTex
 export async function findReport(db: Db, id: string): Promise<SavedReport | null> {
   const [report] = await visible(db, await db.select().from(reports).where(eq(reports.id, id)));
   return report ?? null;
+}
+
+export async function hasSummary(db: Db, text: string): Promise<boolean> {
+  return (
+    (await db.$count(reports, and(eq(reports.summaryText, text), isNull(reports.pdfPath)))) > 0
+  );
 }
 
 export async function insertReport(db: Db, report: SavedReport): Promise<void> {

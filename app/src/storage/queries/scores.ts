@@ -2,7 +2,7 @@ import { asc, between } from 'drizzle-orm';
 import type { DayRange } from '@/domain/day';
 import type { ScoredDay } from '@/domain/score';
 import type { Db } from '../database';
-import { entries } from '../schema';
+import { entries, photos } from '../schema';
 
 /** Oldest first. */
 export function listScores(db: Db, { from, to }: DayRange): Promise<ScoredDay[]> {
@@ -13,6 +13,6 @@ export function listScores(db: Db, { from, to }: DayRange): Promise<ScoredDay[]>
     .orderBy(asc(entries.date));
 }
 
-export async function countLoggedDays(db: Db): Promise<number> {
-  return db.$count(entries);
+export async function countRecords(db: Db) {
+  return { daysLogged: await db.$count(entries), photos: await db.$count(photos) };
 }

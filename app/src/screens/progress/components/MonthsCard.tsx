@@ -1,0 +1,45 @@
+import { View } from 'react-native';
+import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
+import { counted } from '@/domain/format';
+import type { Progress } from '@/domain/progress';
+import { meanText } from '@/domain/score';
+import { useFormat } from '@/stores/context';
+
+const POINT_HEIGHT = 18;
+
+/** Shown once there are two months to set side by side. */
+export function MonthsCard({ months }: { months: Progress['months'] }) {
+  const format = useFormat();
+  if (months.filter(({ logged }) => logged > 0).length < 2) return null;
+
+  return (
+    <Card title="Month by month" caption="Average score of the days logged. Lower is calmer.">
+      <View className="flex-row items-end">
+        {months.map(({ from, mean, logged }, index) => (
+          <View
+            key={from}
+            accessible
+            role="img"
+            aria-label={`${format.day(from, 'monthYear')}: ${mean === null ? 'nothing logged' : `average ${meanText(mean)} over ${counted(logged, 'logged day')}`}`}
+            className="flex-1 items-center"
+          >
+            <Text maxFontSizeMultiplier={1.3} className="font-bold text-[14px] leading-[20px]">
+              {meanText(mean)}
+            </Text>
+            <View
+              className={`mt-1 mb-2 w-7 rounded-lg bg-accent ${index === months.length - 1 ? '' : 'opacity-35'}`}
+              style={{ height: (mean ?? 0) * POINT_HEIGHT }}
+            />
+            <Text maxFontSizeMultiplier={1.3} className="font-medium text-[12px] leading-[16px]">
+              {format.day(from, 'monthShort')}
+            </Text>
+            <Text allowFontScaling={false} className="text-[11px] leading-[14px] text-muted">
+              {counted(logged, 'day')}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}

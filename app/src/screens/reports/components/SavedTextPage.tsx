@@ -1,0 +1,48 @@
+import Share from 'lucide-react-native/icons/share';
+import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
+import { aiShareText } from '@/domain/ai-summary/text';
+import { sectionsOf } from '@/domain/report/wording';
+import type { SavedReport } from '@/domain/saved-report';
+import { AiReport } from '@/features/ai/AiReport';
+import type { HeaderProps } from '@/layouts/Header';
+import { Page } from '@/layouts/Page.layout';
+import { useFormat } from '@/stores/context';
+import { useShareText } from '@/stores/report.store';
+import { BulletCard } from './BulletCard';
+
+export function SavedTextPage({ report, ...header }: HeaderProps & { report: SavedReport }) {
+  const format = useFormat();
+  const share = useShareText();
+  const isAi = report.kind === 'ai';
+
+  return (
+    <Page
+      {...header}
+      footer={
+        <Button
+          label="Share as text"
+          icon={Share}
+          onPress={() => share.mutate(isAi ? aiShareText(report, format) : report.summaryText)}
+        />
+      }
+    >
+      <Text variant="small" className="px-2 text-muted">
+        As saved on {format.instant(report.createdAt)}
+      </Text>
+      {isAi ? (
+        <AiReport saved={report} />
+      ) : (
+        sectionsOf(report.summaryText).map(({ lead, items }) =>
+          items.length > 0 ? (
+            <BulletCard key={lead} title={lead} items={items} />
+          ) : (
+            <Text key={lead} variant="caption" className="px-2 text-center">
+              {lead}
+            </Text>
+          ),
+        )
+      )}
+    </Page>
+  );
+}

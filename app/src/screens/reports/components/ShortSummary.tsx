@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { memo } from 'react';
+import { Card } from '@/components/Card';
+import { Disclaimer } from '@/components/Disclaimer';
+import { EmptyState } from '@/components/EmptyState';
+import type { PeriodReport } from '@/domain/report/report';
+import { observationsOf } from '@/domain/report/wording';
+import { useFormat } from '@/stores/context';
+import { BulletCard } from './BulletCard';
+import { FiguresCard } from './FiguresCard';
+import { ProductsCard } from './ProductsCard';
+import { SpreadCard, TagsCard } from './Counts';
+
+export const ShortSummary = memo(function ShortSummary({ report }: { report: PeriodReport }) {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const observations = observationsOf(report, format);
+
+  return (
+    <>
+      {report.logged === 0 ? (
+        <Card>
+          <EmptyState
+            icon={CalendarDays}
+            title={format.range(report.range)}
+            text={`${observations.join(' ')} You can fill in any past day from the calendar.`}
+            action={{
+              label: 'Open calendar',
+              onPress: () => navigation.navigate('Tabs', { screen: 'Calendar' }, { pop: true }),
+            }}
+          />
+        </Card>
+      ) : (
+        <>
+          <FiguresCard report={report} />
+          <BulletCard title="In short" items={observations} />
+          <SpreadCard report={report} />
+          <TagsCard report={report} />
+        </>
+      )}
+      {report.courses.length > 0 && <ProductsCard report={report} />}
+      <Disclaimer />
+    </>
+  );
+});

@@ -1,0 +1,17 @@
+import type { View } from 'react-native';
+import type { Day } from '@/domain/day';
+import { loadProgress, shareCard } from '@/services/progress';
+import { useAction, useDiaryQuery } from './query';
+
+export function useProgress(today: Day) {
+  return useDiaryQuery({
+    key: ['progress', today],
+    reads: ['entries'],
+    load: (session) => loadProgress(session, today),
+    keepPrevious: true,
+  });
+}
+
+export function useShareCard(today: Day) {
+  return useAction((session, card: View) => shareCard(session, card, today));
+}
