@@ -8,7 +8,8 @@ export const PENDING_LIMIT = 50;
 /** Leaves room for the nearest expiry alerts. */
 export const REMINDER_LIMIT = 44;
 
-export const WONT_FIT = `This reminder won’t fit. Your phone has room for ${REMINDER_LIMIT} repeating notifications: one for a time that is the same every day, otherwise one for each of its days.`;
+export const WONT_FIT = 'This reminder won’t fit. Use fewer times or days, or switch another off.';
+export const ROOM_RULE = `Your phone has room for ${REMINDER_LIMIT} repeating notifications. A time takes one if it has the same products every day, and otherwise one for each of its days.`;
 
 /** Everything that notifications are planned from. */
 export interface Routine<Entry = Reminder> {

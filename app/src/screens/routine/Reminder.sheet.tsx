@@ -4,9 +4,10 @@ import { Button } from '@/components/Button';
 import { ListSection, SwitchRow } from '@/components/List';
 import { ErrorNotice, Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
 import { isInUse } from '@/domain/product';
 import type { ReminderFields } from '@/domain/reminder';
-import { WONT_FIT, type Routine } from '@/domain/reminder-slots';
+import { ROOM_RULE, WONT_FIT, type Routine } from '@/domain/reminder-slots';
 import { PermissionBanner } from '@/features/reminders/PermissionBanner';
 import { ProductChoice } from './components/ProductChoice';
 import { TimesField } from './components/TimesField';
@@ -30,6 +31,7 @@ export function ReminderSheet({ routine, initial, onClose }: ReminderSheetProps)
       footer={
         <>
           <ErrorNotice error={form.failure} />
+          {!form.fits && <Notice tone="warning" text={WONT_FIT} />}
           <Button label="Save reminder" disabled={!form.fits} onPress={form.submit} />
         </>
       }
@@ -37,13 +39,8 @@ export function ReminderSheet({ routine, initial, onClose }: ReminderSheetProps)
       <PermissionBanner savingAsks />
       <ProductChoice control={control} products={routine.products.filter(isInUse)} />
       <TimesField control={control} />
-      {!form.fits && (
-        <Notice
-          tone="warning"
-          text={`${WONT_FIT} Use fewer times or days, share a time with another reminder, or switch it off.`}
-        />
-      )}
       <WeekdaysField control={control} />
+      {!form.fits && <Text variant="caption">{ROOM_RULE}</Text>}
       <ListSection nested>
         <Controller
           control={control}
