@@ -13,6 +13,7 @@ function useAiRun<Input, Result>(
   run: (session: Session, input: Input, signal: AbortSignal) => Promise<Result>,
 ) {
   const current = useRef<AbortController>(null);
+  const mounted = useRef(false);
   const { mutate, reset, data, error, isPending } = useAction(
     (session, { input, signal }: { input: Input; signal: AbortSignal }) =>
       run(session, input, signal).finally(() => {
@@ -20,14 +21,20 @@ function useAiRun<Input, Result>(
       }),
     { inlineError: true },
   );
-  useEffect(() => () => current.current?.abort(), []);
+  useEffect(() => {
+    mounted.current = true;
+    return () => {
+      mounted.current = false;
+      current.current?.abort();
+    };
+  }, []);
 
   return {
     result: data,
     error,
     running: isPending,
     start(input: Input, onDone?: (result: Result) => void) {
-      if (current.current) return;
+      if (current.current || !mounted.current) return;
       current.current = new AbortController();
       mutate({ input, signal: current.current.signal }, { onSuccess: (done) => onDone?.(done) });
     },

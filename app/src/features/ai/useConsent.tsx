@@ -37,6 +37,9 @@ const CHOICES = [
   { label: 'Allow', variant: 'tertiary', answer: true },
 ] as const;
 
+/** Keeps a double tap on the first question from answering the second. */
+const BETWEEN_QUESTIONS_MS = 400;
+
 /** When that consent was given, or `null`. */
 export function useConsentedAt(kind: ConsentKind): string | null {
   return useSettings((settings) => consentedAt(settings, kind));
@@ -60,6 +63,10 @@ export function useAskConsent() {
     );
   }
 
-  return async (kind: ConsentKind) =>
-    (await obtain('general')) && (kind === 'general' || obtain('photo'));
+  return async (kind: ConsentKind): Promise<boolean> => {
+    if (!(await obtain('general'))) return false;
+    if (kind === 'general') return true;
+    if (!given.general) await new Promise((resume) => setTimeout(resume, BETWEEN_QUESTIONS_MS));
+    return obtain('photo');
+  };
 }

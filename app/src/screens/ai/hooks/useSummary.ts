@@ -34,7 +34,9 @@ export function useSummary(report: PeriodReport) {
       start({ outgoing, onStep: setStep }, ({ id }) => {
         system.haptic('success');
         toast('Saved to your reports.');
-        navigation.dispatch(StackActions.replace('SavedReport', { reportId: id }));
+        // The target makes it replace this screen, even if a notification has opened another.
+        const target = navigation.getState()?.key;
+        navigation.dispatch({ ...StackActions.replace('SavedReport', { reportId: id }), target });
       });
     },
   };
