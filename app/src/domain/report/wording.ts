@@ -15,7 +15,7 @@ import { listedText, type Course } from './courses';
 import type { PeriodReport } from './report';
 import type { Stretch } from './stretches';
 
-type Compared = Pick<PeriodReport, 'mean' | 'range'> & { previous: ScoreTally };
+type Compared = Pick<PeriodReport, 'logged' | 'mean' | 'range'> & { previous: ScoreTally };
 
 const word = (score: Score) => SCORE_SCALE[score].word.toLowerCase();
 
@@ -65,19 +65,20 @@ function stretchSentences({ stretches, range }: PeriodReport, format: Format): s
 }
 
 /** How a period's average compares with the one before it. Nothing without a logged day. */
-export function changeSentences({ mean, range, previous }: Compared): string[] {
+export function changeSentences({ logged, mean, range, previous }: Compared): string[] {
   if (mean === null) return [];
   const length = rangeLength(range);
   const before = length === 1 ? 'on the day before' : `in the ${length} days before`;
   const change = meanChange(previous.mean, mean);
   if (change === null) return [`Nothing was logged ${before}, so there is no comparison.`];
+  if (length === 1) return [`The day before was scored ${previous.mean}.`];
 
   const relation =
     change === 0
       ? 'the same as'
       : `${meanText(Math.abs(change))} ${change < 0 ? 'lower' : 'higher'} than`;
   const basis = `${meanText(previous.mean)} over ${counted(previous.logged, 'logged day')}`;
-  return [`The average was ${relation} ${before} (${basis}).`];
+  return [`The ${logged === 1 ? 'score' : 'average'} was ${relation} ${before} (${basis}).`];
 }
 
 /** A few plain sentences that state the figures and draw no conclusion from them. */
