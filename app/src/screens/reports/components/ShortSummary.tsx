@@ -6,9 +6,9 @@ import { Disclaimer } from '@/components/Disclaimer';
 import { EmptyState } from '@/components/EmptyState';
 import type { PeriodReport } from '@/domain/report/report';
 import { observationsOf } from '@/domain/report/wording';
+import { FiguresCard } from '@/features/report/FiguresCard';
 import { useFormat } from '@/stores/context';
 import { BulletCard } from './BulletCard';
-import { FiguresCard } from './FiguresCard';
 import { ProductsCard } from './ProductsCard';
 import { SpreadCard, TagsCard } from './Counts';
 

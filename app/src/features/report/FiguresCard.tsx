@@ -10,16 +10,23 @@ import { dayText } from '@/domain/report/wording';
 import { meanText, percentText } from '@/domain/score';
 import { useFormat } from '@/stores/context';
 
+interface FiguresCardProps {
+  report: PeriodReport;
+  /** The report's dates unless given. */
+  title?: string;
+  caption?: string;
+}
+
 /** The period at a glance: coverage, average, good days and the chart. */
-export function FiguresCard({ report }: { report: PeriodReport }) {
+export function FiguresCard({ report, title, caption }: FiguresCardProps) {
   const format = useFormat();
   const { range, length, days, logged, mean, good, goodPercent, courses } = report;
   const started = courses.filter((course) => course.started);
 
   return (
     <Card
-      title={format.range(range)}
-      caption="1 is calm, 5 is very intense. Gaps are days not logged."
+      title={title ?? format.range(range)}
+      caption={caption ?? '1 is calm, 5 is very intense. Gaps are days not logged.'}
       className="gap-4"
     >
       <Overview
