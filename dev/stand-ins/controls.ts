@@ -48,6 +48,7 @@ export interface ControlState {
   sleepIntervals: SleepInterval[] | null;
 
   airplaneMode: boolean;
+  cameraFails: boolean;
   diskFull: boolean;
   keychainFails: boolean;
 }
@@ -87,6 +88,7 @@ const DEFAULTS: ControlState = {
   sleepAvailable: true,
   sleepIntervals: null,
   airplaneMode: false,
+  cameraFails: false,
   diskFull: false,
   keychainFails: false,
 };

@@ -1,4 +1,4 @@
-import { addDays, dayOf, momentOf, weekdayOf } from '@/domain/day';
+import { nextDelivery } from '@/domain/delivery';
 import type { LocalNotification, Notifications } from '@/ports/notifications';
 import type { Controls } from './controls';
 import { createFakePermission } from './permission';
@@ -8,12 +8,7 @@ export function stillPending(scheduled: LocalNotification[], now: number): Local
   return scheduled.flatMap((notification) => {
     const { at, repeat } = notification;
     if (at > now) return notification;
-    if (!repeat) return [];
-    for (let day = dayOf(new Date(now)); ; day = addDays(day, 1)) {
-      const next = momentOf(day, repeat.time).getTime();
-      const isItsDay = repeat.weekday === null || repeat.weekday === weekdayOf(day);
-      if (isItsDay && next > now) return { ...notification, at: next };
-    }
+    return repeat ? { ...notification, at: nextDelivery(repeat, now) } : [];
   });
 }
 

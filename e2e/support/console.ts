@@ -1,0 +1,28 @@
+import type { BrowserContext } from '@playwright/test';
+
+/** What libraries say only because they run on the web. */
+const NOT_OURS = [
+  /`useNativeDriver` is not supported/,
+  /props\.pointerEvents is deprecated/,
+  /"(text)?shadow\*" style props are deprecated/i,
+  // heroui-native's Button reads a `color-mix` colour, which only a phone resolves.
+  /^\[colorKit\./,
+  /Blocked aria-hidden on an element/,
+];
+
+export function watchConsole(context: BrowserContext, apiUrl: string) {
+  const allowed = [...NOT_OURS];
+  const heard = new Set<string>();
+
+  context.on('weberror', (event) => heard.add(event.error().stack || String(event.error())));
+  context.on('console', (message) => {
+    // Chromium itself logs each API call that fails, which tests arrange on purpose.
+    if (message.location().url.startsWith(apiUrl)) return;
+    if (['error', 'warning'].includes(message.type())) heard.add(message.text());
+  });
+
+  return {
+    allow: (pattern: RegExp) => void allowed.push(pattern),
+    complaints: () => [...heard].filter((text) => !allowed.some((pattern) => pattern.test(text))),
+  };
+}
