@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type ButtonProps } from './Button';
+import { useConcealed } from './concealment';
 import { IconWell, type WellTone } from './Icon';
 
 const FADE = { entering: FadeIn.duration(150), exiting: FadeOut.duration(150) };
@@ -35,6 +36,7 @@ export function Dialog({
 }: DialogProps) {
   const insets = useSafeAreaInsets();
   const maxHeight = useSafeAreaFrame().height - 2 * Math.max(insets.top, insets.bottom, 16);
+  if (useConcealed()) return null;
   return (
     <HeroDialog isOpen onOpenChange={onDismiss} className="absolute">
       <HeroDialog.Portal unstable_accessibilityContainerViewIsModal>

@@ -3,8 +3,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect } from 'react';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { explain } from '@/domain/problem';
+import { announce } from './concealment';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -25,8 +26,7 @@ interface NoticeProps {
 /** A banner within the page. */
 export function Notice({ title, text, tone = 'accent', icon, action }: NoticeProps) {
   useEffect(() => {
-    if (tone === 'danger')
-      AccessibilityInfo.announceForAccessibility(title ? `${title}. ${text}` : text);
+    if (tone === 'danger') announce(title ? `${title}. ${text}` : text);
   }, [title, text, tone]);
 
   return (

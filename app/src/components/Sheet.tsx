@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useConfirm } from './ask';
+import { concealing, useConcealed } from './concealment';
 import { IconButton } from './IconButton';
 import { Heading } from './Text';
 
@@ -24,6 +25,7 @@ export function Sheet({ title, onClose, tall, unsaved, footer, children }: Sheet
   const sheet = useRef<BottomSheetRef>(null);
   const scroller = useRef<ScrollView>(null);
   const confirm = useConfirm();
+  const concealed = useConcealed();
 
   async function close() {
     const leave =
@@ -44,14 +46,14 @@ export function Sheet({ title, onClose, tall, unsaved, footer, children }: Sheet
       initialDetentIndex={0}
       detents={[tall ? 0.94 : 'auto']}
       cornerRadius={32}
-      dismissible={!unsaved}
-      onDismissAttempt={close}
+      dismissible={!unsaved && !concealed}
+      onDismissAttempt={concealed ? undefined : close}
       onDidDismiss={() => onClose()}
       scrollableRef={scroller}
-      accessibilityOptions={{ paneTitle: title }}
+      accessibilityOptions={{ paneTitle: concealed ? '' : title }}
       style={tall ? { flex: 1 } : { flexShrink: 1 }}
       header={
-        <View className="flex-row items-center gap-3 px-5 pt-6 pb-3">
+        <View {...concealing(concealed, 'flex-row items-center gap-3 px-5 pt-6 pb-3')}>
           <Heading variant="section" maxFontSizeMultiplier={1.5} className="flex-1">
             {title}
           </Heading>
@@ -59,11 +61,14 @@ export function Sheet({ title, onClose, tall, unsaved, footer, children }: Sheet
         </View>
       }
       footer={
-        footer ? <View className="gap-2 bg-overlay px-5 pt-3 pb-4">{footer}</View> : undefined
+        footer ? (
+          <View {...concealing(concealed, 'gap-2 bg-overlay px-5 pt-3 pb-4')}>{footer}</View>
+        ) : undefined
       }
     >
       <ScrollView
         ref={scroller}
+        {...concealing(concealed)}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-4 px-5 pt-1 pb-5"

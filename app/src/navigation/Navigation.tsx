@@ -4,24 +4,32 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
+import { useConcealed } from '@/components/concealment';
 import { usePalette } from '@/components/palette';
 import { useDevice } from '@/stores/context';
+import { RecoveryStack } from './RecoveryStack';
 import { RootStack, useHasStarted } from './RootStack';
 
 const Container = createStaticNavigation(RootStack);
+const RecoveryContainer = createStaticNavigation(RecoveryStack);
 const LINKING = { enabled: true, prefixes: ['skindiary://'], config: { initialRouteName: 'Tabs' } };
 const DOCUMENT_TITLE = { enabled: false };
 
-export function Navigation() {
+function useTheme() {
+  const { background } = usePalette();
+  return useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
+}
+
+/** `startsAfresh` ignores the link that launched the app, which was meant for the replaced diary. */
+export function Navigation({ startsAfresh }: { startsAfresh: boolean }) {
   const { notifications } = useDevice();
   const navigator = useNavigationContainerRef();
   const [ready, setReady] = useState(false);
   const hasStarted = useHasStarted();
-  const { background } = usePalette();
-  const theme = useMemo(
-    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
-    [background],
-  );
+  const theme = useTheme();
 
   useEffect(() => {
     if (!ready || !hasStarted) return;
@@ -36,9 +44,18 @@ export function Navigation() {
     <Container
       ref={navigator}
       linking={LINKING}
+      initialState={
+        startsAfresh ? { routes: [{ name: hasStarted ? 'Tabs' : 'Onboarding' }] } : undefined
+      }
       theme={theme}
       documentTitle={DOCUMENT_TITLE}
       onReady={() => setReady(true)}
     />
   );
+}
+
+export function RecoveryNavigation() {
+  // Without a diary there is no lock to lift this.
+  useEffect(() => useConcealed.setState(false), []);
+  return <RecoveryContainer theme={useTheme()} documentTitle={DOCUMENT_TITLE} />;
 }

@@ -27,7 +27,8 @@ interface VaultState {
   fault: VaultFault | null;
   /** Opens the vault and clears what the last run left in the caches. Only the first call counts. */
   launch(): void;
-  retry(): Promise<void>;
+  /** Resolves with whether the diary is open now. */
+  retry(): Promise<boolean>;
   /** These two start the app afresh on the new diary. If they reject, nothing has changed. */
   restore(backup: OpenedBackup): Promise<void>;
   erase(): Promise<void>;
@@ -71,7 +72,11 @@ export function createVaultStore(device: Device) {
         launched = true;
         void Promise.allSettled([inTurn(open), device.files.clearScratch()]);
       },
-      retry: () => inTurn(async () => (get().opened ? undefined : open())),
+      retry: () =>
+        inTurn(async () => {
+          if (!get().opened) await open();
+          return get().opened !== null;
+        }),
       restore: (backup) => replaceBy(() => restoreBackup(device, backup, currentDiary())),
       erase: () => replaceBy(() => deleteAllData(device, currentDiary())),
     };

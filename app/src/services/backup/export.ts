@@ -1,4 +1,4 @@
-import { passwordSchema } from '@/domain/backup';
+import { passwordSchema, type LeftOut } from '@/domain/backup';
 import { dayOf } from '@/domain/day';
 import { checked } from '@/domain/problem';
 import type { Diary } from '@/storage/diary';
@@ -10,7 +10,7 @@ import { estimateBackupSize } from './estimate';
 import { writeFrames, type FrameWriter } from './frames';
 import { createHeader } from './header';
 import { createCheckpoint, requireSpace, type Job } from './job';
-import { packDay, packDraft, packReport, type LeftOut, type PackedItem } from './pack';
+import { packDay, packDraft, packReport, type PackedItem } from './pack';
 import { manifestSchema, type BackupRecord } from './records';
 
 export interface BackupFile {

@@ -1,14 +1,11 @@
+import type { LeftOut } from '@/domain/backup';
 import type { Day } from '@/domain/day';
 import type { Draft } from '@/domain/draft';
 import type { LoggedDay } from '@/domain/entry';
-import type { Angle, Shot } from '@/domain/photo';
+import type { Shot } from '@/domain/photo';
 import type { SavedReport } from '@/domain/saved-report';
 import { thumbnailOf, type SealedFiles } from '@/storage/sealed-files';
 import type { Item } from './records';
-
-/** A file that couldn't be read, and so isn't in the backup. */
-export type LeftOut =
-  { kind: 'photo'; date: Day; angle: Angle } | { kind: 'pdf'; from: Day; to: Day };
 
 export interface PackedItem extends Item {
   leftOut: LeftOut[];
@@ -29,7 +26,7 @@ async function packPhotos(sealed: SealedFiles, date: Day, shots: readonly Shot[]
       photos.push(shot);
       files.push(full, thumbnail ?? full);
     } else {
-      leftOut.push({ kind: 'photo', date, angle: shot.angle });
+      leftOut.push({ kind: 'photo', date });
     }
   }
   return { photos, files, leftOut };

@@ -1,11 +1,21 @@
+import type { Replaced } from '@/domain/backup';
 import type { Settings } from '@/domain/settings';
 import type { Device } from '@/ports/device';
 import type { Permission } from '@/ports/permission';
 import type { Diary } from '@/storage/diary';
-import { hasAlerts } from '@/storage/queries/backup';
+import { countContents, hasAlerts, listLoggedDates } from '@/storage/queries/backup';
 import { putSettings, readSettings } from '@/storage/queries/settings';
 import { clearTraces } from '../erase';
 import type { OpenedBackup } from './import';
+
+export async function describeReplaced(current: Diary, backup: OpenedBackup): Promise<Replaced> {
+  const kept = new Set(await backup.staged.diary.read(listLoggedDates));
+  const dates = await current.read(listLoggedDates);
+  return {
+    contents: await current.read(countContents),
+    daysLost: dates.filter((date) => !kept.has(date)).length,
+  };
+}
 
 const isGranted = async (permission: Permission) => (await permission.check()) === 'granted';
 const orOff = (check: Promise<boolean>) => check.catch(() => false);

@@ -1,0 +1,40 @@
+import PackageCheck from 'lucide-react-native/icons/package-check';
+import Share from 'lucide-react-native/icons/share';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { ErrorNotice, Notice } from '@/components/Notice';
+import { leftOutText } from '@/domain/backup';
+import { Page } from '@/layouts/Page.layout';
+import type { BackupFile } from '@/services/backup/export';
+import { useFormat } from '@/stores/context';
+import { useHandOver } from '../hooks/useHandOver';
+import { FileRow } from './FileRow';
+import { Hero } from './Hero';
+
+export function BackupReady({ backup }: { backup: BackupFile }) {
+  const format = useFormat();
+  const { share, finish, error } = useHandOver(backup);
+  const footer = (
+    <>
+      <Button label="I’ve saved it" onPress={finish} />
+      <Button label="Save or send again" variant="secondary" icon={Share} onPress={share} />
+    </>
+  );
+
+  return (
+    <Page title="Export backup" footer={footer}>
+      <ErrorNotice error={error} />
+      {backup.leftOut.length > 0 && (
+        <Notice tone="warning" text={leftOutText(backup.leftOut, format)} />
+      )}
+      <View className="grow justify-center gap-4">
+        <Hero
+          icon={PackageCheck}
+          title="Your backup is ready"
+          text="Keep it away from this phone, such as in cloud storage or on a computer."
+        />
+        <FileRow file={backup} />
+      </View>
+    </Page>
+  );
+}
