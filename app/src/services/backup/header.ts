@@ -4,6 +4,7 @@ import { BackupError } from './backup-error';
 import { startsWith, uint32, uint32At } from './bytes';
 
 const MAGIC = new TextEncoder().encode('SKINDIRY');
+const ZIP_MAGIC = Uint8Array.of(0x50, 0x4b, 3, 4);
 const VERSION = 1;
 const ITERATIONS = 200_000;
 const MAX_ITERATIONS = 2_000_000;
@@ -44,6 +45,7 @@ export async function createHeader(crypto: Crypto, password: string): Promise<Fr
 export async function readHeader(crypto: Crypto, file: FileReader): Promise<Uint8Array> {
   if (file.size === 0) throw new BackupError('empty');
   const header = await file.read(AT.end);
+  if (startsWith(header, ZIP_MAGIC)) throw new BackupError('zipped');
   const hasMagic = startsWith(MAGIC, header.subarray(0, MAGIC.length));
   // Summed with the right magic, so that a backup damaged just there is still known as one.
   const summed = Uint8Array.of(...MAGIC, ...header.subarray(MAGIC.length, AT.checksum));
