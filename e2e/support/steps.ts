@@ -4,6 +4,8 @@ import { scoreName, type Score } from '@/domain/score';
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 
+export const toggle = (page: Page, name: string) => page.getByRole('switch', { name, exact: true });
+
 export const scoreTile = (page: Page, score: Score) =>
   page.getByRole('radio', { name: scoreName(score) });
 

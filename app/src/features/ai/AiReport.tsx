@@ -1,14 +1,13 @@
 import { Card } from '@/components/Card';
 import { Loaded } from '@/components/Loaded';
 import { Narrative } from '@/components/Narrative';
-import { ScoreChart } from '@/components/ScoreChart';
 import { endPhotos } from '@/domain/ai-summary/outgoing';
 import { sourcesText } from '@/domain/ai-summary/text';
 import type { SavedReport } from '@/domain/saved-report';
+import { FiguresCard } from '@/features/report/FiguresCard';
 import { useFormat } from '@/stores/context';
 import { usePeriodReport } from '@/stores/report.store';
 import { EndPhotos } from './EndPhotos';
-import { PeriodFigures } from './PeriodFigures';
 
 /** A saved narrative under the phone's own figures, against which it can be checked. */
 export function AiReport({ saved }: { saved: SavedReport }) {
@@ -18,10 +17,11 @@ export function AiReport({ saved }: { saved: SavedReport }) {
     <Loaded query={query}>
       {(report) => (
         <>
-          <Card title="Your figures" caption="From your diary as it is now, not from the AI">
-            <PeriodFigures report={report} />
-            <ScoreChart range={report.range} days={report.days} format={format} height={70} />
-          </Card>
+          <FiguresCard
+            report={report}
+            title="Your figures"
+            caption="From your diary as it is now, not from the AI"
+          />
           <Card title="Summary" caption={`Written from ${sourcesText(saved.sources)}`}>
             <Narrative text={saved.summaryText} />
           </Card>

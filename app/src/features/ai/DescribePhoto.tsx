@@ -1,8 +1,9 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import X from 'lucide-react-native/icons/x';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { announce } from '@/components/concealment';
 import { IconButton } from '@/components/IconButton';
 import { Narrative } from '@/components/Narrative';
 import { Text } from '@/components/Text';
@@ -22,7 +23,7 @@ function Description({ photo }: { photo: DatedPhoto }) {
 
   async function describe() {
     if (!(await askConsent('photo'))) return;
-    start(photo, () => AccessibilityInfo.announceForAccessibility('The description is ready.'));
+    start(photo, () => announce('The description is ready.'));
   }
 
   if (running) {

@@ -15,10 +15,12 @@ interface FiguresCardProps {
   /** The report's dates unless given. */
   title?: string;
   caption?: string;
+  /** `false` leaves only the three figures. */
+  chart?: boolean;
 }
 
 /** The period at a glance: coverage, average, good days and the chart. */
-export function FiguresCard({ report, title, caption }: FiguresCardProps) {
+export function FiguresCard({ report, title, caption, chart = true }: FiguresCardProps) {
   const format = useFormat();
   const { range, length, days, logged, mean, good, goodPercent, courses } = report;
   const started = courses.filter((course) => course.started);
@@ -36,13 +38,15 @@ export function FiguresCard({ report, title, caption }: FiguresCardProps) {
           { value: percentText(goodPercent), label: 'Good days', caption: `${good} of ${logged}` },
         ]}
       />
-      <ScoreChart
-        range={range}
-        days={days}
-        format={format}
-        marks={started.map(({ from }) => from)}
-      />
-      {started.length > 0 && (
+      {chart && (
+        <ScoreChart
+          range={range}
+          days={days}
+          format={format}
+          marks={started.map(({ from }) => from)}
+        />
+      )}
+      {chart && started.length > 0 && (
         <View className="gap-2">
           {started.map(({ product, from }, index) => (
             <View key={product.id} className="flex-row items-center gap-2">

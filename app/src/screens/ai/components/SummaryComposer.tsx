@@ -1,6 +1,5 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { Disclaimer } from '@/components/Disclaimer';
 import { Text } from '@/components/Text';
 import type { Outgoing } from '@/domain/ai-summary/outgoing';
@@ -8,7 +7,7 @@ import { sourcesText } from '@/domain/ai-summary/text';
 import { counted } from '@/domain/format';
 import type { PeriodReport } from '@/domain/report/report';
 import { AiTrouble } from '@/features/ai/AiTrouble';
-import { PeriodFigures } from '@/features/ai/PeriodFigures';
+import { FiguresCard } from '@/features/report/FiguresCard';
 import type { HeaderProps } from '@/layouts/Header';
 import { Page } from '@/layouts/Page.layout';
 import { useOnline } from '@/stores/online';
@@ -26,9 +25,12 @@ export function SummaryComposer({ report, header }: { report: PeriodReport; head
   const { outgoing, choices, choose, create, cancel, running, step, error } = useSummary(report);
   const online = useOnline();
   const figures = (
-    <Card title="For your appointment" caption="The AI puts your record into a few plain sentences">
-      <PeriodFigures report={report} />
-    </Card>
+    <FiguresCard
+      report={report}
+      title="For your appointment"
+      caption="The AI puts your record into a few plain sentences"
+      chart={false}
+    />
   );
 
   // The keys start each page at its top, where a failure is shown.

@@ -1,8 +1,9 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect } from 'react';
-import { AccessibilityInfo, ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { Card } from '@/components/Card';
+import { announce } from '@/components/concealment';
 import { Icon } from '@/components/Icon';
 import { usePalette } from '@/components/palette';
 import { Text } from '@/components/Text';
@@ -16,7 +17,7 @@ export function SummaryProgress({ photos, step }: { photos: readonly NamedPhoto[
     ...photos.map(({ name }) => `Describing the ${name.toLowerCase()}`),
   ];
   const current = steps[step] ?? '';
-  useEffect(() => AccessibilityInfo.announceForAccessibility(current), [current]);
+  useEffect(() => announce(current), [current]);
 
   return (
     <Card title="Writing your summary…" caption="Nothing is saved until it is complete">
