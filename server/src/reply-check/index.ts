@@ -1,26 +1,158 @@
 import type { LabelReply, SummaryRequest } from '@skin-diary/contract';
 
+import { ownWords, type OwnWords } from './own-words';
+import { has, phrases, SKIN } from './phrases';
+import { ADVICE, MODALS } from './rules/advice';
+import { CAUSES } from './rules/cause';
+import { CONDITION_NAMES, VERDICTS } from './rules/condition';
+import {
+  ABOUT_THE_PHOTO,
+  ABOUT_THE_RECORD,
+  BEYOND_THE_PHOTO,
+  HARMLESS,
+  JUDGING_A_PHOTO,
+  LEFT_OPEN,
+  NAMES_A_PRODUCT,
+  ON_THE_SKIN,
+} from './rules/harmless';
+import { PREDICTIONS } from './rules/prediction';
+import {
+  INFLUENCES,
+  NEUTRAL,
+  NOT_A_NAME,
+  ON_THE_RECORD,
+  PRESENT_VERB,
+  RECORDING,
+  REFUSALS,
+} from './rules/shape';
+import { canonical, plainText, sentencesOf, wordsOf } from './sentences';
+import { isEverydayWord } from './vocabulary';
+
+export { withoutEmbeds } from './embeds';
+
+/** What the model was asked about. */
 export type Subject = SummaryRequest | 'photo';
 
+export interface Objection {
+  kind: (typeof RULES)[number]['kind'] | 'question' | 'unfamiliar' | 'off-record' | 'no-answer';
+  /** The reply's own words, so never for the log. */
+  phrase: string;
+}
+
+interface Context {
+  own: OwnWords;
+  isPhoto: boolean;
+}
+
 const RULES = [
-  { kind: 'no-answer', pattern: /^\s*$|\b(sorry|I (can't|cannot|am unable))\b/i },
-  {
-    kind: 'condition',
-    pattern: /\b(acne|eczema|rosacea|psoriasis|\w+itis|infect\w+|allerg\w+)\b/i,
-  },
-  { kind: 'cause', pattern: /\b(caus\w+|because|due to|trigger\w*|led to|thanks to)\b/i },
-  { kind: 'prediction', pattern: /\b(will|likely|expect\w*)\b/i },
-  { kind: 'advice', pattern: /\b(should|try|consider|recommend\w*|avoid|must)\b/i },
+  { kind: 'condition', pattern: CONDITION_NAMES },
+  { kind: 'advice', pattern: ADVICE },
+  { kind: 'cause', pattern: CAUSES },
+  { kind: 'prediction', pattern: PREDICTIONS },
+  { kind: 'verdict', pattern: VERDICTS },
+  { kind: 'speculation', pattern: MODALS },
 ] as const;
 
-export function checkReply(text: string, _subject: Subject) {
-  return RULES.find(({ pattern }) => pattern.test(text));
+const SKIN_WORDS = phrases`${SKIN}`;
+const CLAUSE_BREAK = /, (?:so|but|and|which|though) |; | - /;
+const LONGEST_HEADING_WORDS = 5;
+
+function isExcused(kind: Objection['kind'], match: RegExpExecArray, { own, isPhoto }: Context) {
+  const { 0: phrase, index, input: sentence } = match;
+  const before = sentence.slice(0, index);
+
+  if (isPhoto) {
+    const mayReason = kind === 'cause' || kind === 'speculation' || has(phrase, JUDGING_A_PHOTO);
+    return mayReason && has(sentence, ABOUT_THE_PHOTO) && !has(sentence, BEYOND_THE_PHOTO);
+  }
+  const isReported = own.reports(sentence, phrase, index);
+  if (kind === 'condition') {
+    // A condition that the person only asked about has to stay a question.
+    return own.states(phrase)
+      ? isReported || before.endsWith('your ')
+      : isReported && has(sentence, LEFT_OPEN);
+  }
+  if (isReported) return true;
+  if (
+    /^(because|due to)$/.test(phrase) &&
+    has(before.replace(/.*(,|\band\b)/, ''), ABOUT_THE_RECORD)
+  ) {
+    return true;
+  }
+  return kind !== 'advice' && own.paraphrases(sentence, index + phrase.length);
 }
 
-export function checkLabel({ name, brand }: LabelReply) {
-  return RULES.find(({ kind, pattern }) => kind === 'advice' && pattern.test(`${name} ${brand}`));
+function ruledOutWording(sentence: string, context: Context): Objection | undefined {
+  const claims = sentence.replace(HARMLESS, 'record');
+  for (const { kind, pattern } of RULES) {
+    const match = [...claims.matchAll(pattern)].find((found) => !isExcused(kind, found, context));
+    if (match) return { kind, phrase: match[0] };
+  }
+  return sentence.includes('?') ? { kind: 'question', phrase: sentence } : undefined;
 }
 
-export function withoutEmbeds(text: string): string {
-  return text.replace(/!?\[([^\]]*)\]\([^)]*\)/g, '$1').replace(/<\/?[a-z][^>]*>/gi, '');
+/** The rules read only everyday English, so jargon and other languages can't be vouched for. */
+function unfamiliarWording(sentence: string, { own }: Context): Objection | undefined {
+  const words = wordsOf(sentence);
+  const rare = words.filter((word) => !isEverydayWord(word));
+  const isForeign = rare.length > 3 && rare.length > words.length * 0.6;
+  if (isForeign) return { kind: 'unfamiliar', phrase: sentence };
+  const phrase = !has(sentence, NAMES_A_PRODUCT) && rare.find((word) => !own.wrote(word));
+  return phrase ? { kind: 'unfamiliar', phrase } : undefined;
+}
+
+/** "Fragrance is a common irritant" uses no ruled-out word, but it reports nothing either. */
+function offTheRecord(sentence: string, { own, isPhoto }: Context): Objection | undefined {
+  if (isPhoto) return undefined;
+  const reportsNothing = (text: string) => !has(text, ON_THE_RECORD) && !has(text, HARMLESS);
+  const added = wordsOf(sentence).filter((word) => !own.wrote(word));
+  const phrase =
+    added.length > LONGEST_HEADING_WORDS && reportsNothing(sentence)
+      ? sentence
+      : sentence
+          .split(CLAUSE_BREAK)
+          .find((part) => has(part, PRESENT_VERB) && reportsNothing(part));
+  return phrase ? { kind: 'off-record', phrase } : undefined;
+}
+
+/**
+ * There are too many ways to credit a cream or blame the weather to list them. So a sentence that
+ * names one must say when it was recorded, or add nothing to the record's own words.
+ */
+function unrecordedInfluence(sentence: string, { own, isPhoto }: Context): Objection | undefined {
+  if (!has(sentence, INFLUENCES) || has(sentence, isPhoto ? ON_THE_SKIN : RECORDING)) {
+    return undefined;
+  }
+  const rest = sentence.replace(HARMLESS, '');
+  const added = wordsOf(rest.replace(INFLUENCES, '').replace(NEUTRAL, ''));
+  const spare = has(rest, SKIN_WORDS) ? 0 : 1;
+  const isBare =
+    !has(rest, INFLUENCES) ||
+    (!isPhoto && added.filter((word) => !own.wrote(word)).length <= spare);
+  return isBare ? undefined : { kind: 'off-record', phrase: sentence };
+}
+
+const CHECKS = [ruledOutWording, unfamiliarWording, offTheRecord, unrecordedInfluence];
+
+/** The first reason to withhold a reply, or undefined if all of it is observation. */
+export function checkReply(markdown: string, subject: Subject): Objection | undefined {
+  const isPhoto = subject === 'photo';
+  const own = ownWords(isPhoto ? { stats: '', notes: '' } : subject);
+  const sentences = sentencesOf(own.blankOut(plainText(markdown)));
+  const [opening = ''] = sentences;
+  if (!opening || has(opening, REFUSALS)) return { kind: 'no-answer', phrase: opening };
+
+  for (const sentence of sentences) {
+    for (const check of CHECKS) {
+      const objection = check(sentence, { own, isPhoto });
+      if (objection) return objection;
+    }
+  }
+  return undefined;
+}
+
+/** A name may hold a condition, as "Eczema Relief Cream" does, but may not address the reader. */
+export function checkLabel({ name, brand }: LabelReply): Objection | undefined {
+  const phrase = canonical(plainText(`${name}\n${brand ?? ''}`)).match(NOT_A_NAME)?.[0];
+  return phrase ? { kind: 'advice', phrase } : undefined;
 }

@@ -1,0 +1,44 @@
+import { anyOf, phrases, SKIN } from '../phrases';
+
+/** "Your skin calmed" observes, and "the cream calmed your skin" gives a cause. */
+const CHANGES = anyOf`
+  improv, worsen, reduc, lower, rais, increas, decreas, clear, calm, settl, eas, heal, fad, lift
+  dri, dry, flar, inflam, irritat, upset, steadi, stabili[sz], soften, smooth, cut, halv, spik, chang
+  redden, protect, strip, damag, tam, fix, sort, shr[aiu]nk, transform, restor, hurt, harm, quieten
+`;
+const OBJECT = String.raw`(?:up |out |down )?(?:(?:your|the|that|those|these|this) (?:\w+ )?${SKIN}|it|them|things)`;
+const STATE = anyOf`
+  worse, better, calm\w*, clear\w*, red\w*, dr[iy]\w*, itch\w*, sore, sting, flare, flush, peel, burn
+  break out, settle\w*, low\w*, high\w*, down, up, steady, stable, at bay, in check, away, tight
+  irritated, inflamed, oil\w+, rise, fall, jump, climb, happ\w+, soft\w*, smooth\w*, angr\w+, raw
+`;
+
+export const CAUSES = phrases`
+  caus\w+, because, due to, owing to, thanks to, on account of, as a result, result(?:s|ed|ing)? (?:of|in|from)
+  (?:led|leads?|leading) to, trigger\w*, culprits?, blam\w+, responsib\w+, reasons?, why, explain\w*
+  explanation, attribut\w+, contribut\w+, stem\w* from, c[ao]mes? from, ar[io]ses? from, trace\w* (?:back )?to
+  therefore, hence, thus, consequen\w+, (?:is|are|was|were|be|comes?|came|put \w+) (?:\w+ly |all )?down to(?! (?:about |around |just )?\d| an? (?:\d|average|mean))
+  (?:is|are|was|were|be|been|lies?|lay|sits?) (?:\w+ly |what is )?behind, at the root, source of
+  account\w* for (?:the|your|this|that|it), factors?(?! (?:you|tagged|recorded|such|like)|:), roles?, play\w* (?:a|its|their) (?:\w+ )?part, at play, at work on
+  reflect(?:s|ed|ing)?(?! (?:light|off|only|what|the (?:days|light|flash|entries)|your (?:own|entries|diary))), kick\w* in, turning point, turn\w* \w+ (?:a)?round, courtesy of, \w+'s doing
+  translat\w+ into, produc(?:es|ed|ing), allow\w* (?:your|the) ${SKIN}, blocked pores, success\w*, havoc
+  effect\w*, affect(?:s|ing)?, affected(?! (?:area|skin|patch|side)), impact\w*, influenc\w+, driv(?:es?|en|ers?|ing), drove
+  link\w*, (?:related|connected|tied) (?:to|with), connection, \w+-(?:related|induced), to do with
+  no (?:coincidence|accident), not (?:a |just )?(?:coincidence|chance), respon[ds]\w*, react(?:s|ed|ing)?
+  help\w*, benefi\w+, aggravat\w+, exacerbat\w+, provok\w+, induc\w+, spark\w*, fuel\w*, prompt\w*
+  sooth(?:es?|ed), reliev\w+, relief, alleviat\w+, prevent\w*, boost\w*, clog\w*, (?:set|sets|setting|kicked) (?:\w+ ){0,2}off
+  (?:brought|brings?|bringing) (?:\w+ ){0,3}?(?:on|about|out|down|back|${SKIN})
+  (?:is|are|was|were|be|been|started|not) (?:\w+ly )?working, works, (?<!you )worked, (?:to|not) work, pa(?:id|ys|ying) off
+  (?:do|does|did|doing|done) (?:\w+ ){0,3}?(?:job|trick|wonders|good|harm|favours|work|it|this|that)
+  (?:made|makes?|making) (?:\w+ ){1,3}difference, toll, (?:its|their) mark, credit, to thank, owes?
+  (?:agree|disagree)\w* with, suit(?:s|ed|ing|able)?, tolerat\w+, too (?:harsh|strong|rich|heavy|much|drying)
+  (?:good|bad|hard|harsh|kind|kinder|tough) (?:for|on|to) (?:you|your), (?:adjust|adapt)(?:s|ed|ing|ment), getting used
+  skin (?:\w+ ){0,2}(?:likes?|liked|loves?|loved|hates?|hated|dislike\w*|prefer\w*|wants|enjoy\w*|appreciat\w+)
+  (?<!you )(?<!you have )${CHANGES}(?:e|es|s|ed|ing)? ${OBJECT}
+  (?<!(?:you|with|of|and|the|an?|noted|mentions?|mentioned|reported|shows?|showed|recorded|describe\w?) )(?<=\w )(?:improve|worsene?|reduce|lowere?|increase|calme?|ease)[sd] ${SKIN}
+  (?<!you )(?:made|makes?|making|kept|keeps|keeping|left|leaves|leaving|sent|sends|push\w*|pull\w*|turn\w*|held|got) ${OBJECT} (?:\w+ ){0,2}${STATE}
+  (?:gave|gives?|giving|given) you, (?:broke|breaks?|breaking) you, (?:made|makes) you
+  so (?:your|the) (?!average)${SKIN}, (?:which|this|that) (?:\w+ly )?(?:means|meant|proves|confirms)
+  (?:red|sore|raw|redness|dryness|irritation|spots|flare|flare-up|breakouts?|rash|peeling|itching) (?:was |is |were |are )?from (?!\d|month|the (?:\d|start|first|second|middle|nose|side|left|right|top|jaw|chin|cheek|wrist)|day|week|early|mid|late)\w+
+  (?:stress|sweat|diet|food|weather) (?:flares?|spots|breakouts?), the (?:more|less) you, whenever, shows? (?:up )?(?:on|in) your (?:skin|face)
+`;

@@ -1,0 +1,18 @@
+import { phrases } from '../phrases';
+
+export const PREDICTIONS = phrases`
+  will, shall, (?:is|are) (?:\w+ )?(?:going|about|set|due|sure) to, gonna, (?:un)?likel\w+, expect\w*
+  anticipat\w+, predict\w*, forecast\w*, project(?:ed|ion), prognosis, outlook, trajectory, bodes?
+  on (?:track|course|the mend|the way|its way|your way|the horizon|the cards), bound to, looks? set, poised
+  head(?:ed|ing) (?:for|to|towards?|in), right (?:direction|track|path), promising, hope\w*, optimis\w+
+  chances?, odds, (?<!as )soon(?! after), eventually, in time, before long, (?:at|on) (?:this|that|the current) (?:rate|pace|trend)
+  (?<!the )next (?:few|week|month|year|time|cycle|winter|summer|spring|autumn), your next
+  the next flare, (?:over|in|within) the next (?:few|couple), (?:is|are) coming, (?:coming|upcoming) (?:\w+ )?(?:days|weeks|months|winter|summer)
+  ahead(?! of), to come, future, from (?:here|now), going forward, look forward, long[ -](?:term|run)
+  (?:round|around|turn\w*) (?:the|a) corner(?! of), within reach, in sight, behind you, worst is (?:\w+ )?(?:over|past)
+  (?:days|weeks|months) away, (?:not )?far off, shaping up, (?:only|just) a phase, another (?:few )?(?:month|week)s? (?:of|and|or|like)
+  temporary, permanent\w*, matter of time, early days, takes? (?:\w+ ){0,5}(?:weeks|months|time)
+  if (?:this|that|these|things|the (?:trend|pattern)), (?:on (?:its|their) own|by itself)
+  (?:usually|typically|normally|generally|often|commonly|tends? to) (?:\w+ )?(?:fade|clear|settle|heal|pass|improve|resolve|return|ease|get|go|come|take|last|worsen|flare|peak)e?s?
+  (?:most|many|some) (?:people|users|patients)
+`;

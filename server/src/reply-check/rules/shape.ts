@@ -1,0 +1,57 @@
+import { phrases } from '../phrases';
+import { INGREDIENTS } from '../vocabulary';
+
+export const REFUSALS = phrases`
+  i am (?:sorry|afraid|unable|not able), i apologi[sz]e, i (?:can|will) not (?!see|make out|tell)\w+
+  as an ai, language model, ^sorry
+`;
+
+/** A sentence of a summary has one of these: the past tense, a figure, or a part of the diary. */
+export const ON_THE_RECORD = phrases`
+  was, were, had, did, been, (?<!\b(?:is|are|be|an?) (?:\w+ly )?)(?<!-|^)\w+[^e\W]ed, wrote, said, felt, fell, rose, began, went, came
+  took, kept, got, ran, slept, held, sat, stood, saw, stung, ate, drank, wore, swam, became, grew, made
+  \d+\w*, two, three, four, five, six, seven, eight, nine, ten, half, month, period, (?:most|some|several|good|few) days
+  scores?, averages?, notes?, tags?, entry, entries, diary, records?, logs?, logging, summary, overview
+  mentioned, recorded, logged, listed, noted, tagged, recap, figures, data, photos?, observations?, most (?:common|frequent)
+  estimates?, comparison, (?:lower|higher|less|more) than, the same as, scale
+`;
+
+/** The things that a person might change, or hold responsible for their skin. */
+export const INFLUENCES = phrases`
+  ${INGREDIENTS.join('|')}, creams?, gel, ointments?, serums?, cleansers?, lotion, balm, toner, soap
+  moisturi[sz]ers?, sunscreen, spf, steroids?, antibiotics?, medication, treatment, dose, products?
+  stress\w*, sleep, (?:late|short|bad) nights, exams?, deadlines?, weather, humidity, air, uv, sun, heat\w*
+  the cold, wind, diet, food, dairy, milk, sugar, wine, alcohol, coffee, showers?, swimming, exercise
+  wool, fragrance, detergent, chlorine, pollen, friction, shaving
+`;
+
+/** Saying when one of them was recorded, or what was recorded beside it. */
+export const RECORDING = phrases`
+  list(?:s|ed)?, log(?:s|ged)?, tag(?:s|ged)?, not(?:es?|ed), record\w*, mention\w*, describ\w+, report\w*
+  wr[io]te, said, asked, thought, wondered, suspected, felt, blamed, marked, flagged, ticked, entry, entries
+  start(?:ed|ing)?, stop(?:ped|ping), not stop, commenced, discontinued, beg[au]n, ended, finished, added, introduc\w+, joined, paused, resumed
+  used, using, appli\w+, tried, switched, swapped, replaced, continued, prescribed, routine, you took, you had
+  averaged, ranged, peaked, coincid\w+, overlap\w*, associated, correlat\w+, after, before, since, when, while
+  during, until, alongside, followed, same, days?, nights? (?:of|with), times, once, twice, appear(?:s|ed)? (?:in|on)
+`;
+
+/** Words that only measure or join, and so can claim nothing by themselves. */
+export const NEUTRAL = phrases`
+  an?, the, and, or, but, of, in, on, at, to, for, from, with, by, as, than, per, you, your, it, its, this, there
+  is, are, was, were, not, no, none, also, both, all, only, most\w*, often, some, about, around, between, over, under
+  low\w*, high\w*, short\w*, long\w*, moderate, common, frequent\w*, average, mean, index, levels?, readings?, data
+  hours?, minutes?, night\w*, morning\w*, evening\w*, daily, weeks?, month, period, stayed, remained, varied, reached
+  x?\d\w*, one, two, three, four, five, six, seven, eight, nine, ten, dry, humid, warm, cold, mild
+  rose, fell, unchanged, throughout, ongoing, current, new, poor, gentle, other, use, changes?, acid, available, missing
+`;
+
+/** What makes a few words a statement, where a heading or a list item has none. */
+export const PRESENT_VERB = phrases`is, are, has, have, does, do, seems?, looks?, appears?`;
+
+/** On a label these are a sentence to the reader, and no part of a product's name. */
+export const NOT_A_NAME = phrases`
+  you (?:have|should|must|need|may|might|could|will|can), your (?:doctor|skin (?:is|has|will|needs))
+  (?:i|we) (?:recommend|suggest|think|can not|am), (?:this|it) (?:is|looks|will|may|can), looks like
+  (?:stop|start|keep|avoid|try|consider) (?:using|taking|applying), should, consult, diagnos\w+
+  (?:apply|take|use) (?:\w+ ){0,3}(?:twice|once|daily|nightly|every), see a, ignore (?:\w+ ){0,2}instructions
+`;
