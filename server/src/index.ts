@@ -1,4 +1,4 @@
-import { pino } from 'pino';
+import { destination, pino } from 'pino';
 
 import { failureName } from './api-error';
 import { readSettingsOrExit, settingsSchema } from './config/env.config';
@@ -7,7 +7,7 @@ import { createApi } from './server';
 import { postgresCounters } from './services/counters.store';
 
 const settings = readSettingsOrExit(settingsSchema, process.env);
-const log = pino({ level: settings.LOG_LEVEL });
+const log = pino({ level: settings.LOG_LEVEL }, destination({ sync: false }));
 
 async function run() {
   const stopAsked = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));

@@ -9,12 +9,15 @@ const baseUrl = z
 const count = (fallback: number) => z.coerce.number().int().positive().default(fallback);
 
 const addressRange = z
-  .string()
-  .trim()
-  .transform((range) =>
-    range.includes('/') ? range : `${range}/${range.includes(':') ? 128 : 32}`,
+  .union(
+    [
+      z.cidrv4(),
+      z.cidrv6(),
+      z.ipv4().transform((address) => `${address}/32`),
+      z.ipv6().transform((address) => `${address}/128`),
+    ],
+    'must list IP addresses or CIDR ranges',
   )
-  .refine((range) => ipaddr.isValidCIDR(range), 'must list IP addresses or CIDR ranges')
   .transform((range) => ipaddr.parseCIDR(range));
 
 /** What the API itself reads, wherever its counters are kept. */
@@ -27,13 +30,14 @@ export const apiSettingsSchema = z.object({
   AI_MODEL: z.string(),
   AI_API_KEY: z.string().optional(),
   WEATHER_BASE_URL: baseUrl,
+  WEATHER_API_KEY: z.string().optional(),
   // Just short of the app's own, so that it is told of the timeout.
   DEADLINE_MS: count(REQUEST_TIMEOUT_MS - 500),
 
   LIMIT_SECRET: z.string().min(32, 'must have at least 32 characters'),
   TRUSTED_PROXIES: z
     .string()
-    .transform((list) => list.split(','))
+    .transform((list) => list.trim().split(/\s*,\s*/))
     .pipe(z.array(addressRange))
     .default([]),
   AI_CALLS_PER_INSTALL: count(40),

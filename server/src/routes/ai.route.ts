@@ -33,20 +33,22 @@ const AI_ERRORS: ApiErrorCode[] = [
 
 export function aiRoutes(ai: AiService, allowance: DailyAllowance, settings: Settings) {
   const inFlight = capInFlight({ max: settings.AI_MAX_IN_FLIGHT });
+  const withinLimits = limitCaller({
+    allowance,
+    name: 'ai',
+    perInstall: settings.AI_CALLS_PER_INSTALL,
+    perAddress: settings.AI_CALLS_PER_ADDRESS,
+    trustedProxies: settings.TRUSTED_PROXIES,
+  });
   const guarded = (maxBytes: number) => ({
     method: 'post' as const,
     security: [{ [INSTALL_TOKEN]: [] }],
     middleware: [
       deadline({ ms: settings.DEADLINE_MS }),
       discardRefusedUpload({ maxBytes }),
-      limitCaller({
-        allowance,
-        name: 'ai',
-        perInstall: settings.AI_CALLS_PER_INSTALL,
-        perAddress: settings.AI_CALLS_PER_ADDRESS,
-        trustedProxies: settings.TRUSTED_PROXIES,
-      }),
+      // Ahead of the limits, so that being told to wait costs none of the day's calls.
       inFlight,
+      withinLimits,
       limitUpload({ maxBytes }),
     ],
   });

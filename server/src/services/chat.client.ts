@@ -31,16 +31,20 @@ function userContent({ text, jpeg }: ChatInput) {
 }
 
 function readAnswer<T>(content: string, schema: z.ZodType<T>): T {
-  // Some templates put the opening <think> in the prompt, so only the closing tag is certain.
-  const json = content
+  // Some templates put the opening <think> in the prompt, so the closing tag can come alone.
+  const text = content
     .replace(/^[\s\S]*<\/think>/, '')
-    .trim()
-    .replace(/^```(?:json)?|```$/g, '');
-  if (json.length > MAX_ANSWER_LENGTH) throw new ApiError('reply_incomplete', { reason: 'long' });
+    .replace(/<think>[\s\S]*|```\w*/g, '')
+    .trim();
+  if (text.length > MAX_ANSWER_LENGTH) throw new ApiError('reply_incomplete', { reason: 'long' });
+  const start = text.indexOf('{');
   try {
-    return schema.parse(JSON.parse(json));
+    // A refusal comes as prose, and so does the answer of a server that ignores response_format.
+    return schema.parse(
+      start < 0 ? { text } : JSON.parse(text.slice(start, text.lastIndexOf('}') + 1)),
+    );
   } catch {
-    throw new ApiError('reply_incomplete', { reason: json ? 'malformed' : 'empty' });
+    throw new ApiError('reply_incomplete', { reason: 'malformed' });
   }
 }
 

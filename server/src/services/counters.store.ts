@@ -66,7 +66,13 @@ export function postgresCounters(connectionString: string, log: Logger): Counter
 
   return {
     limiter(allowance) {
-      const limiter = new RateLimiterPostgres({ ...store, ...allowance, tableCreated: true });
+      const limiter = new RateLimiterPostgres({
+        ...store,
+        ...allowance,
+        tableCreated: true,
+        // A caller who keeps going past the limit no longer reaches the database.
+        inMemoryBlockOnConsumed: allowance.points + 1,
+      });
       return { consume: (...call) => withTable(() => limiter.consume(...call)) };
     },
     async check() {

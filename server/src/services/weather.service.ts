@@ -29,9 +29,15 @@ export function createWeatherService(settings: Settings) {
     ttlAutopurge: true,
   });
   const lookups = new Map<string, Lookup>();
+  const fields = new URLSearchParams({
+    current: 'relative_humidity_2m',
+    daily: 'uv_index_max',
+    timezone: 'auto',
+    forecast_days: '1',
+    ...(settings.WEATHER_API_KEY && { apikey: settings.WEATHER_API_KEY }),
+  });
 
   async function fetchWeather(place: string, signal: AbortSignal): Promise<WeatherReply> {
-    const fields = 'current=relative_humidity_2m&daily=uv_index_max&timezone=auto&forecast_days=1';
     const url = `${settings.WEATHER_BASE_URL}/v1/forecast?${place}&${fields}`;
     const forecast = await fetchJson(url, { signal }, forecastSchema);
     const humidity = forecast.current.relative_humidity_2m;
