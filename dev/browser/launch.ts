@@ -4,7 +4,7 @@ import { seedDiary, type Seed } from '@skin-diary/stand-ins/seed';
 import type { Device } from '@/ports/device';
 import { putSettings } from '@/storage/queries/settings';
 import { entries, periods, products } from '@/storage/schema';
-import { openVault, stageDiary } from '@/storage/vault';
+import { eraseVault, openVault } from '@/storage/vault';
 import type { Db } from '@/storage/database';
 import { createBrowserDevice } from './device';
 import { loadControls } from './device/controls';
@@ -58,9 +58,8 @@ async function prepareDiary(device: Device, controls: Controls, options: LaunchO
   const { demo, plan, seed, heavyPhotos, erase } = options;
   if (!demo && !seed && !erase && plan !== 'paid') return undefined;
 
-  const staged = erase ? await stageDiary(device) : null;
-  await staged?.commit(null);
-  const diary = staged?.diary ?? (await openVault(device));
+  if (erase) await eraseVault(device, null);
+  const diary = await openVault(device);
   const draw = createPhotographer({ heavyPhotos });
   try {
     const { subscription } = controls.get();
