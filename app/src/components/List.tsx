@@ -1,8 +1,8 @@
-import { Switch } from 'heroui-native/switch';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { twMerge } from 'tailwind-merge';
 import { Icon, IconWell, type WellTone } from './Icon';
 import { Heading, Text } from './Text';
@@ -129,12 +129,23 @@ export function SwitchRow({
 /** Only the picture of a switch. The control around it carries the role and takes the press. */
 export function SwitchMark({ value, disabled }: { value: boolean; disabled?: boolean }) {
   return (
-    <View aria-hidden className="pointer-events-none">
-      <Switch
-        isSelected={value}
-        isDisabled
-        className={disabled ? undefined : 'opacity-100 disabled:opacity-100'}
-      />
+    <View
+      className={twMerge(
+        'h-7 w-12 rounded-full p-0.5',
+        value ? 'bg-accent' : 'bg-separator',
+        disabled && 'opacity-40',
+      )}
+    >
+      <Animated.View
+        style={{
+          transform: [{ translateX: value ? 20 : 0 }],
+          transitionProperty: 'transform',
+          transitionDuration: 150,
+          width: 24,
+        }}
+      >
+        <View className={`size-6 rounded-full ${value ? 'bg-accent-foreground' : 'bg-white'}`} />
+      </Animated.View>
     </View>
   );
 }
