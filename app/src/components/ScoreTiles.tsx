@@ -1,16 +1,24 @@
+import { memo, useState } from 'react';
 import { Pressable, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { SCORE_SCALE, scoreName, SCORES, type Score } from '@/domain/score';
 import { Text } from './Text';
+
+/** Five words side by side need a screen this many times as wide as a digit is high. */
+const WIDTH_PER_DIGIT_HEIGHT = 8.5;
 
 interface ScoreTilesProps {
   value: Score | null;
   onChange(score: Score): void;
 }
 
-/** All five show their colour until one is chosen; then only that one keeps it. */
-export function ScoreTiles({ value, onChange }: ScoreTilesProps) {
+/** All five show their colour until one is chosen. With large text they become a list. */
+export const ScoreTiles = memo(function ScoreTiles({ value, onChange }: ScoreTilesProps) {
+  const { width } = useSafeAreaFrame();
+  const [stacked, setStacked] = useState(false);
+
   return (
-    <View role="radiogroup" aria-label="Score" className="flex-row flex-wrap gap-1.5">
+    <View role="radiogroup" aria-label="Score" className={stacked ? 'gap-1.5' : 'flex-row gap-1'}>
       {SCORES.map((score) => {
         const { word, fill, ink } = SCORE_SCALE[score];
         const chosen = value === score;
@@ -23,26 +31,33 @@ export function ScoreTiles({ value, onChange }: ScoreTilesProps) {
             aria-label={scoreName(score)}
             aria-checked={chosen}
             onPress={() => onChange(score)}
-            className="grow items-center rounded-[20px] bg-surface pt-3 pb-2 active:scale-95"
+            className={`items-center rounded-[20px] bg-surface active:scale-95 ${stacked ? 'flex-row gap-4 px-5' : 'flex-1 gap-1 pt-3 pb-2'}`}
             style={filled ? { backgroundColor: fill } : undefined}
           >
-            <View className="min-w-13 items-center gap-1">
-              <Text variant="figure" style={inked}>
-                {score}
+            <Text
+              variant="figure"
+              style={inked}
+              onLayout={({ nativeEvent }) =>
+                setStacked(nativeEvent.layout.height * WIDTH_PER_DIGIT_HEIGHT > width)
+              }
+            >
+              {score}
+            </Text>
+            <View
+              className={`h-1 rounded-full ${chosen ? 'w-8' : 'w-4'} ${value === null ? 'opacity-30' : ''}`}
+              style={{ backgroundColor: filled ? ink : fill }}
+            />
+            <View className="min-h-8 shrink justify-center">
+              <Text
+                className={`font-semibold ${stacked ? 'text-sm' : 'text-center text-2xs'}`}
+                style={inked}
+              >
+                {stacked ? word : word.replace(' ', '\n')}
               </Text>
-              <View
-                className={`h-1 rounded-full ${chosen ? 'w-8' : 'w-4'} ${value === null ? 'opacity-30' : ''}`}
-                style={{ backgroundColor: filled ? ink : fill }}
-              />
-              <View className="min-h-8 justify-center">
-                <Text className="text-center font-semibold text-2xs" style={inked}>
-                  {word.replace(' ', '\n')}
-                </Text>
-              </View>
             </View>
           </Pressable>
         );
       })}
     </View>
   );
-}
+});

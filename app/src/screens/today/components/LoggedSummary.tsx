@@ -4,17 +4,14 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { TAG_ICONS } from '@/components/tag-icons';
 import { Text } from '@/components/Text';
-import { TAG_NAMES, type LoggedDay } from '@/domain/entry';
-import { ANGLE_NAMES } from '@/domain/photo';
+import type { LoggedDay } from '@/domain/entry';
 import type { Product } from '@/domain/product';
 import { SCORE_SCALE, scoreName } from '@/domain/score';
-import { SealedPhoto } from '@/features/photo/SealedPhoto';
+import { useToday } from '@/stores/clock';
 import { DayHeading } from './DayHeading';
+import { DayPreview } from './DayPreview';
 
 interface LoggedSummaryProps {
   day: LoggedDay;
@@ -26,14 +23,14 @@ interface LoggedSummaryProps {
 /** What Today shows once its day is saved. */
 export function LoggedSummary({ day, products, onEdit, children }: LoggedSummaryProps) {
   const navigation = useNavigation();
-  const { date, score, tags, note, photos } = day;
+  const { date, score, photos } = day;
   const { word, fill, ink } = SCORE_SCALE[score];
-  const listed = products.filter(({ id }) => day.productIds.includes(id));
+  const isToday = date === useToday();
 
   return (
     <>
       <View aria-live="polite" className="gap-3">
-        <DayHeading date={date} title="This day is logged" />
+        <DayHeading date={date} title={isToday ? 'Today is logged' : 'This day is logged'} />
         <View
           accessible
           role="img"
@@ -72,36 +69,7 @@ export function LoggedSummary({ day, products, onEdit, children }: LoggedSummary
         )}
       </View>
       {children}
-      <Card
-        title="Day detail"
-        caption="All that this day holds"
-        onPress={() => navigation.navigate('Day', { date })}
-      >
-        {photos.length > 0 && (
-          <View className="flex-row gap-2">
-            {photos.map(({ id, angle, filePath }) => (
-              <SealedPhoto
-                key={id}
-                filePath={filePath}
-                size="thumbnail"
-                label={`${ANGLE_NAMES[angle]} photo`}
-                className="w-[31%]"
-              />
-            ))}
-          </View>
-        )}
-        {note !== '' && <Text numberOfLines={4}>{note}</Text>}
-        {tags.length + listed.length > 0 && (
-          <View className="flex-row flex-wrap gap-2">
-            {tags.map((tag) => (
-              <Badge key={tag} tone="accent" icon={TAG_ICONS[tag]} label={TAG_NAMES[tag]} />
-            ))}
-            {listed.map(({ id, name }) => (
-              <Badge key={id} label={name} />
-            ))}
-          </View>
-        )}
-      </Card>
+      <DayPreview day={day} products={products} />
     </>
   );
 }
