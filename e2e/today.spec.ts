@@ -1,0 +1,158 @@
+import { daysAgo, expect, expectAccessible, test, TODAY } from './support';
+import {
+  addPhoto,
+  button,
+  noteField,
+  openTab,
+  passWelcome,
+  saveToday,
+  scoreTile,
+  startDiary,
+} from './support/steps';
+
+test('acceptance 1: a first day is logged and shows in the calendar', async ({ app, page }) => {
+  await app.open('/', { fresh: true });
+  await expectAccessible(page);
+  await passWelcome(page);
+  await expect(button(page, 'Start my diary')).toBeDisabled();
+  await startDiary(page);
+  expect(new Set(Object.values((await app.controls()).permissions))).toEqual(new Set(['unasked']));
+
+  await page.getByRole('checkbox', { name: 'Stress' }).click();
+  await expectAccessible(page);
+  await saveToday(page, 3);
+
+  await openTab(page, 'Calendar');
+  const cell = page.getByTestId(`day-${TODAY}`);
+  await expect(cell).toHaveAccessibleName(/score 3/);
+  const fills = await cell.evaluate((element) =>
+    [element, ...element.querySelectorAll('*')].map(
+      (part) => getComputedStyle(part).backgroundColor,
+    ),
+  );
+  expect(fills).toContain('rgb(220, 145, 42)');
+  await cell.click();
+  await expect(button(page, 'Delete')).toBeVisible();
+  await expect(page.getByText('Stress').filter({ visible: true })).toHaveCount(1);
+});
+
+test('acceptance 3: Save waits for a score, and both fit the smallest phone', async ({
+  app,
+  page,
+}) => {
+  await app.open('/', { screen: 320, demo: 10 });
+  await expect(scoreTile(page, 5)).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Save')).toBeInViewport({ ratio: 1 });
+  await noteField(page).fill('No score yet');
+  await expect(button(page, 'Save')).toBeDisabled();
+
+  await scoreTile(page, 2).click();
+  await button(page, 'Save').dblclick();
+  await expect(button(page, 'Edit')).toBeVisible();
+  expect((await app.stored()).days.filter(({ date }) => date === TODAY)).toHaveLength(1);
+});
+
+test('a draft survives a kill, and nothing of it is readable on disk', async ({ app, page }) => {
+  await app.open('/');
+  await scoreTile(page, 4).click();
+  await noteField(page).pressSequentially('marmalade on the cheek');
+  await addPhoto(page);
+  await app.relaunch();
+
+  await expect(scoreTile(page, 4)).toBeChecked();
+  await expect(noteField(page)).toHaveValue('marmalade on the cheek');
+  expect((await app.stored()).days).toEqual([]);
+  await saveToday(page, 4);
+  await app.relaunch();
+
+  const shown = await page
+    .getByRole('img', { name: 'Front photo' })
+    .locator('img')
+    .getAttribute('src');
+  const base64 = shown.split(',')[1];
+  const secrets = [
+    'marmalade',
+    base64.slice(2000, 2044),
+    Buffer.from(base64, 'base64').subarray(1500, 1532),
+  ];
+  const files = await app.disk();
+  expect(files.length).toBeGreaterThanOrEqual(3);
+  expect(files.filter(({ bytes }) => secrets.some((secret) => bytes.includes(secret)))).toEqual([]);
+});
+
+test('a long note and a full disk are explained, and nothing typed is lost', async ({
+  app,
+  page,
+}) => {
+  await app.open('/');
+  await scoreTile(page, 1).click();
+  await noteField(page).fill('a'.repeat(501));
+  await button(page, 'Save').click();
+  await expect(page.getByText('This note has 501 characters').first()).toBeVisible();
+  await expect(noteField(page)).toHaveValue('a'.repeat(501));
+
+  await app.set({ diskFull: true });
+  await noteField(page).fill('🙂'.repeat(500));
+  await button(page, 'Save').click();
+  await expect(page.getByText('Your phone is out of storage')).toBeVisible();
+
+  await app.set({ diskFull: false });
+  await saveToday(page, 1);
+  expect((await app.stored()).days).toMatchObject([{ note: '🙂'.repeat(500) }]);
+});
+
+test('a missed day is one tap away, an edit can be abandoned, and tomorrow is refused', async ({
+  app,
+  page,
+}) => {
+  await app.open('/');
+  await button(page, /19 January, not logged/).click();
+  await expect(page.getByRole('heading', { name: 'How was your skin?' })).toBeVisible();
+  await saveToday(page, 5);
+
+  await button(page, 'Edit').click();
+  await scoreTile(page, 1).click();
+  await button(page, 'Cancel').click();
+  await button(page, 'Discard').click();
+  await expect(button(page, 'Edit')).toBeVisible();
+  expect(await app.stored()).toMatchObject({ days: [{ date: daysAgo(2), score: 5 }], drafts: [] });
+
+  await app.open(`/log/${daysAgo(-1)}`);
+  await expect(page.getByText('That day hasn’t come yet')).toBeVisible();
+  await expect(button(page, 'Save')).toBeHidden();
+});
+
+test('at midnight an untouched form moves on, and a started one stays on its day', async ({
+  app,
+  page,
+}) => {
+  await app.open('/', { now: '2027-01-21T23:50' });
+  await expect(page.getByText(/Thursday,? 21 January/)).toBeVisible();
+  await page.clock.fastForward('40:00');
+  await expect(page.getByText(/Friday,? 22 January/)).toBeVisible();
+
+  await button(page, 'Log yesterday instead').click();
+  await expect(page.getByText(/Yesterday, Thursday/)).toBeVisible();
+  await saveToday(page, 2);
+
+  await button(page, /22 January, not logged/).click();
+  await scoreTile(page, 4).click();
+  await expect(button(page, 'Discard draft')).toBeAttached();
+  await page.clock.fastForward('24:00:00');
+  await expect(page.getByText(/Yesterday, Friday/)).toBeVisible();
+  await saveToday(page, 4);
+  expect((await app.stored()).days).toMatchObject([
+    { date: '2027-01-21', score: 2 },
+    { date: '2027-01-22', score: 4 },
+  ]);
+});
+
+test('the chosen appearance lasts, and the privacy page opens', async ({ app, page }) => {
+  await app.open('/settings');
+  await page.getByRole('radio', { name: 'Dark' }).click();
+  await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
+  await app.relaunch();
+  await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(6, 8, 7)');
+  await button(page, 'Privacy').click();
+  await expect(page.getByText('Your diary stays on this phone.')).toBeVisible();
+});
