@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 const SWIPE_DISTANCE = 48;
+/** The share of the finger's travel that the content follows. */
+const GIVE = 0.25;
 
 interface SwipeProps {
   onPrevious(): void;
@@ -13,19 +15,24 @@ interface SwipeProps {
 
 /** Steps on a sideways swipe, and leaves vertical scrolling alone. */
 export function Swipe({ onPrevious, onNext, className, children }: SwipeProps) {
+  const lean = useSharedValue(0);
+  const leaning = useAnimatedStyle(() => ({ transform: [{ translateX: lean.get() }] }));
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-16, 16])
     .failOffsetY([-16, 16])
-    .onEnd(({ translationX }) => {
+    .onUpdate(({ translationX }) => lean.set(translationX * GIVE))
+    .onEnd(({ translationX }, completed) => {
+      lean.set(withTiming(0, { duration: 150 }));
+      if (!completed) return;
       if (translationX <= -SWIPE_DISTANCE) onNext();
       if (translationX >= SWIPE_DISTANCE) onPrevious();
     });
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
-      <View collapsable={false} className={className}>
+      <Animated.View collapsable={false} className={className} style={leaning}>
         {children}
-      </View>
+      </Animated.View>
     </GestureDetector>
   );
 }
