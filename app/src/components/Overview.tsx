@@ -1,10 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
-import { IconWell } from './Icon';
+import { IconWell, type WellTone } from './Icon';
 import { Text } from './Text';
 
 export interface OverviewItem {
   icon?: LucideIcon;
+  tone?: WellTone;
   value: string;
   label: string;
   caption?: string;
@@ -15,14 +16,14 @@ export function Overview({ items }: { items: readonly OverviewItem[] }) {
   return (
     <View className="overflow-hidden">
       <View className="-ml-px flex-row flex-wrap gap-y-4">
-        {items.map(({ icon, value, label, caption }) => (
+        {items.map(({ icon, tone, value, label, caption }) => (
           <View
             key={label}
             accessible
             className="max-w-full grow items-center border-l border-border"
           >
             <View className="min-w-20 max-w-full items-center gap-0.5">
-              {icon && <IconWell icon={icon} round />}
+              {icon && <IconWell icon={icon} tone={tone} round />}
               <Text variant="section" className="mt-1 text-center tabular-nums">
                 {value}
               </Text>
