@@ -27,8 +27,7 @@ interface VaultState {
   fault: VaultFault | null;
   /** Opens the vault and clears what the last run left in the caches. Only the first call counts. */
   launch(): void;
-  /** Resolves with whether the diary is open now. */
-  retry(): Promise<boolean>;
+  retry(): Promise<void>;
   /** These two start the app afresh on the new diary. If they reject, nothing has changed. */
   restore(backup: OpenedBackup): Promise<void>;
   erase(): Promise<void>;
@@ -75,7 +74,6 @@ export function createVaultStore(device: Device) {
       retry: () =>
         inTurn(async () => {
           if (!get().opened) await open();
-          return get().opened !== null;
         }),
       restore: (backup) => replaceBy(() => restoreBackup(device, backup, currentDiary())),
       erase: () => replaceBy(() => deleteAllData(device, currentDiary())),

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
 import { useConfirm } from '@/components/ask';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { Notice } from '@/components/Notice';
 import { useToast } from '@/components/toast';
 import { Wordmark } from '@/components/Wordmark';
 import { explain } from '@/domain/problem';
@@ -15,11 +17,14 @@ export function RecoveryScreen() {
   const confirm = useConfirm();
   const toast = useToast();
   const { fault, retry, erase } = useVault((vault) => vault);
+  const [retried, setRetried] = useState(false);
   if (!fault) return null;
   const { mayBeLost, ...explanation } = FAULTS[fault];
 
   async function tryAgain() {
-    if (!(await retry())) toast('Your diary still won’t open.', 'failed');
+    setRetried(false);
+    await retry();
+    setRetried(true);
   }
 
   async function startFresh() {
@@ -41,6 +46,7 @@ export function RecoveryScreen() {
   );
   return (
     <Page title={<Wordmark />} footer={footer}>
+      {retried && <Notice tone="danger" text="Your diary still won’t open." />}
       <EmptyState
         tone="warning"
         action={{
