@@ -14,6 +14,7 @@ import { sharing } from './sharing';
 import { sleep } from './sleep';
 import { sql } from './sql';
 import { system } from './system';
+import { followTimeZone } from './time-zone';
 import { BarcodeScanner, cameraPermission, Viewfinder } from './views/Camera';
 import { PdfPreview } from './views/PdfPreview';
 import { Picker } from './views/Picker';
@@ -21,6 +22,7 @@ import { Picker } from './views/Picker';
 /** Call once, as the bundle loads: the system also starts the app to hand it background events. */
 export function createDevice({ apiUrl, billing }: { apiUrl: string; billing: Billing }): Device {
   void preventAutoHideAsync();
+  followTimeZone();
   return {
     billing,
     cameraPermission,

@@ -4,6 +4,17 @@ import { files } from './files';
 
 const FILE_SUFFIXES = ['', '-wal', '-shm', '-journal'];
 
+const opened = new Set<SQLiteDatabase>();
+
+async function close(database: SQLiteDatabase): Promise<void> {
+  if (opened.delete(database)) await database.closeAsync();
+}
+
+/** Frees the databases' locks, which would otherwise outlast a restart of the JavaScript engine. */
+export async function closeDatabases(): Promise<void> {
+  await Promise.allSettled([...opened].map(close));
+}
+
 async function run(database: SQLiteDatabase, source: string, params: readonly SqlValue[]) {
   const statement = await database.prepareAsync(source);
   try {
@@ -23,18 +34,19 @@ export const sql: Sql = {
       { useNewConnection: true },
       uri.slice(0, nameStart),
     );
+    opened.add(database);
     try {
       await database.execAsync(`PRAGMA key = "x'${keyHex}'"`);
       // Plain SQLite accepts the key without a word, and would store the diary readable.
       const version = await run(database, 'PRAGMA cipher_version', []);
       if (!version[0]?.[0]) throw new Error('This build lacks SQLCipher.');
     } catch (error) {
-      await database.closeAsync();
+      await close(database);
       throw error;
     }
     return {
       run: (source, params) => run(database, source, params),
-      close: () => database.closeAsync(),
+      close: () => close(database),
     };
   },
 

@@ -1,8 +1,8 @@
 import notifee, { EventType, type Event, type Notification } from '@notifee/react-native';
 import { AppRegistry, AppState, Platform } from 'react-native';
+import { nextDelivery } from '@/domain/delivery';
 import type { Notifications, NotificationTarget } from '@/ports/notifications';
 import { createNotificationPermission } from './permission';
-import { nextDelivery } from './repeats';
 import { arm, listArmed, rearmAll, rearmDelivered, unpack } from './triggers';
 
 /** Started by TimeZoneReceiver in modules/system-intents. */

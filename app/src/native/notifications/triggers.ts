@@ -8,13 +8,11 @@ import notifee, {
   type TimestampTrigger,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
+import { nextDelivery, type Repeat } from '@/domain/delivery';
 import type { LocalNotification } from '@/ports/notifications';
-import { nextDelivery, typicalDelivery } from './repeats';
 
 const CHANNEL_NAMES = { reminders: 'Reminders', expiry: 'Product expiry' };
 const ICON = { smallIcon: 'notification_icon', color: '#0b7261' };
-
-const SOONEST_MS = 2000;
 
 /** How long Android may hold back an inexact alarm. */
 const LATENESS_MS = 60 * 60_000;
@@ -30,15 +28,21 @@ export async function listArmed(): Promise<LocalNotification[]> {
   return triggers.flatMap(({ notification }) => unpack(notification) ?? []);
 }
 
+/**
+ * iOS repeats the hour and minute of the moment that it is given, whatever its date. A delivery that
+ * a clock change has pushed from 02:30 to 03:30 would stay there, so the one after it stands in.
+ */
+function typicalDelivery(repeat: Repeat, at: number): number {
+  return new Date(at).toTimeString().startsWith(repeat.time) ? at : nextDelivery(repeat, at);
+}
+
 async function triggerFor({ at, repeat }: LocalNotification): Promise<TimestampTrigger> {
-  // The moment can pass while this waits its turn, and notifee throws on a past one.
-  const timestamp = Math.max(at, Date.now() + SOONEST_MS);
-  const trigger: TimestampTrigger = { type: TriggerType.TIMESTAMP, timestamp };
+  const trigger: TimestampTrigger = { type: TriggerType.TIMESTAMP, timestamp: at };
   if (repeat) {
     trigger.repeatFrequency = repeat.weekday ? RepeatFrequency.WEEKLY : RepeatFrequency.DAILY;
   }
   if (Platform.OS === 'ios') {
-    return repeat ? { ...trigger, timestamp: typicalDelivery(repeat, timestamp) } : trigger;
+    return repeat ? { ...trigger, timestamp: typicalDelivery(repeat, at) } : trigger;
   }
   // An exact alarm without its permission is dropped without an error.
   const { android } = await notifee.getNotificationSettings();
