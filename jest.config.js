@@ -1,3 +1,39 @@
+const SCRIPTS = '\\.[jt]sx?$';
+
+const APP_ALIAS = { '^@/(.*)$': '<rootDir>/app/src/$1' };
+
+/** The starts of the names of packages that ship code which Node can't run as it is. */
+const NEED_BABEL = [
+  '@?expo',
+  '@?react-native',
+  '@kingstinct',
+  '@lodev09',
+  '@react-navigation',
+  'gifted-charts-core',
+  'heroui-native',
+  'lucide-react-native',
+  'standard-navigation',
+  'uniwind',
+  'uuid',
+];
+
+function phoneProject(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const { [SCRIPTS]: scripts, ...assets } = preset.transform;
+  const babel = { ...scripts[1], configFile: require.resolve('./app/babel.config.js') };
+  return {
+    ...preset,
+    displayName: platform,
+    roots: ['app', 'dev'],
+    moduleNameMapper: { ...preset.moduleNameMapper, ...APP_ALIAS },
+    testMatch: ['**/*.phone.test.ts?(x)'],
+    resolver: '<rootDir>/dev/phone/testing/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/dev/phone/testing/setup.ts'],
+    transform: { '\\.(mjs|[jt]sx?)$': ['babel-jest', babel], ...assets },
+    transformIgnorePatterns: [`/node_modules/(?!${NEED_BABEL.join('|')})`],
+  };
+}
+
 /** @type {import('jest').Config} */
 module.exports = {
   testTimeout: 30_000,
@@ -6,11 +42,13 @@ module.exports = {
       displayName: 'unit',
       testEnvironment: 'node',
       roots: ['app', 'contract', 'dev', 'server'],
+      moduleNameMapper: APP_ALIAS,
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '\\.phone\\.test\\.'],
-      transform: { '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+      transform: { [SCRIPTS]: ['babel-jest', { presets: ['babel-preset-expo'] }] },
       transformIgnorePatterns: ['/node_modules/(?!uuid/)'],
-      moduleNameMapper: { '^@/(.*)$': '<rootDir>/app/src/$1' },
     },
+    phoneProject('ios'),
+    phoneProject('android'),
   ],
 };
