@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('../../app/plugins/metro');
+
+module.exports = createMetroConfig(__dirname);
