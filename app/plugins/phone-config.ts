@@ -5,6 +5,8 @@ import { ANDROID_PERMISSIONS, BLOCKED_ANDROID_PERMISSIONS, USAGE } from './permi
 import { withNotificationIcon } from './with-notification-icon';
 import { withoutMetricsUploader } from './without-metrics-uploader';
 
+/** Each upload to a store needs a higher one. */
+const BUILD_NUMBER = 1;
 const BRAND = '#0b7261';
 const PAGE = { light: '#f4f5f4', dark: '#060807' };
 
@@ -80,6 +82,7 @@ export function phoneConfig({ name = 'Skin Diary', id = 'app.skindiary' } = {}):
     updates: { enabled: false },
     ios: {
       bundleIdentifier: id,
+      buildNumber: String(BUILD_NUMBER),
       infoPlist: {
         // The app has one language, and without this iOS would hide the person's own date format.
         CFBundleAllowMixedLocalizations: true,
@@ -89,6 +92,7 @@ export function phoneConfig({ name = 'Skin Diary', id = 'app.skindiary' } = {}):
     },
     android: {
       package: id,
+      versionCode: BUILD_NUMBER,
       allowBackup: false,
       adaptiveIcon: {
         foregroundImage: asset('adaptive-icon.png'),
