@@ -6,7 +6,7 @@ test.each([
   ['2026-08-31', 6, '2027-02-28'],
   ['2028-02-29', 36, '2031-02-28'],
 ])('opened on %s with %i months expires on %s', (openedDate, paoMonths, date) => {
-  expect(expiryOf({ openedDate, paoMonths }, openedDate)).toMatchObject({ date, shareLeft: 1 });
+  expect(expiryOf({ openedDate, paoMonths }, openedDate)).toMatchObject({ date, elapsed: 0 });
 });
 
 test.each([

@@ -13,8 +13,8 @@ export interface Expiry {
   /** Negative once it has expired. */
   daysLeft: number;
   state: 'fresh' | 'expiring' | 'expired';
-  /** How much of the period after opening is left, from 1 down to 0. */
-  shareLeft: number;
+  /** How much of the period after opening has passed, from 0 to 1. */
+  elapsed: number;
 }
 
 /** `null` unless both the opening and the period are known. A short month ends on its last day. */
@@ -26,7 +26,7 @@ export function expiryOf({ openedDate, paoMonths }: Pack, today: Day): Expiry | 
     date,
     daysLeft,
     state: daysLeft < 0 ? 'expired' : daysLeft <= WARNING_DAYS ? 'expiring' : 'fresh',
-    shareLeft: Math.min(1, Math.max(0, daysLeft / daysBetween(openedDate, date))),
+    elapsed: Math.min(1, Math.max(0, 1 - daysLeft / daysBetween(openedDate, date))),
   };
 }
 
@@ -40,6 +40,11 @@ export function upcomingAlerts(pack: Pack, now: Date) {
       return { daysBefore, day, at: momentOf(day, ALERT_TIME).getTime() };
     })
     .filter(({ at }) => at > now.getTime());
+}
+
+/** The word before the expiry date. */
+export function expiryLabel({ state }: Expiry): string {
+  return state === 'expired' ? 'Expired' : 'Expires';
 }
 
 export function countdownText({ daysLeft }: Expiry): string {

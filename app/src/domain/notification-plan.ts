@@ -37,7 +37,7 @@ export function planNotifications(routine: Routine, now: Date): NotificationPlan
 }
 
 /** A notification can be read on a locked phone. */
-function mayBeNamed({ category }: Product, { settings }: Routine): boolean {
+export function mayBeNamed({ category }: Product, { settings }: Routine): boolean {
   return category !== 'medication' || settings.medicationNamesShown;
 }
 

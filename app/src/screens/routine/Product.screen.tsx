@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Loaded } from '@/components/Loaded';
-import { CATEGORY_NAMES, coursesOf, type Product } from '@/domain/product';
+import { CATEGORY_NAMES, coursesOf, isInUse, type Product } from '@/domain/product';
 import type { Routine } from '@/domain/reminder-slots';
 import { Page } from '@/layouts/Page.layout';
 import { useRoutine } from '@/stores/routine.store';
@@ -49,6 +49,7 @@ function ProductDetail({ routine, product }: { routine: Routine; product: Produc
   const navigation = useNavigation();
   const [change, setChange] = useState<Change | null>(null);
   const courses = coursesOf(routine.products, product.seriesId);
+  const canRestart = product === courses[0] && !isInUse(product);
 
   function show({ id }: Product) {
     setChange(null);
@@ -61,12 +62,15 @@ function ProductDetail({ routine, product }: { routine: Routine; product: Produc
         title={CATEGORY_NAMES[product.category].one}
         actions={<IconButton icon={Pencil} label="Edit" onPress={() => setChange('edit')} />}
       >
-        <ProductHero product={product} />
+        <ProductHero
+          product={product}
+          onRestart={canRestart ? () => setChange('restart') : undefined}
+        />
         <PackCard product={product} onChange={setChange} />
         <ProductReminders routine={routine} product={product} />
         <AroundStartCard product={product} products={routine.products} />
         {courses.length > 1 && <CourseList courses={courses} shown={product} onShow={show} />}
-        <ProductActions product={product} courses={courses} onChange={setChange} />
+        <ProductActions product={product} courses={courses} onStop={() => setChange('stop')} />
       </Page>
       {change && (
         <ChangeProductSheet

@@ -5,6 +5,7 @@ import { ListSection, SwitchRow } from '@/components/List';
 import { ErrorNotice, Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { mayBeNamed } from '@/domain/notification-plan';
 import { isInUse } from '@/domain/product';
 import type { ReminderFields } from '@/domain/reminder';
 import { ROOM_RULE, WONT_FIT, type Routine } from '@/domain/reminder-slots';
@@ -21,7 +22,13 @@ interface ReminderSheetProps {
 }
 
 export function ReminderSheet({ routine, initial, onClose }: ReminderSheetProps) {
-  const { control, ...form } = useReminderForm(routine, initial, onClose);
+  const { control, product, ...form } = useReminderForm(routine, initial, onClose);
+  const naming =
+    product &&
+    (mayBeNamed(product, routine)
+      ? 'The notification shows its name'
+      : 'The notification doesn’t name it');
+
   return (
     <Sheet
       tall
@@ -46,7 +53,13 @@ export function ReminderSheet({ routine, initial, onClose }: ReminderSheetProps)
           control={control}
           name="enabled"
           render={({ field: { value, onChange } }) => (
-            <SwitchRow icon={Bell} title="Remind me" value={value} onChange={onChange} />
+            <SwitchRow
+              icon={Bell}
+              title="Remind me"
+              description={naming}
+              value={value}
+              onChange={onChange}
+            />
           )}
         />
       </ListSection>

@@ -1,42 +1,50 @@
-import Droplets from 'lucide-react-native/icons/droplets';
 import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Loaded } from '@/components/Loaded';
 import { Page } from '@/layouts/Page.layout';
 import { useRoutine } from '@/stores/routine.store';
 import { AddProductSheet } from './AddProduct.sheet';
+import { EmptyShelf } from './components/EmptyShelf';
 import { Shelf } from './components/Shelf';
 
 export function RoutineScreen() {
   const query = useRoutine();
   const [adding, setAdding] = useState(false);
-  const add = { icon: Plus, label: 'Add product', onPress: () => setAdding(true) };
+  const [searching, setSearching] = useState(false);
   const isEmpty = query.data?.products.every(({ deletedAt }) => deletedAt !== null);
+
+  const add = {
+    icon: Plus,
+    label: 'Add product',
+    onPress() {
+      // A search that stayed open could hide the new product.
+      setSearching(false);
+      setAdding(true);
+    },
+  };
+  const actions = isEmpty === false && (
+    <>
+      <IconButton
+        icon={searching ? X : Search}
+        label={searching ? 'Close search' : 'Search products'}
+        onPress={() => setSearching(!searching)}
+      />
+      <IconButton {...add} colour="accent-foreground" className="bg-accent" />
+    </>
+  );
 
   return (
     <>
-      <Page
-        title="Routine"
-        scroll={isEmpty === true}
-        actions={
-          isEmpty === false && (
-            <IconButton {...add} colour="accent-foreground" className="bg-accent" />
-          )
-        }
-      >
+      <Page title="Routine" scroll={isEmpty === true} actions={actions}>
         <Loaded query={query}>
           {(routine) =>
             isEmpty ? (
-              <EmptyState
-                icon={Droplets}
-                title="No products yet"
-                text="Add your creams, serums and medication to keep their start dates, reminders and expiry in one place."
-                action={add}
-              />
+              <EmptyShelf action={add} />
             ) : (
-              <Shelf routine={routine} />
+              <Shelf routine={routine} searching={searching} />
             )
           }
         </Loaded>

@@ -43,7 +43,8 @@ export function AroundStartCard({ product, products }: AroundStartCardProps) {
           const { before, since } = sidesOfStart(range, product.startDate, days);
           return days.length === 0 ? (
             <Text variant="small" className="py-6 text-center text-muted">
-              No days are logged in {format.range(range)}. The scores you log will appear here.
+              No days are logged from {format.day(range.from)} to {format.day(range.to)}. The scores
+              you log will appear here.
             </Text>
           ) : (
             <>
@@ -74,7 +75,7 @@ function neighboursText(product: Product, products: readonly Product[], range: D
   const names = products
     .filter(({ seriesId, deletedAt }) => seriesId !== product.seriesId && !deletedAt)
     .filter(({ startDate }) => isWithin(startDate, range))
-    .map(({ name }) => name);
+    .map(({ name }) => `“${name}”`);
   if (names.length === 0) return '';
   const others =
     names.length > NAMED_NEIGHBOURS ? `${names.length} other products` : names.join(', ');

@@ -3,14 +3,20 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
-import { ALERT_TIME, countdownText, expiryOf, upcomingAlerts, type Expiry } from '@/domain/expiry';
+import {
+  ALERT_TIME,
+  countdownText,
+  expiryLabel,
+  expiryOf,
+  upcomingAlerts,
+  type Expiry,
+} from '@/domain/expiry';
 import { counted } from '@/domain/format';
 import { isInUse, type Product } from '@/domain/product';
 import { useClock, useToday } from '@/stores/clock';
 import { useFormat } from '@/stores/context';
 import type { Change } from '../ChangeProduct.sheet';
 import { ExpiryMeter } from './ExpiryMeter';
-import { Fact } from './Fact';
 
 interface PackCardProps {
   product: Product;
@@ -28,15 +34,10 @@ export function PackCard({ product, onChange }: PackCardProps) {
     <Card title="Pack" caption={barcode ? `Barcode ${barcode}` : undefined}>
       {inUse && expiry && <Countdown expiry={expiry} />}
       {openedDate && (
-        <View className="flex-row flex-wrap gap-y-2">
+        <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2">
           <Fact label="Opened" text={format.day(openedDate)} />
           {paoMonths !== null && <Fact label="Keeps for" text={counted(paoMonths, 'month')} />}
-          {expiry && (
-            <Fact
-              label={expiry.state === 'expired' ? 'Expired' : 'Expires'}
-              text={format.day(expiry.date)}
-            />
-          )}
+          {expiry && <Fact label={expiryLabel(expiry)} text={format.day(expiry.date)} />}
         </View>
       )}
       {inUse && <Outlook product={product} />}
@@ -52,6 +53,17 @@ export function PackCard({ product, onChange }: PackCardProps) {
         />
       )}
     </Card>
+  );
+}
+
+function Fact({ label, text }: { label: string; text: string }) {
+  return (
+    <View accessible>
+      <Text variant="overline">{label}</Text>
+      <Text variant="small" className="font-medium">
+        {text}
+      </Text>
+    </View>
   );
 }
 
@@ -73,7 +85,7 @@ function Outlook({ product }: { product: Product }) {
   const format = useFormat();
   const text = useClock((now) => {
     if (product.openedDate === null || product.paoMonths === null)
-      return 'With the day it was opened and its months after opening, you get a countdown and an alert before it expires.';
+      return 'For a countdown and an alert before it expires, it needs an opened date and the months after opening.';
     const days = upcomingAlerts(product, now).map(({ day }) => format.day(day, 'short'));
     if (days.length === 0) return '';
     return `${days.length === 1 ? 'Alert' : 'Alerts'} at ${format.time(ALERT_TIME)} on ${days.join(' and ')}.`;

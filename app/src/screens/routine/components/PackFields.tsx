@@ -24,6 +24,7 @@ export function PackFields({ form }: { form: ProductForm }) {
     control: form.control,
     name: ['openedDate', 'paoMonths'],
   });
+  const isEarlier = openedDate !== null && openedDate < today;
   const pack = packSchema.safeParse({ openedDate, paoMonths }).data;
   const expiry = pack && expiryOf(pack, today);
 
@@ -37,14 +38,13 @@ export function PackFields({ form }: { form: ProductForm }) {
           selected={openedDate === today}
           onPress={() => form.change({ openedDate: today })}
         />
-        {openedDate === null && (
-          <Chip
-            role="button"
-            icon={CalendarDays}
-            label="Opened earlier"
-            onPress={() => form.change({ openedDate: addDays(today, -1) })}
-          />
-        )}
+        <Chip
+          role="button"
+          icon={CalendarDays}
+          label="Opened earlier"
+          selected={isEarlier}
+          onPress={() => form.change({ openedDate: isEarlier ? openedDate : addDays(today, -1) })}
+        />
       </ChipGroup>
       <FormDate form={form} name="openedDate" whenEmpty={null} />
       <View className="gap-2">

@@ -1,11 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useFormState, useWatch } from 'react-hook-form';
-import { Chip, ChipGroup } from '@/components/Chip';
+import { useFormState } from 'react-hook-form';
+import { Chip } from '@/components/Chip';
 import { Field } from '@/components/Field';
 import { Heading } from '@/components/Text';
-import { CATEGORIES, CATEGORY_NAMES } from '@/domain/product';
 import { useToday } from '@/stores/clock';
 import type { ProductForm } from '../hooks/useProductForm';
+import { CategoryField } from './CategoryField';
 import { FormDate } from './FormDate';
 import { FormText } from './FormText';
 import { PackFields } from './PackFields';
@@ -15,24 +15,13 @@ const PART = 'mt-1 border-t border-border pt-4';
 /** Every field of a product. */
 export function ProductFormFields({ form }: { form: ProductForm }) {
   const today = useToday();
-  const chosen = useWatch({ control: form.control, name: 'category' });
   const { errors } = useFormState({ control: form.control });
 
   return (
     <>
       <FormText form={form} name="name" label="Name" placeholder="As it says on the pack" />
       <FormText form={form} name="brand" label="Brand" aside="Optional" autoCapitalize="words" />
-      <ChipGroup label="Category" role="radiogroup">
-        {CATEGORIES.map((category) => (
-          <Chip
-            key={category}
-            role="radio"
-            label={CATEGORY_NAMES[category].one}
-            selected={category === chosen}
-            onPress={() => form.change({ category })}
-          />
-        ))}
-      </ChipGroup>
+      <CategoryField form={form} />
 
       <Heading className={PART}>In your routine</Heading>
       <FormDate form={form} name="startDate" />

@@ -1,8 +1,7 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Flag from 'lucide-react-native/icons/flag';
-import ListChecks from 'lucide-react-native/icons/list-checks';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { View } from 'react-native';
 import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Overview } from '@/components/Overview';
 import { Heading, Text } from '@/components/Text';
@@ -14,7 +13,12 @@ import { useFormat } from '@/stores/context';
 import { useListings } from '@/stores/routine.store';
 import { ProductArt } from './ProductArt';
 
-export function ProductHero({ product }: { product: Product }) {
+interface ProductHeroProps {
+  product: Product;
+  onRestart?(): void;
+}
+
+export function ProductHero({ product, onRestart }: ProductHeroProps) {
   const { id, name, brand, category, startDate, endDate } = product;
   const format = useFormat();
   const today = useToday();
@@ -23,7 +27,7 @@ export function ProductHero({ product }: { product: Product }) {
   const listings = useListings(id, course).data;
 
   return (
-    <Card className="gap-5 px-2 pt-5">
+    <Card className="gap-4 px-2 pt-5">
       <View className="items-center gap-1 px-2">
         <ProductArt category={category} size={88} faded={endDate !== null} />
         <Heading variant="section" className="mt-2 max-w-full text-center">
@@ -35,25 +39,27 @@ export function ProductHero({ product }: { product: Product }) {
       <Overview
         items={[
           {
-            icon: Flag,
             value: format.day(startDate, 'short'),
             label: 'Started',
             caption: startDate.slice(0, 4),
           },
           {
-            icon: CalendarDays,
             value: String(length),
             label: length === 1 ? 'Day' : 'Days',
             caption: 'in your routine',
           },
           {
-            icon: ListChecks,
-            value: String(listings?.listed ?? '—'),
+            value: listings?.logged ? String(listings.listed) : '—',
             label: 'Listed',
-            caption: listings && `of ${counted(listings.logged, 'logged day')}`,
+            caption: listings?.logged
+              ? `of ${counted(listings.logged, 'logged day')}`
+              : 'on logged days',
           },
         ]}
       />
+      {onRestart && (
+        <Button icon={RotateCcw} label="Start again" onPress={onRestart} className="mx-2" />
+      )}
     </Card>
   );
 }

@@ -8,13 +8,11 @@ import { Pressable, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { countdownText, type Expiry } from '@/domain/expiry';
-import type { Format } from '@/domain/format';
+import { countdownText, expiryLabel, type Expiry } from '@/domain/expiry';
 import type { ShelfItem } from '@/domain/shelf';
 import { useFormat } from '@/stores/context';
 import { cardSlice } from './card-slice';
 import { ExpiryMeter } from './ExpiryMeter';
-import { Fact } from './Fact';
 import { ProductArt } from './ProductArt';
 
 interface ProductRowProps {
@@ -23,58 +21,50 @@ interface ProductRowProps {
   last: boolean;
 }
 
-function datesOf({ product, expiry }: ShelfItem, format: Format) {
-  const dates = {
-    Started: product.startDate,
-    Stopped: product.endDate,
-    Opened: product.endDate ? null : product.openedDate,
-    [expiry?.state === 'expired' ? 'Expired' : 'Expires']: expiry?.date,
-  };
-  return Object.entries(dates).flatMap(([label, day]) =>
-    day ? { label, text: format.day(day) } : [],
-  );
-}
-
 export const ProductRow = memo(function ProductRow({ item, first, last }: ProductRowProps) {
   const navigation = useNavigation();
-  const dates = datesOf(item, useFormat());
+  const format = useFormat();
   const { product, expiry, hasReminder } = item;
-  const spoken = [
-    product.name,
-    product.brand,
-    ...dates.map(({ label, text }) => `${label} ${text}`),
-    expiry && countdownText(expiry),
-    hasReminder && 'Reminder on',
-  ];
+  const { id, name, brand, startDate: from, endDate: to, openedDate } = product;
+
+  const course = to ? format.range({ from, to }) : `Started ${format.day(from)}`;
+  const opened = openedDate && !to ? `Opened ${format.day(openedDate)}` : null;
+  const expires = expiry && `${expiryLabel(expiry)} ${format.day(expiry.date)}`;
+  const status = [expiry && countdownText(expiry), hasReminder && 'Reminder on', to && 'Stopped'];
 
   return (
     <Pressable
       role="button"
-      aria-label={spoken.filter(Boolean).join(', ')}
-      onPress={() => navigation.navigate('Product', { productId: product.id })}
-      className={`gap-3 p-4 active:bg-default ${cardSlice(first, last)}`}
+      aria-label={[name, brand, course, opened, expires, ...status].filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('Product', { productId: id })}
+      className={`gap-2 px-4 py-3.5 active:bg-default ${cardSlice(first, last)}`}
     >
       <View className="flex-row items-center gap-3">
-        <ProductArt category={product.category} faded={product.endDate !== null} />
+        <ProductArt category={product.category} size={52} faded={to !== null} />
         <View className="flex-1">
-          <Text className="font-semibold" numberOfLines={3}>
-            {product.name}
-          </Text>
-          {product.brand !== null && (
-            <Text variant="small" className="text-muted" numberOfLines={1}>
-              {product.brand}
+          {brand !== null && (
+            <Text variant="overline" numberOfLines={1}>
+              {brand}
             </Text>
           )}
+          <Text className="font-semibold leading-snug" numberOfLines={3}>
+            {name}
+          </Text>
+          <Text variant="caption">{course}</Text>
+          {opened !== null && !expiry && <Text variant="caption">{opened}</Text>}
         </View>
         {hasReminder && <Icon icon={Bell} size={16} colour="accent" />}
         <Icon icon={ChevronRight} size={18} colour="muted" />
       </View>
-      <View className="flex-row flex-wrap gap-y-2">
-        {dates.map((date) => (
-          <Fact key={date.label} {...date} />
-        ))}
-      </View>
-      {expiry && <Countdown expiry={expiry} />}
+      {expiry && (
+        <View className="gap-1">
+          <Countdown expiry={expiry} />
+          <View className="flex-row flex-wrap justify-between gap-x-3">
+            <Text variant="caption">{opened}</Text>
+            <Text variant="caption">{expires}</Text>
+          </View>
+        </View>
+      )}
     </Pressable>
   );
 });
@@ -90,7 +80,7 @@ function Countdown({ expiry }: { expiry: Expiry }) {
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
       <ExpiryMeter expiry={expiry} className="h-1.5 min-w-16 flex-1" />
       {expiry.state === 'fresh' ? (
-        <Text variant="small" className="text-muted tabular-nums">
+        <Text variant="small" className="font-medium tabular-nums">
           {label}
         </Text>
       ) : (

@@ -9,6 +9,7 @@ import { ListRow, ListSection } from '@/components/List';
 import { Overview } from '@/components/Overview';
 import type { Expiry } from '@/domain/expiry';
 import { counted } from '@/domain/format';
+import { isInUse } from '@/domain/product';
 import { nextReminderText } from '@/domain/reminder';
 import { allotSlots, type Routine } from '@/domain/reminder-slots';
 import type { ShelfItem } from '@/domain/shelf';
@@ -28,19 +29,22 @@ export const RoutineOverview = memo(function RoutineOverview(props: RoutineOverv
   const { slots, leftOut } = useMemo(() => allotSlots(routine), [routine]);
   const next = useClock((now) => nextReminderText(format, slots, now));
 
-  const inUse = items.filter(({ product }) => product.endDate === null);
-  const packs = (state: Expiry['state']) =>
-    String(inUse.filter(({ expiry }) => expiry?.state === state).length);
+  const inUse = items.filter(({ product }) => isInUse(product));
+  const hasAlerts = inUse.some(({ expiry }) => expiry && expiry.daysLeft > 0);
+  function packs(state: Expiry['state'], tone: 'warning' | 'danger') {
+    const { length } = inUse.filter(({ expiry }) => expiry?.state === state);
+    return { value: String(length), tone: length > 0 ? tone : 'muted' } as const;
+  }
 
   return (
-    <>
+    <View className="gap-4">
       <ListSection>
         <View className="px-2 py-4">
           <Overview
             items={[
               { icon: Droplets, label: 'In use', value: String(inUse.length) },
-              { icon: Hourglass, label: 'Expiring', value: packs('expiring') },
-              { icon: CircleAlert, label: 'Expired', value: packs('expired') },
+              { icon: Hourglass, label: 'Expiring', ...packs('expiring', 'warning') },
+              { icon: CircleAlert, label: 'Expired', ...packs('expired', 'danger') },
             ]}
           />
         </View>
@@ -56,7 +60,7 @@ export const RoutineOverview = memo(function RoutineOverview(props: RoutineOverv
           onPress={() => navigation.navigate('Reminders')}
         />
       </ListSection>
-      {slots.length > 0 && <PermissionBanner />}
-    </>
+      {(slots.length > 0 || hasAlerts) && <PermissionBanner />}
+    </View>
   );
 });

@@ -17,7 +17,7 @@ export function WeekdaysField({ control }: { control: ReminderControl }) {
 
   return (
     <Field label="Days" aside={weekdaysText(format, weekdays, firstWeekday)} error={error?.message}>
-      <View role="group" aria-label="Days" className="flex-row flex-wrap gap-1">
+      <View role="group" aria-label="Days" className="flex-row flex-wrap gap-1.5">
         {weekFrom(firstWeekday).map((weekday) => (
           <Chip
             key={weekday}
@@ -26,7 +26,7 @@ export function WeekdaysField({ control }: { control: ReminderControl }) {
             spoken={weekdayName(format, weekday)}
             selected={weekdays.includes(weekday)}
             onPress={() => onChange(toggled(weekdays, weekday).sort())}
-            className="px-2"
+            className="px-1.5"
           />
         ))}
       </View>

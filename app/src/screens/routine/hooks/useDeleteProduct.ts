@@ -46,9 +46,9 @@ export function useDeleteProduct(
     });
     if (answer === null) return;
     if (answer === 'stop') return onStop();
+    navigation.goBack();
     await remove.mutateAsync(answer === 'all' ? courses : [product]);
     toast(answer === 'all' ? 'Product deleted' : 'Course deleted');
-    navigation.goBack();
   }
 
   return useOneAtATime(decide);

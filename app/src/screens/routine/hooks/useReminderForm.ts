@@ -26,6 +26,7 @@ export function useReminderForm(routine: Routine, initial: ReminderFields, onDon
   return {
     control,
     isDirty: formState.isDirty,
+    product: routine.products.find(({ id }) => id === values.productId),
     fits: fits(routine, values),
     failure: save.error ?? remove.error,
     submit: useOneAtATime(

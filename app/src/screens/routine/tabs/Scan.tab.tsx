@@ -3,6 +3,7 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
+import { useConcealed } from '@/components/concealment';
 import { IconWell } from '@/components/Icon';
 import { Heading, Text } from '@/components/Text';
 import { CameraAccess } from '@/features/camera/CameraAccess';
@@ -19,14 +20,15 @@ interface ScanTabProps {
 
 export function ScanTab({ newBarcode, onScan, onContinue, onScanAgain }: ScanTabProps) {
   const { BarcodeScanner } = useDevice().views;
+  const concealed = useConcealed();
 
   if (newBarcode === null) {
     return (
       <CameraAccess purpose="scan a barcode">
         <View className="aspect-square overflow-hidden rounded-3xl bg-black">
-          <BarcodeScanner onScan={onScan} />
+          {!concealed && <BarcodeScanner onScan={onScan} />}
           <View className="pointer-events-none absolute inset-0 items-center justify-center">
-            <View className="h-2/5 w-3/4 rounded-2xl border-2 border-white" />
+            <View className="h-3/5 w-5/6 rounded-3xl border-2 border-white" />
           </View>
         </View>
         <View className="gap-1">
@@ -49,8 +51,7 @@ export function ScanTab({ newBarcode, onScan, onContinue, onScanAgain }: ScanTab
           {newBarcode}
         </Text>
         <Text variant="small" className="text-center text-muted">
-          It will be kept with this product, so the next scan fills everything in. How would you
-          like to add the name?
+          It stays with this product, so the next scan fills everything in. Now add its name.
         </Text>
       </View>
       <View className="gap-2">
