@@ -1,5 +1,5 @@
 import { stillPending, type Controls } from '@skin-diary/stand-ins';
-import type { seedDiary } from '@skin-diary/stand-ins/seed';
+import type { Device } from '@/ports/device';
 import type { Sql, SqlConnection, SqlValue } from '@/ports/sql';
 import { createDatabase } from '@/storage/database';
 import { selectDays } from '@/storage/queries/entries';
@@ -34,12 +34,12 @@ export function watchConnections(watched: Sql) {
 }
 
 interface HandleParts {
+  device: Device;
   controls: Controls;
   connections: Map<string, SqlConnection>;
-  seeded: Awaited<ReturnType<typeof seedDiary>> | undefined;
 }
 
-export function createHandle({ controls, connections, seeded }: HandleParts) {
+export function createHandle({ device, controls, connections }: HandleParts) {
   async function connection() {
     const keys = await readKeys(storage.keychain);
     const found = [...connections].find(([uri]) => keys && uri.includes(keys.generation));
@@ -49,7 +49,7 @@ export function createHandle({ controls, connections, seeded }: HandleParts) {
 
   return {
     controls,
-    seeded,
+    device,
     storage,
     scheduled: () => stillPending(controls.get().scheduled, Date.now()).sort((a, b) => a.at - b.at),
     sql: async (statement: string, params: SqlValue[] = []) =>

@@ -56,7 +56,7 @@ async function isEmpty(db: Db) {
 
 async function prepareDiary(device: Device, controls: Controls, options: LaunchOptions) {
   const { demo, plan, seed, heavyPhotos, erase } = options;
-  if (!demo && !seed && !erase && plan !== 'paid') return undefined;
+  if (!demo && !seed && !erase && plan !== 'paid') return;
 
   if (erase) await eraseVault(device, null);
   const diary = await openVault(device);
@@ -70,12 +70,11 @@ async function prepareDiary(device: Device, controls: Controls, options: LaunchO
       const entitlement = { isPro: true, productType, expiresAt, checkedAt };
       await diary.write(['settings'], (db) => putSettings(db, { entitlement }));
     }
-    let seeded;
     if (demo && (await diary.read(isEmpty))) {
       showSplash('Filling the sample diary…');
-      seeded = await seedDiary({ device, diary }, sampleDiary(demo), draw);
+      await seedDiary({ device, diary }, sampleDiary(demo), draw);
     }
-    return seed ? await seedDiary({ device, diary }, seed, draw) : seeded;
+    if (seed) await seedDiary({ device, diary }, seed, draw);
   } finally {
     await diary.close();
   }
@@ -96,8 +95,8 @@ async function start(): Promise<Device> {
   const { sql, connections } = watchConnections(browserDevice.sql);
   const device = { ...browserDevice, sql };
   // Faults are for the app to meet, so the diary is prepared on the sound disk.
-  const seeded = await prepareDiary({ ...device, ...storage }, controls, options);
-  window.skinDiary = createHandle({ controls, connections, seeded });
+  await prepareDiary({ ...device, ...storage }, controls, options);
+  window.skinDiary = createHandle({ device, controls, connections });
   frameElement?.dispatchEvent(new Event('launched'));
   return device;
 }

@@ -4,10 +4,6 @@ import { settle } from './settle';
 
 const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
-/** heroui-native's Switch always sets `aria-valuetext`, which only the web forbids. */
-const isSwitchValue = (rule: string, html: string) =>
-  rule === 'aria-allowed-attr' && html.includes('role="switch"');
-
 /** Fails the test, without stopping it, if axe finds a WCAG 2.2 AA fault on the screen. */
 export async function expectAccessible(page: Page, label = 'this screen') {
   await settle(page);
@@ -17,12 +13,10 @@ export async function expectAccessible(page: Page, label = 'this screen') {
     .setLegacyMode()
     .analyze();
   const faults = violations.flatMap(({ id, nodes }) =>
-    nodes
-      .filter(({ html }) => !isSwitchValue(id, html))
-      .map(({ html, any, all, none }) => {
-        const element = html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160);
-        return `${id}: ${[...all, ...none, ...any][0]?.message} ${element}`;
-      }),
+    nodes.map(({ html, any, all, none }) => {
+      const element = html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160);
+      return `${id}: ${[...all, ...none, ...any][0]?.message} ${element}`;
+    }),
   );
   expect.soft(faults, `accessibility of ${label}`).toEqual([]);
 }

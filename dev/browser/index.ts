@@ -1,0 +1,13 @@
+import '@expo/metro-runtime';
+import './browser.css';
+import './system-views.css';
+import { registerRootComponent } from 'expo';
+import { Frame } from './frame/Frame';
+import { Phone } from './Phone';
+import { installBackButton } from './system/back-button';
+
+const isWide = matchMedia('(width >= 900px)').matches;
+
+document.documentElement.toggleAttribute('data-framed', frameElement !== null);
+installBackButton();
+registerRootComponent(isWide && !frameElement ? Frame : Phone);
