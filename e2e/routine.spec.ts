@@ -166,7 +166,7 @@ test('a product is stopped, started again and deleted, and past days keep its na
 
   await button(page, 'Delete product').click();
   await button(page, 'Stop instead').click();
-  await page.getByLabel('End date').fill(daysAgo(5));
+  await box(page, 'End date').fill(daysAgo(5));
   await button(page, 'Stop product').click();
   await expect.poll(() => repeats(app)).toEqual([]);
   await button(page, 'Back').click();

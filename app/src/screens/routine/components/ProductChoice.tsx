@@ -5,8 +5,8 @@ import { Pressable, View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { Field } from '@/components/Field';
 import { Icon } from '@/components/Icon';
+import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
-import { TextField } from '@/components/TextField';
 import { matchesSearch, type Product } from '@/domain/product';
 import type { ReminderControl } from '../hooks/useReminderForm';
 import { ProductArt } from './ProductArt';
@@ -47,21 +47,17 @@ export function ProductChoice({ control, products }: ProductChoiceProps) {
     );
   }
 
+  const isLong = products.length > OFFERED_AT_ONCE;
   const matches = products.filter((product) => matchesSearch(product, search));
   const offered = matches.slice(0, OFFERED_AT_ONCE);
   return (
     <>
-      {products.length > OFFERED_AT_ONCE && (
-        <TextField
-          label="Search products"
-          aside={`Showing ${offered.length} of ${products.length}`}
-          placeholder="Name or brand"
-          autoCorrect={false}
-          value={search}
-          onChangeText={setSearch}
-        />
-      )}
-      <Field label={LABEL} error={error?.message}>
+      {isLong && <SearchField label="Name or brand" value={search} onChangeText={setSearch} />}
+      <Field
+        label={LABEL}
+        aside={isLong ? `${offered.length} of ${products.length}` : undefined}
+        error={error?.message}
+      >
         <View role="radiogroup" aria-label={LABEL} className="flex-row flex-wrap gap-2">
           {offered.map(({ id, name }) => (
             <Chip

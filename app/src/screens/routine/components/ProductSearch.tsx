@@ -2,8 +2,8 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
+import { SearchField } from '@/components/SearchField';
 import { Segmented } from '@/components/Segmented';
-import { TextField } from '@/components/TextField';
 import { isInUse, matchesSearch } from '@/domain/product';
 import { isRunningOut, type ShelfItem } from '@/domain/shelf';
 import { ProductList } from './ProductList';
@@ -34,15 +34,7 @@ export function ProductSearch({ items }: { items: readonly ShelfItem[] }) {
       items={items.filter((item) => IN_SCOPE[scope](item) && matchesSearch(item.product, search))}
       header={
         <View className="gap-3">
-          <TextField
-            label="Name or brand"
-            autoFocus
-            autoCorrect={false}
-            returnKeyType="search"
-            clearButtonMode="while-editing"
-            value={search}
-            onChangeText={setSearch}
-          />
+          <SearchField label="Name or brand" autoFocus value={search} onChangeText={setSearch} />
           <Segmented role="radio" label="Show" options={SCOPES} value={scope} onChange={setScope} />
         </View>
       }
