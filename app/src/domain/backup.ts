@@ -3,6 +3,7 @@ import type { Day, DayRange } from './day';
 import { counted, type Format } from './format';
 import { characterCount } from './text';
 
+export const BACKUP_EXTENSION = '.skindiary';
 export const PASSWORD_MINIMUM = 8;
 
 /** Settings suggests a backup once this many logged days are in none. */

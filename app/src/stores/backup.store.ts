@@ -2,15 +2,21 @@ import { estimateBackupSize } from '@/services/backup/estimate';
 import { countContents, countDaysLoggedSince } from '@/storage/queries/backup';
 import { useDiaryQuery } from './query';
 
-/** What a backup made now would hold, and about how many bytes it would take. */
-export function useBackupPreview() {
+export function useDiaryContents() {
   return useDiaryQuery({
-    key: ['backup-preview'],
+    key: ['diary-contents'],
     reads: ['entries', 'products', 'reminders', 'periods', 'reports'],
-    load: async ({ diary }) => ({
-      contents: await diary.read(countContents),
-      size: await estimateBackupSize(diary),
-    }),
+    load: ({ diary }) => diary.read(countContents),
+    gcTime: 0,
+  });
+}
+
+export function useBackupSize() {
+  return useDiaryQuery({
+    key: ['backup-size'],
+    reads: ['entries', 'reports'],
+    load: ({ diary }) => estimateBackupSize(diary),
+    gcTime: 0,
   });
 }
 

@@ -5,21 +5,24 @@ import type { Crypto } from '@/ports/crypto';
 const TAG_LENGTH = 16;
 
 /** A phone has no Buffer, so no port may hand one out. */
-const plain = (...parts: Uint8Array[]) => new Uint8Array(Buffer.concat(parts));
+export const plain = (bytes: Buffer) =>
+  new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.length);
 
 export const nodeCrypto: Crypto = {
   randomBytes: (length) => plain(randomBytes(length)),
   async encrypt({ key, nonce, data, associated }) {
     const cipher = createCipheriv('aes-256-gcm', key, nonce);
     if (associated) cipher.setAAD(associated);
-    return plain(cipher.update(data), cipher.final(), cipher.getAuthTag());
+    return plain(Buffer.concat([cipher.update(data), cipher.final(), cipher.getAuthTag()]));
   },
   async decrypt({ key, nonce, data, associated }) {
     const decipher = createDecipheriv('aes-256-gcm', key, nonce, { authTagLength: TAG_LENGTH });
     if (associated) decipher.setAAD(associated);
     try {
       decipher.setAuthTag(data.subarray(-TAG_LENGTH));
-      return plain(decipher.update(data.subarray(0, -TAG_LENGTH)), decipher.final());
+      const opened = decipher.update(data.subarray(0, -TAG_LENGTH));
+      decipher.final();
+      return plain(opened);
     } catch {
       return null;
     }

@@ -1,6 +1,7 @@
 import * as fs from 'node:fs';
 import { dirname } from 'node:path';
 import type { Files } from '@/ports/files';
+import { plain } from './crypto';
 
 const makeFolder = (uri: string) => void fs.mkdirSync(uri, { recursive: true });
 const remove = async (uri: string) => fs.rmSync(uri, { recursive: true, force: true });
@@ -12,7 +13,7 @@ export function createNodeFiles(root: string): Files {
     scratch,
     remove,
     makeFolder: async (uri) => makeFolder(uri),
-    read: async (uri) => new Uint8Array(fs.readFileSync(uri)),
+    read: async (uri) => plain(fs.readFileSync(uri)),
     async write(uri, bytes) {
       makeFolder(dirname(uri));
       fs.writeFileSync(uri, bytes);
@@ -22,7 +23,7 @@ export function createNodeFiles(root: string): Files {
       return {
         size: fs.fstatSync(file).size,
         async read(length) {
-          const bytes = new Uint8Array(length);
+          const bytes = plain(Buffer.allocUnsafe(length));
           return bytes.subarray(0, fs.readSync(file, bytes, 0, length, null));
         },
         close: async () => fs.closeSync(file),

@@ -38,7 +38,7 @@ export function BackupSection() {
           icon={CalendarClock}
           tone="warning"
           title={`${newDays} days aren’t in a backup`}
-          description="They are only on this phone"
+          description="Export one to keep them safe"
         />
       )}
     </ListSection>

@@ -28,7 +28,8 @@ export function LockScreen() {
   return (
     <TopLayer label={TITLE}>
       <View
-        className="flex-1 bg-background"
+        tabIndex={-1}
+        className="flex-1 bg-background web:outline-none"
         style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
       >
         <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow px-4 pb-3">

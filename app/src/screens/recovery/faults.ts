@@ -35,13 +35,13 @@ export const FAULTS: Record<VaultFault, Explanation> = {
   'missing-key': {
     icon: KeyRound,
     title: 'Your diary’s key is missing',
-    text: 'The diary is on this phone, but the key that opens it isn’t. This can happen after moving to a new phone. If you still have the old one, export a backup there.',
+    text: 'This can happen after moving to a new phone. If you still have the old one, export a backup there and restore it here.',
     mayBeLost: true,
   },
   unreadable: {
     icon: FileX,
     title: 'Your diary won’t open',
-    text: 'Its database can’t be read and may be damaged. Nothing has been overwritten. Restart your phone and try again, or restore a backup.',
+    text: 'It may be damaged. Nothing has been overwritten. Restart your phone and try again, or restore a backup.',
     mayBeLost: true,
   },
 };

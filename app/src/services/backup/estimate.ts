@@ -14,9 +14,8 @@ export async function estimateBackupSize(diary: Diary): Promise<number> {
   }));
 
   async function total(names: string[]) {
-    let bytes = 0;
-    for (const name of names) bytes += await diary.files.size(name).catch(() => 0);
-    return bytes;
+    const sizes = await Promise.all(names.map((name) => diary.files.size(name).catch(() => 0)));
+    return sizes.reduce((sum, size) => sum + size, 0);
   }
 
   const perPhoto = (await total([...sample, ...sample.map(thumbnailOf)])) / (sample.length || 1);

@@ -1,4 +1,4 @@
-import { passwordSchema, type LeftOut } from '@/domain/backup';
+import { BACKUP_EXTENSION, passwordSchema, type LeftOut } from '@/domain/backup';
 import { dayOf } from '@/domain/day';
 import { checked } from '@/domain/problem';
 import type { Diary } from '@/storage/diary';
@@ -68,7 +68,7 @@ export async function exportBackup(
 ): Promise<BackupFile> {
   checked(passwordSchema, password);
   const folder = `${files.scratch}/backup`;
-  const name = `skin-diary-${dayOf(now)}.skindiary`;
+  const name = `skin-diary-${dayOf(now)}${BACKUP_EXTENSION}`;
   const uri = `${folder}/${name}`;
   const createdAt = now.toISOString();
 

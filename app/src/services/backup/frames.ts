@@ -88,6 +88,6 @@ export function readFrames(crypto: Crypto, file: FileReader, key: FrameKey) {
       return bytes;
     },
     isAtEnd: () => unread === 0 && frame.length === 0,
-    shareRead: () => 1 - unread / file.size,
+    shareRead: () => 1 - (unread + frame.length) / file.size,
   };
 }

@@ -4,15 +4,16 @@ import Droplets from 'lucide-react-native/icons/droplets';
 import { Card } from '@/components/Card';
 import { Overview } from '@/components/Overview';
 import { sizeText } from '@/domain/backup';
-import { useBackupPreview } from '@/stores/backup.store';
+import { useBackupSize, useDiaryContents } from '@/stores/backup.store';
 
 export function BackupPreview() {
-  const { data } = useBackupPreview();
-  const figure = (name: 'days' | 'photos' | 'products') => String(data?.contents[name] ?? '—');
+  const { data: contents } = useDiaryContents();
+  const { data: size } = useBackupSize();
+  const figure = (name: 'days' | 'photos' | 'products') => String(contents?.[name] ?? '—');
   return (
     <Card
       title="Your whole diary in one file"
-      caption={data ? `About ${sizeText(data.size)}, with reminders and reports` : ' '}
+      caption={`With reminders and reports${size ? `, about ${sizeText(size)}` : ''}`}
     >
       <Overview
         items={[

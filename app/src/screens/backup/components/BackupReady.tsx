@@ -31,7 +31,7 @@ export function BackupReady({ backup }: { backup: BackupFile }) {
         <Hero
           icon={PackageCheck}
           title="Your backup is ready"
-          text="Keep it away from this phone, such as in cloud storage or on a computer."
+          text="Keep it off this phone, in cloud storage or on a computer. Only your password opens it."
         />
         <FileRow file={backup} />
       </View>

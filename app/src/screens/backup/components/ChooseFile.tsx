@@ -28,7 +28,7 @@ export function ChooseFile({ busy, error, onChoose }: ChooseFileProps) {
         <Hero
           icon={ArchiveRestore}
           title="Bring your diary back"
-          text="From this phone or another, with every entry and photo."
+          text="With every entry and photo."
         />
         <ListSection>
           <ListRow

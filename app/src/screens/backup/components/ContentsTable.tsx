@@ -24,18 +24,20 @@ interface ContentsTableProps {
   backup: DiaryContents;
   /** `null` when the diary on this phone won't open. */
   phone: DiaryContents | null;
+  showsCycle: boolean;
 }
 
 /** What a backup holds, beside what it would replace. */
-export function ContentsTable({ backup, phone }: ContentsTableProps) {
+export function ContentsTable({ backup, phone, showsCycle }: ContentsTableProps) {
   const format = useFormat();
+  const counts = COUNTS.filter(([name]) => name !== 'periods' || showsCycle);
   const rows = [
-    ...COUNTS.filter(([name]) => name === 'days' || backup[name] || phone?.[name]).map(
-      ([name, label]) => ({
+    ...counts
+      .filter(([name]) => name === 'days' || backup[name] || phone?.[name])
+      .map(([name, label]) => ({
         label,
         of: (contents: DiaryContents) => String(contents[name]),
-      }),
-    ),
+      })),
     ...ENDS.map(([end, label]) => ({
       label,
       of: ({ range }: DiaryContents) => (range ? format.day(range[end]) : 'None'),

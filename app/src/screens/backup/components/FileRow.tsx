@@ -1,7 +1,7 @@
 import FileLock from 'lucide-react-native/icons/file-lock';
 import type { ReactNode } from 'react';
 import { ListRow, ListSection } from '@/components/List';
-import { sizeText } from '@/domain/backup';
+import { BACKUP_EXTENSION, sizeText } from '@/domain/backup';
 
 interface FileRowProps {
   file: { name: string; size: number };
@@ -13,7 +13,7 @@ export function FileRow({ file, trailing }: FileRowProps) {
     <ListSection>
       <ListRow
         icon={FileLock}
-        title={file.name}
+        title={file.name.replace(BACKUP_EXTENSION, '')}
         description={`${sizeText(file.size)} · Encrypted`}
         trailing={trailing}
       />

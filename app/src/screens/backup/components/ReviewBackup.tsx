@@ -38,11 +38,15 @@ export function ReviewBackup({ backup, replaced, busy, error, onReplace }: Revie
     <Page title="Import backup" footer={footer}>
       {warning && <Notice tone="warning" text={warning} />}
       <Card
-        title="This backup is complete"
+        title="This backup is intact"
         caption={`Made ${format.instant(backup.createdAt)}`}
         aside={<IconWell icon={ShieldCheck} round />}
       >
-        <ContentsTable backup={backup.contents} phone={replaced?.contents ?? null} />
+        <ContentsTable
+          showsCycle={backup.settings.cycleEnabled}
+          backup={backup.contents}
+          phone={replaced?.contents ?? null}
+        />
       </Card>
       <Text variant="caption" className="px-2">
         Your settings come back too, except any that this phone hasn’t given permission for. AI

@@ -16,7 +16,7 @@ const WORDING = {
   import: {
     page: 'Import backup',
     title: 'Opening your backup',
-    text: 'Nothing on this phone changes until you confirm.',
+    text: 'Nothing changes until you confirm.',
     step: 'Checking entries and photos',
   },
 };
