@@ -173,8 +173,10 @@ test('a search and its filters mark the grid and list the days', async ({ app, p
   await field.fill(`'s "`);
   await expect(rows).toHaveText([/6 Jan 2027/]);
   await field.fill('_');
-  await expect(page.getByText('0 days match')).toBeVisible();
+  await expect(page.getByText('No days match')).toBeVisible();
   await field.fill('10%');
+  await expect(title(page)).toHaveText('October 2026');
+  await button(page, 'Next month').click();
   await button(page, 'Go to the nearest match, October 2026').click();
   await expect(cell(page, '2026-10-03')).toHaveAccessibleName(/matches your search$/);
 
@@ -212,7 +214,9 @@ test('a long list of matches scrolls to its end, with only a part of it drawn', 
   await app.open('/calendar', { seed: { entries } });
   await button(page, 'Search').click();
   await page.getByRole('textbox', { name: 'Search notes' }).fill('dry');
-  await expect(page.getByText('90 days match')).toBeVisible();
+  await expect(page.getByText('90 matches')).toBeVisible();
+  await page.getByRole('radio', { name: 'List' }).click();
+  await expect(title(page)).toBeHidden();
   await expect(async () => {
     await page
       .getByTestId('calendar-list')

@@ -15,7 +15,7 @@ test('an empty past day is filled in, says so, and is edited', async ({ app, pag
   await page.getByRole('checkbox', { name: 'Stress' }).click();
   await button(page, 'Save').click();
   await expect(cell).toHaveAccessibleName(/12 January 2027, score 4$/);
-  await expect(cell.locator('> div')).toHaveCSS('background-color', 'rgb(194, 73, 47)');
+  await expect(cell.getByTestId('calendar-tile')).toHaveCSS('background-color', 'rgb(194, 73, 47)');
 
   await cell.click();
   const screen = page.getByRole('main');

@@ -19,6 +19,8 @@ test('calendar, searching', async ({ app, page, shoot }) => {
   const field = page.getByRole('textbox', { name: 'Search notes' });
   await field.fill('spot');
   await shoot('calendar-search', { largeText: true });
+  await page.getByRole('radio', { name: 'List' }).click();
+  await shoot('calendar-list', { largeText: true, scrolls: 0 });
   await field.fill('sunburn');
   await shoot('calendar-no-matches');
   await button(page, 'Clear text').click();

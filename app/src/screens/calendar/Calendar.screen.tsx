@@ -1,20 +1,40 @@
 import SearchIcon from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { IconButton } from '@/components/IconButton';
+import { Loaded } from '@/components/Loaded';
 import { NO_FILTERS, type Search } from '@/domain/search';
 import { Page } from '@/layouts/Page.layout';
 import { useMatches } from '@/stores/calendar.store';
 import { CalendarPages } from './components/CalendarPages';
+import { ActiveFilters } from './components/search/ActiveFilters';
+import { ListHeading } from './components/search/ListHeading';
+import { MatchCount } from './components/search/MatchCount';
 import { MatchList } from './components/search/MatchList';
 import { SearchBar } from './components/search/SearchBar';
-import { SearchSummary } from './components/search/SearchSummary';
+import { TodayButton } from './components/TodayButton';
+import { ViewSwitch, type CalendarView } from './components/ViewSwitch';
+import { useCalendarPage } from './hooks/useCalendarPage';
+
+const NEW_SEARCH: Search = { text: '', ...NO_FILTERS };
 
 export function CalendarScreen() {
   const [search, setSearch] = useState<Search | null>(null);
-  const { data: result = null, error, refetch } = useMatches(search);
-  const dates = result?.dates;
-  const matches = useMemo(() => (dates ? new Set(dates) : null), [dates]);
+  const [listOnly, setListOnly] = useState(false);
+  const query = useMatches(search);
+  const result = (search && query.data) ?? null;
+  const count = result?.dates.length;
+  const { page, show } = useCalendarPage(result);
+
+  function toggleSearch() {
+    setSearch(search ? null : NEW_SEARCH);
+    setListOnly(false);
+  }
+
+  function switchTo(view: CalendarView) {
+    setListOnly(view === 'list');
+    if (view !== 'list') show({ ...page, unit: view });
+  }
 
   return (
     <Page
@@ -24,21 +44,24 @@ export function CalendarScreen() {
         <IconButton
           icon={search ? X : SearchIcon}
           label={search ? 'Close search' : 'Search'}
-          onPress={() => setSearch(search ? null : { text: '', ...NO_FILTERS })}
+          onPress={toggleSearch}
         />
       }
     >
       {search && <SearchBar search={search} onChange={setSearch} />}
       <MatchList result={result}>
-        {search && (
-          <SearchSummary
-            search={search}
-            count={dates?.length ?? null}
-            onChange={setSearch}
-            onRetry={error ? refetch : undefined}
-          />
+        {search && <ActiveFilters search={search} onChange={setSearch} />}
+        <ViewSwitch value={listOnly ? 'list' : page.unit} hasList={!!search} onChange={switchTo}>
+          {search ? <MatchCount count={count} /> : <TodayButton page={page} onShow={show} />}
+        </ViewSwitch>
+        {!listOnly && count !== 0 && !query.error && (
+          <CalendarPages page={page} dates={result?.dates} onShow={show} />
         )}
-        <CalendarPages matches={matches} />
+        {(result || listOnly || query.error) && (
+          <Loaded query={query}>
+            {() => <ListHeading count={count} onClear={() => setSearch(NEW_SEARCH)} />}
+          </Loaded>
+        )}
       </MatchList>
     </Page>
   );

@@ -36,14 +36,7 @@ export function DayScreen({ route }: StaticScreenProps<{ date: Day }>) {
       actions={
         <Stepper unit="logged day" hasPrevious={!!previous} hasNext={!!next} onStep={step} />
       }
-      footer={
-        day && (
-          <DayActions
-            onEdit={() => navigation.navigate('Entry', { date })}
-            onDelete={() => remove(day)}
-          />
-        )
-      }
+      footer={day && <DayActions date={date} onDelete={() => remove(day)} />}
     >
       <Swipe onPrevious={() => step(-1)} onNext={() => step(1)} className="grow gap-4">
         <Loaded query={query}>

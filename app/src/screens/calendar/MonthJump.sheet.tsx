@@ -41,14 +41,14 @@ export function MonthJumpSheet({ current, onChoose, onClose }: MonthJumpProps) {
       <View className="-m-1 flex-row flex-wrap">
         {monthsOf(year).map((month) => {
           const range = rangeOf(month);
-          const logged = counted(days.filter(({ date }) => isWithin(date, range)).length, 'day');
+          const logged = days.filter(({ date }) => isWithin(date, range)).length;
           const shown = nameOf(month) === nameOf(current);
           const ink = shown ? 'text-accent-foreground' : '';
           return (
             <Pressable
               key={month.month}
               role="button"
-              aria-label={`${nameOf(month)}, ${logged} logged`}
+              aria-label={`${nameOf(month)}, ${counted(logged, 'day')} logged`}
               onPress={() => onChoose(month)}
               className="w-1/3 p-1 active:opacity-70"
             >
@@ -57,7 +57,7 @@ export function MonthJumpSheet({ current, onChoose, onClose }: MonthJumpProps) {
               >
                 <Text className={`font-semibold ${ink}`}>{nameOf(month, 'monthShort')}</Text>
                 <Text variant="caption" className={`text-center ${ink}`}>
-                  {range.from > today ? '—' : logged}
+                  {logged > 0 ? `${logged} logged` : '—'}
                 </Text>
               </View>
             </Pressable>

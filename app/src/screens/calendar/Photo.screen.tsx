@@ -1,49 +1,40 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { View } from 'react-native';
-import { ScopedTheme } from 'uniwind';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
-import { PaletteProvider } from '@/components/palette';
 import type { Day } from '@/domain/day';
 import type { Angle } from '@/domain/photo';
 import { useDayDetail } from '@/stores/calendar.store';
 import { PhotoViewer } from './components/day/PhotoViewer';
 
-/** A day's photo on black, in either theme. */
 export function PhotoScreen({ route }: StaticScreenProps<{ date: Day; angle: Angle }>) {
   const navigation = useNavigation();
   const query = useDayDetail(route.params.date);
   const close = () => navigation.goBack();
 
   return (
-    <ScopedTheme theme="dark">
-      <PaletteProvider>
-        <View role="main" className="flex-1 bg-black">
-          <StatusBar style="light" />
-          <Loaded query={query}>
-            {({ day }) => {
-              const photo = day?.photos.find(({ angle }) => angle === route.params.angle);
-              return day && photo ? (
-                <PhotoViewer
-                  day={day}
-                  photo={photo}
-                  onAngle={(angle) => navigation.setParams({ angle })}
-                  onClose={close}
-                />
-              ) : (
-                <EmptyState
-                  icon={ImageOff}
-                  title="There is no photo here"
-                  text="It may have been deleted."
-                  action={{ label: 'Go back', onPress: close }}
-                />
-              );
-            }}
-          </Loaded>
-        </View>
-      </PaletteProvider>
-    </ScopedTheme>
+    <View role="main" className="flex-1 bg-background">
+      <Loaded query={query}>
+        {({ day }) => {
+          const photo = day?.photos.find(({ angle }) => angle === route.params.angle);
+          return day && photo ? (
+            <PhotoViewer
+              day={day}
+              photo={photo}
+              onAngle={(angle) => navigation.setParams({ angle })}
+              onClose={close}
+            />
+          ) : (
+            <EmptyState
+              icon={ImageOff}
+              title="There is no photo here"
+              text="It may have been deleted."
+              action={{ label: 'Go back', onPress: close }}
+            />
+          );
+        }}
+      </Loaded>
+    </View>
   );
 }

@@ -1,10 +1,15 @@
-import Pencil from 'lucide-react-native/icons/pencil';
+import { useNavigation } from '@react-navigation/native';
+import Columns2 from 'lucide-react-native/icons/columns-2';
+import Lock from 'lucide-react-native/icons/lock';
 import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
+import type { Day } from '@/domain/day';
+import { usePaidOpen } from '@/stores/access';
 
-export function DayActions({ onEdit, onDelete }: { onEdit(): void; onDelete(): void }) {
+export function DayActions({ date, onDelete }: { date: Day; onDelete(): void }) {
+  const navigation = useNavigation();
   return (
     <View className="flex-row items-center gap-2">
       <IconButton
@@ -12,9 +17,20 @@ export function DayActions({ onEdit, onDelete }: { onEdit(): void; onDelete(): v
         label="Delete"
         colour="danger"
         onPress={onDelete}
-        className="size-12 bg-danger-soft"
+        className="size-12"
       />
-      <Button label="Edit" icon={Pencil} onPress={onEdit} className="flex-1" />
+      <Button
+        label="Compare with…"
+        variant="secondary"
+        icon={usePaidOpen() ? Columns2 : Lock}
+        onPress={() => navigation.navigate('Compare', { date })}
+        className="shrink grow gap-1.5 px-3"
+      />
+      <Button
+        label="Edit"
+        onPress={() => navigation.navigate('Entry', { date })}
+        className="grow-4 self-stretch px-3"
+      />
     </View>
   );
 }

@@ -1,10 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { Pressable, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Text } from '@/components/Text';
 import type { Day } from '@/domain/day';
 import { ANGLE_NAMES, type Photo, type PhotoSize } from '@/domain/photo';
 import { SealedPhoto } from '@/features/photo/SealedPhoto';
+
+/** Leaves the score in view under a single photo. */
+const MOST_OF_SCREEN = 0.53;
 
 /** One photo fills the width and two share it. Of three, the sides stack beside the front. */
 export function DayPhotos({ date, photos }: { date: Day; photos: Photo[] }) {
@@ -36,6 +40,7 @@ export function DayPhotos({ date, photos }: { date: Day; photos: Photo[] }) {
 function PhotoTile({ date, photo, size }: { date: Day; photo: Photo; size: PhotoSize }) {
   const navigation = useNavigation();
   const { angle, filePath } = photo;
+  const maxHeight = useSafeAreaFrame().height * MOST_OF_SCREEN;
   return (
     <Pressable
       role="button"
@@ -43,15 +48,15 @@ function PhotoTile({ date, photo, size }: { date: Day; photo: Photo; size: Photo
       onPress={() => navigation.navigate('Photo', { date, angle })}
       className="grow active:opacity-80"
     >
-      <View className="aspect-3/4" />
+      <View className="aspect-3/4 w-full" style={{ maxHeight }} />
       <SealedPhoto
         filePath={filePath}
         size={size}
         label={`${ANGLE_NAMES[angle]} photo`}
         className="pointer-events-none absolute inset-0 aspect-auto rounded-none"
       />
-      <View className="absolute bottom-2.5 left-2.5 flex-row items-center gap-1.5 rounded-full bg-black/65 px-2.5 py-1">
-        <Maximize2 aria-hidden size={12} color="white" />
+      <View className="absolute top-2 left-2 flex-row items-center gap-1.5 rounded-full bg-black/65 px-2 py-0.5">
+        {size === 'full' && <Maximize2 aria-hidden size={11} color="white" />}
         <Text
           maxFontSizeMultiplier={1.3}
           className="font-semibold text-[12px] leading-[16px] text-white"

@@ -13,13 +13,10 @@ export function DayScore({ day: { score, tags, filledInOn } }: { day: LoggedDay 
   const format = useFormat();
   return (
     <Card>
-      <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
-        <ScoreBadge score={score} size={64} />
-        <View className="max-w-full grow gap-2">
-          <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-            <Heading className="shrink font-bold text-2xl">{SCORE_SCALE[score].word}</Heading>
-            <Text variant="caption">{`${score} of ${SCORES.length}`}</Text>
-          </View>
+      <View className="flex-row items-center gap-4">
+        <ScoreBadge score={score} size={56} />
+        <View className="flex-1 gap-1.5">
+          <Heading className="font-bold text-2xl">{SCORE_SCALE[score].word}</Heading>
           <View className="flex-row gap-1">
             {SCORES.map((step) => (
               <View

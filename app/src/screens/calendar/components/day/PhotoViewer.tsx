@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
@@ -22,6 +23,7 @@ interface PhotoViewerProps {
   onClose(): void;
 }
 
+/** A photo on black, in either theme. */
 export function PhotoViewer({ day, photo, onAngle, onClose }: PhotoViewerProps) {
   const insets = useSafeAreaInsets();
   const screen = useSafeAreaFrame();
@@ -30,7 +32,8 @@ export function PhotoViewer({ day, photo, onAngle, onClose }: PhotoViewerProps) 
 
   return (
     <>
-      <Zoomable zoom={zoom} className="flex-1">
+      <StatusBar style="light" />
+      <Zoomable zoom={zoom} className="flex-1 bg-black">
         <View className="m-auto w-full" style={{ maxWidth: screen.height * PHOTO_ASPECT }}>
           <SealedPhoto
             filePath={photo.filePath}
@@ -43,10 +46,10 @@ export function PhotoViewer({ day, photo, onAngle, onClose }: PhotoViewerProps) 
       <View className={`${BAR} top-0`} style={{ paddingTop: insets.top + 12 }}>
         <IconButton icon={X} label="Close" onPress={onClose} />
         <View className="flex-1 pl-1">
-          <Heading level={1} maxFontSizeMultiplier={1.3}>
+          <Heading className="text-white" level={1} maxFontSizeMultiplier={1.3}>
             {useFormat().day(day.date)}
           </Heading>
-          <Text variant="caption" maxFontSizeMultiplier={1.3} className="text-foreground">
+          <Text variant="caption" maxFontSizeMultiplier={1.3} className="text-white">
             {name}
           </Text>
         </View>

@@ -1,10 +1,9 @@
 import { memo } from 'react';
 import { Pressable, Text, View } from 'react-native';
-import { usePalette } from '@/components/palette';
 import { describeCell, MARKS, type CalendarCell } from '@/domain/calendar';
 import { SCORE_SCALE } from '@/domain/score';
 import { useFormat } from '@/stores/context';
-import { MarkGlyph } from './MarkGlyph';
+import { CornerMark } from './MarkGlyph';
 
 /** Seven columns leave no room for more. A long press shows the day large instead. */
 const MAX_TEXT_SCALE = 1.3;
@@ -12,50 +11,89 @@ const MAX_TEXT_SCALE = 1.3;
 type DayCellProps = CalendarCell & { onOpen(cell: CalendarCell): void };
 
 export const DayCell = memo(function DayCell({ onOpen, ...cell }: DayCellProps) {
-  const { date, score, isToday, upcoming, matches } = cell;
-  const palette = usePalette();
-  const label = `${useFormat().day(date, 'spoken')}, ${describeCell(cell)}`;
-  const receded = upcoming || matches === false;
-  const { fill, ink } =
-    score && !receded
-      ? SCORE_SCALE[score]
-      : { fill: receded ? undefined : palette['surface-secondary'], ink: palette.muted };
-
+  const label = `${useFormat().day(cell.date, 'spoken')}, ${describeCell(cell)}`;
+  const Face = cell.matches === null ? DayFace : SearchFace;
   return (
     <Pressable
       role="button"
-      testID={`day-${date}`}
+      testID={`day-${cell.date}`}
       aria-label={label}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
-      disabled={upcoming}
+      disabled={cell.upcoming}
       onPress={() => onOpen(cell)}
-      className={`flex-1 rounded-2xl active:opacity-60 ${isToday ? '-m-0.5 border-2 border-foreground p-0.5' : 'p-0.5'}`}
+      className="min-h-11 flex-1 items-center justify-center active:opacity-60"
     >
-      <View
-        className={`grow rounded-xl px-1.5 pt-1 ${matches === null ? 'min-h-14 pb-3' : 'min-h-10'}`}
-        style={{ backgroundColor: fill }}
-      >
-        <Text
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          className="font-semibold text-[12px] leading-[14px]"
-          style={{ color: ink }}
-        >
-          {Number(date.slice(8))}
-        </Text>
-        <Text
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          className="text-center font-bold text-[19px] leading-[22px]"
-          style={{ color: ink }}
-        >
-          {receded ? '' : score}
-        </Text>
-        {matches === null && (
-          <View className="absolute inset-x-0 bottom-1.5 flex-row items-center justify-center gap-1">
-            {MARKS.map((mark) => cell[mark] && <MarkGlyph key={mark} mark={mark} ink={ink} />)}
-          </View>
-        )}
-      </View>
+      <Face cell={cell} number={Number(cell.date.slice(8))} />
     </Pressable>
   );
 });
+
+interface FaceProps {
+  cell: CalendarCell;
+  /** The day of the month. */
+  number: number;
+}
+
+function DayFace({ cell, number }: FaceProps) {
+  const { score, isToday, upcoming } = cell;
+  const colours = score && SCORE_SCALE[score];
+  return (
+    <>
+      <Text
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        className={`text-[12px] leading-[14px] ${isToday ? 'font-bold text-accent' : 'font-medium text-muted'}`}
+      >
+        {number}
+      </Text>
+      <View
+        testID="calendar-tile"
+        className={`mt-0.5 mb-2.5 size-9 items-center justify-center rounded-[12px] ${upcoming ? 'border border-border' : 'bg-default'}`}
+        style={colours && { backgroundColor: colours.fill }}
+      >
+        {isToday && (
+          <View className="absolute -inset-[3px] rounded-[15px] border-2 border-accent" />
+        )}
+        {colours && (
+          <Text
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            className="font-bold text-[17px] leading-[20px]"
+            style={{ color: colours.ink }}
+          >
+            {score}
+          </Text>
+        )}
+        {MARKS.map((mark) => cell[mark] && <CornerMark key={mark} mark={mark} />)}
+      </View>
+    </>
+  );
+}
+
+/** Lower, to make room for the list of matches, and coloured only where the day is one. */
+function SearchFace({ cell: { score, isToday, matches }, number }: FaceProps) {
+  const colours = matches && score ? SCORE_SCALE[score] : null;
+  const inked = colours && { color: colours.ink };
+  return (
+    <View
+      className={`my-0.5 min-h-10 w-10 items-center justify-center rounded-[12px] ${isToday ? 'border-2 border-accent' : ''}`}
+      style={colours && { backgroundColor: colours.fill }}
+    >
+      <Text
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        className={`font-medium text-muted ${colours ? 'text-[11px] leading-[13px]' : 'text-[14px] leading-[18px]'}`}
+        style={inked}
+      >
+        {number}
+      </Text>
+      {colours && (
+        <Text
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          className="font-bold text-[17px] leading-[19px]"
+          style={inked}
+        >
+          {score}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,6 +1,5 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { usePalette } from '@/components/palette';
 import { ScoreBadge } from '@/components/ScoreBadge';
 import { Text } from '@/components/Text';
 import { MARK_NAMES, MARKS, type CalendarPage } from '@/domain/calendar';
@@ -15,10 +14,9 @@ interface LegendProps {
 const LINE = 'flex-row flex-wrap items-center justify-center';
 
 export const Legend = memo(function Legend({ unit, hasPeriods }: LegendProps) {
-  const { muted } = usePalette();
   const marks = MARKS.filter((mark) => unit === 'month' && (hasPeriods || mark !== 'period'));
   return (
-    <View role="group" aria-label="Legend" className="mx-1 mt-2 gap-2 border-t border-border pt-3">
+    <View role="group" aria-label="Legend" className="mx-1 gap-2 border-t border-border pt-3">
       <View className={`${LINE} gap-2`}>
         <Text variant="caption">{SCORE_SCALE[1].word}</Text>
         <View className="flex-row gap-1">
@@ -32,15 +30,13 @@ export const Legend = memo(function Legend({ unit, hasPeriods }: LegendProps) {
         <Key name="No entry">
           <View
             className={
-              unit === 'month'
-                ? 'size-3 rounded-sm bg-surface-tertiary'
-                : 'size-1 rounded-full bg-separator'
+              unit === 'month' ? 'size-3 rounded-sm bg-default' : 'size-1 rounded-full bg-separator'
             }
           />
         </Key>
         {marks.map((mark) => (
           <Key key={mark} name={MARK_NAMES[mark]}>
-            <MarkGlyph mark={mark} ink={muted} />
+            <MarkGlyph mark={mark} />
           </Key>
         ))}
       </View>

@@ -35,7 +35,7 @@ export function MonthGrid({ month, ...sources }: MonthGridProps) {
             cell ? (
               <DayCell key={column} {...cell} onOpen={open} />
             ) : (
-              <View key={column} className="flex-1 p-0.5" />
+              <View key={column} className="flex-1" />
             ),
           )}
         </View>
@@ -48,7 +48,7 @@ export function MonthGrid({ month, ...sources }: MonthGridProps) {
 const Weekdays = memo(function Weekdays() {
   const format = useFormat();
   return (
-    <View aria-hidden className="flex-row pb-1">
+    <View aria-hidden className="flex-row pb-2">
       {columnDays(useFirstWeekday()).map((day) => (
         <Text
           key={day}

@@ -1,6 +1,5 @@
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { FlatList, View, type ListRenderItem } from 'react-native';
-import { Heading } from '@/components/Text';
 import type { Day } from '@/domain/day';
 import type { SearchResult } from '@/domain/search';
 import { LazyMatchRow, MatchRow } from './MatchRow';
@@ -15,7 +14,7 @@ interface MatchListProps {
 
 export function MatchList({ result, children }: MatchListProps) {
   const list = useRef<FlatList<Day>>(null);
-  const search = JSON.stringify(result?.search);
+  const search = result?.search;
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
 
   const renderRow = useCallback<ListRenderItem<Day>>(
@@ -40,16 +39,7 @@ export function MatchList({ result, children }: MatchListProps) {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerClassName="p-4"
-      ListHeaderComponent={
-        <View className="gap-4">
-          {children}
-          {result && result.dates.length > 0 && (
-            <Heading variant="small" className="px-2 font-medium text-muted">
-              All matches, newest first
-            </Heading>
-          )}
-        </View>
-      }
+      ListHeaderComponent={<View className="gap-4">{children}</View>}
     />
   );
 }

@@ -7,14 +7,14 @@ import { usePageName } from '../../hooks/usePageName';
 
 interface NearestMatchProps {
   page: CalendarPage;
-  matches: ReadonlySet<Day>;
+  dates: readonly Day[];
   onShow(page: CalendarPage): void;
 }
 
 /** Leads from a page without matches to the closest one that has some. */
-export function NearestMatch({ page, matches, onShow }: NearestMatchProps) {
+export function NearestMatch({ page, dates, onShow }: NearestMatchProps) {
   const nameOf = usePageName();
-  const date = nearestMatch([...matches], rangeOf(page));
+  const date = nearestMatch(dates, rangeOf(page));
   if (!date) return null;
   const nearest = pageOf(date, page.unit);
   return (

@@ -1,0 +1,14 @@
+import { Text } from '@/components/Text';
+import { counted } from '@/domain/format';
+import { useAnnounce } from '../../hooks/useAnnounce';
+
+/** There is no count while there is nothing to look for. */
+export function MatchCount({ count }: { count: number | undefined }) {
+  const text = count === undefined ? 'All days' : counted(count, 'match', 'matches');
+  useAnnounce(text);
+  return (
+    <Text role="status" variant="small" className="min-w-18 grow text-center font-semibold">
+      {text}
+    </Text>
+  );
+}
