@@ -6,6 +6,7 @@ import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type ButtonProps } from './Button';
 import { useConcealed } from './concealment';
+import { ConsentAnswers } from './ConsentAnswers';
 import { IconWell, type WellTone } from './Icon';
 
 const FADE = { entering: FadeIn.duration(150), exiting: FadeOut.duration(150) };
@@ -18,8 +19,8 @@ export interface DialogProps {
   /** More under the text. It is drawn at the app's root, so it can't use the diary's hooks. */
   details?: ReactNode;
   actions: readonly ButtonProps[];
-  /** For two short answers of equal standing. */
-  sideBySide?: boolean;
+  /** Puts the answers side by side after the details, where they can't be given by accident. */
+  consent?: boolean;
   onDismiss(): void;
 }
 
@@ -31,7 +32,7 @@ export function Dialog({
   tone,
   details,
   actions,
-  sideBySide,
+  consent,
   onDismiss,
 }: DialogProps) {
   const insets = useSafeAreaInsets();
@@ -52,16 +53,15 @@ export function Dialog({
             <HeroDialog.Title className="font-bold text-xl">{title}</HeroDialog.Title>
             <HeroDialog.Description>{text}</HeroDialog.Description>
             {details}
+            {consent && <ConsentAnswers actions={actions} />}
           </ScrollView>
-          <View className={sideBySide ? 'flex-row flex-wrap gap-2' : 'gap-2'}>
-            {actions.map((action) => (
-              <Button
-                key={action.label}
-                className={sideBySide ? 'min-w-[45%] grow' : undefined}
-                {...action}
-              />
-            ))}
-          </View>
+          {!consent && (
+            <View className="gap-2">
+              {actions.map((action) => (
+                <Button key={action.label} {...action} />
+              ))}
+            </View>
+          )}
         </HeroDialog.Content>
       </HeroDialog.Portal>
     </HeroDialog>

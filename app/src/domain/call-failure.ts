@@ -18,7 +18,7 @@ const WORDING = {
   budget: ['The AI has reached today’s limit', 'It applies to everyone. Nothing was saved.'],
   withheld: [
     'The answer was withheld',
-    'It may have gone beyond observing, and Skin Diary doesn’t diagnose or advise. Nothing was saved.',
+    'Its wording went beyond observing. That says nothing about your skin, and you can try again. Nothing was saved.',
   ],
   incomplete: ['The answer was incomplete', 'It came back empty or cut off. Nothing was saved.'],
   unreadable: [

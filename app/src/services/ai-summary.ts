@@ -1,4 +1,4 @@
-import type { Outgoing } from '@/domain/ai-summary/outgoing';
+import { noteRemarks, type Outgoing } from '@/domain/ai-summary/outgoing';
 import { CallFailure } from '@/domain/call-failure';
 import type { SavedReport } from '@/domain/saved-report';
 import { describePhoto, summarise } from './ai';
@@ -19,7 +19,7 @@ function skipWithoutPhotoConsent(error: unknown): null {
 /** Saves the summary only once all of it has arrived. Without photo consent it is text only. */
 export async function writeSummary(
   session: Session,
-  { outgoing: { range, request, photos, sources }, onStep }: SummaryJob,
+  { outgoing: { range, request, photos, sources, notes }, onStep }: SummaryJob,
   signal: AbortSignal,
 ): Promise<SavedReport> {
   const narrative = await summarise(session, request, signal);
@@ -34,7 +34,7 @@ export async function writeSummary(
   }
   if (signal.aborted) throw new CallFailure('cancelled');
 
-  const summaryText = [narrative, ...descriptions].join('\n\n');
+  const summaryText = [narrative, ...noteRemarks(notes), ...descriptions].join('\n\n');
   const used = sources.filter((source) => source !== 'photos' || descriptions.length > 0);
   return saveReport(session, { range, kind: 'ai', summaryText, sources: used }, new Date());
 }

@@ -51,6 +51,11 @@ export function endPhotos({ photos }: PeriodReport, format: Format): NamedPhoto[
     : [named('First photo', photos.first), named('Latest photo', photos.latest)];
 }
 
+/** Tells the AI, and whoever reads the summary, when not all the notes fitted. */
+export function noteRemarks({ chosen, sent, total }: Outgoing['notes']): string[] {
+  return sent > 0 && chosen.length < total ? [`Notes included: ${sent} of ${total}.`] : [];
+}
+
 export function outgoingOf(
   report: PeriodReport,
   choices: SummaryChoices,
@@ -62,18 +67,17 @@ export function outgoingOf(
   );
   const cycle = choices.cycle ? report.cycle : null;
   const photos = choices.photos ? endPhotos(report, format) : [];
-  const partial = notes.length > 0 && notes.length < offer.total;
-  const remarks = partial ? [`Notes included: ${notes.length} of ${offer.total}.`] : [];
+  const noteCounts = { ...offer, sent: notes.length };
   const used = { notes: notes.length > 0, cycle: cycle !== null, photos: photos.length > 0 };
 
   return {
     range: report.range,
     request: {
-      stats: statsOf({ ...report, cycle }, remarks, format).join('\n'),
+      stats: statsOf({ ...report, cycle }, noteRemarks(noteCounts), format).join('\n'),
       notes: notes.map(({ line }) => line).join('\n'),
     },
     photos,
     sources: (['notes', 'cycle', 'photos'] as const).filter((source) => used[source]),
-    notes: { ...offer, sent: notes.length },
+    notes: noteCounts,
   };
 }

@@ -5,6 +5,7 @@ import { endPhotos } from '@/domain/ai-summary/outgoing';
 import { sourcesText } from '@/domain/ai-summary/text';
 import type { SavedReport } from '@/domain/saved-report';
 import { FiguresCard } from '@/features/report/FiguresCard';
+import { CHART_CAPTION, ReportChart } from '@/features/report/ReportChart';
 import { useFormat } from '@/stores/context';
 import { usePeriodReport } from '@/stores/report.store';
 import { EndPhotos } from './EndPhotos';
@@ -21,6 +22,7 @@ export function AiReport({ saved }: { saved: SavedReport }) {
             report={report}
             title="Your figures"
             caption="From your diary as it is now, not from the AI"
+            chart={false}
           />
           <Card title="Summary" caption={`Written from ${sourcesText(saved.sources)}`}>
             <Narrative text={saved.summaryText} />
@@ -30,6 +32,9 @@ export function AiReport({ saved }: { saved: SavedReport }) {
               <EndPhotos photos={endPhotos(report, format)} />
             </Card>
           )}
+          <Card title="Day by day" caption={CHART_CAPTION}>
+            <ReportChart report={report} />
+          </Card>
         </>
       )}
     </Loaded>

@@ -17,15 +17,15 @@ export function ConsentTerms({ sent, kept }: ConsentTermsProps) {
     {
       icon: Server,
       title: 'Who receives it',
-      text: 'The Skin Diary server and its AI model, under a random code. There is no account.',
+      text: 'The Skin Diary server and its AI model, with no account.',
     },
     { icon: Timer, title: 'How long it is kept', text: kept },
   ];
   return (
     <>
-      <View className="gap-3 rounded-2xl bg-surface-secondary p-3.5">
+      <View className="gap-3 rounded-2xl bg-surface-secondary p-3">
         {terms.map(({ icon, title, text }) => (
-          <View key={title} accessible className="flex-row gap-3">
+          <View key={title} accessible className="flex-row gap-2.5">
             <View className="pt-0.5">
               <Icon icon={icon} size={18} colour="accent" />
             </View>
@@ -40,7 +40,7 @@ export function ConsentTerms({ sent, kept }: ConsentTermsProps) {
           </View>
         ))}
       </View>
-      <Text variant="caption">You can withdraw this at any time in Settings.</Text>
+      <Text variant="caption">Withdraw it at any time in Settings.</Text>
     </>
   );
 }

@@ -1,68 +1,71 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import X from 'lucide-react-native/icons/x';
-import { View } from 'react-native';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { Pressable, View } from 'react-native';
 import { announce } from '@/components/concealment';
-import { IconButton } from '@/components/IconButton';
-import { Narrative } from '@/components/Narrative';
+import { IconWell } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { ANGLE_NAMES, type DatedPhoto } from '@/domain/photo';
+import type { DatedPhoto } from '@/domain/photo';
+import { SealedPhoto } from '@/features/photo/SealedPhoto';
 import { usePhotoDescription } from '@/stores/ai.store';
-import { useFormat } from '@/stores/context';
 import { useOnline } from '@/stores/online';
-import { AiTrouble } from './AiTrouble';
+import { DescriptionSheet } from './Description.sheet';
 import { useAskConsent } from './useConsent';
-import { WritingLines } from './WritingLines';
 
-function Description({ photo }: { photo: DatedPhoto }) {
+function Describer({ photo }: { photo: DatedPhoto }) {
   const { result, error, running, start, cancel } = usePhotoDescription();
   const askConsent = useAskConsent();
   const online = useOnline();
-  const day = useFormat().day(photo.date);
+  const hint = online
+    ? `Sends only this ${photo.angle} photo to the AI`
+    : 'You’re offline. The AI needs a connection.';
 
   async function describe() {
-    if (!(await askConsent('photo'))) return;
-    start(photo, () => announce('The description is ready.'));
+    if (await askConsent('photo')) start(photo, () => announce('The description is ready.'));
   }
 
-  if (running) {
-    return (
-      <Card title="Describing this photo…" caption={`${ANGLE_NAMES[photo.angle]} photo, ${day}`}>
-        <WritingLines />
-        <Button label="Cancel" variant="tertiary" onPress={cancel} />
-      </Card>
-    );
-  }
-  if (result !== undefined) {
-    return (
-      <Card
-        title="What this photo shows"
-        caption={`${ANGLE_NAMES[photo.angle]} photo, ${day} · Not saved`}
-        aside={<IconButton icon={X} label="Close description" onPress={cancel} />}
-      >
-        <Narrative text={result} />
-      </Card>
-    );
-  }
   return (
-    <View className="gap-2">
-      <AiTrouble online={online} error={error} />
-      <Button
-        label="Describe this photo"
-        icon={Sparkles}
-        variant="secondary"
+    <>
+      <Pressable
+        role="button"
+        aria-label="Describe this photo"
+        accessibilityHint={hint}
         disabled={!online}
         onPress={describe}
-      />
-      <Text variant="caption" className="px-2 text-center">
-        Sends this {photo.angle} photo, and nothing else, to the AI.
-      </Text>
-    </View>
+        className="flex-row items-center gap-3 rounded-3xl bg-surface py-3 pr-4 pl-3 shadow-surface active:opacity-70"
+      >
+        <View aria-hidden>
+          <SealedPhoto
+            filePath={photo.filePath}
+            size="thumbnail"
+            label=""
+            className="w-12 rounded-xl"
+          />
+        </View>
+        <View className="flex-1">
+          <Text variant="label" className={online ? undefined : 'text-muted'}>
+            Describe this photo
+          </Text>
+          <Text variant="small" className="text-muted">
+            {hint}
+          </Text>
+        </View>
+        <IconWell icon={online ? Sparkles : WifiOff} tone={online ? 'accent' : 'muted'} round />
+      </Pressable>
+      {(running || result !== undefined || error) && (
+        <DescriptionSheet
+          photo={photo}
+          text={result}
+          error={error}
+          online={online}
+          onRetry={describe}
+          onClose={cancel}
+        />
+      )}
+    </>
   );
 }
 
 /** Keyed by the photo, so that a description never stands beside another one. */
 export function DescribePhoto({ photo }: { photo: DatedPhoto }) {
-  return <Description key={photo.id} photo={photo} />;
+  return <Describer key={photo.id} photo={photo} />;
 }

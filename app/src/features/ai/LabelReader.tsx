@@ -3,7 +3,6 @@ import Camera from 'lucide-react-native/icons/camera';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
-import { Text } from '@/components/Text';
 import { CameraAccess } from '@/features/camera/CameraAccess';
 import { useDevice } from '@/stores/context';
 import { useOnline } from '@/stores/online';
@@ -23,23 +22,31 @@ export function LabelReader({ onRead }: { onRead(label: LabelReply): void }) {
   }
   return (
     <View className="gap-3">
-      <AiTrouble online={online} error={error} />
       <CameraAccess purpose="photograph a product’s label">
         <LabelFrame>
           <Viewfinder {...viewfinder} facing="back" />
         </LabelFrame>
-        <Text variant="small" className="text-center text-muted">
-          Frame the product’s name and brand. Leave out any sticker with your own details.
-        </Text>
-        <Button label="Take photo" icon={Camera} disabled={!ready || !online} onPress={take} />
       </CameraAccess>
-      <Button
-        label="Choose from library"
-        icon={ImagePlus}
-        variant="tertiary"
-        disabled={!online}
-        onPress={pick}
-      />
+      <AiTrouble online={online} error={error}>
+        Show the name and brand. Leave out any sticker with your own details.
+      </AiTrouble>
+      <View className="flex-row flex-wrap-reverse gap-2">
+        <Button
+          icon={ImagePlus}
+          label="Library"
+          variant="tertiary"
+          className="grow"
+          disabled={!online}
+          onPress={pick}
+        />
+        <Button
+          label="Take photo"
+          icon={Camera}
+          className="grow-4"
+          disabled={!ready || !online}
+          onPress={take}
+        />
+      </View>
     </View>
   );
 }

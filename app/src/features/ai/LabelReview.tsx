@@ -3,7 +3,6 @@ import { Image } from 'expo-image';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { Text } from '@/components/Text';
 import type { Picture } from '@/ports/images';
 import { useLabelReading } from '@/stores/ai.store';
 import { AiTrouble } from './AiTrouble';
@@ -28,7 +27,6 @@ export function LabelReview({ picture, online, onRead, onRetake }: LabelReviewPr
 
   return (
     <View className="gap-3">
-      <AiTrouble online={online} error={error} />
       <LabelFrame>
         <Image
           source={{ uri: picture.uri }}
@@ -39,21 +37,27 @@ export function LabelReview({ picture, online, onRead, onRetake }: LabelReviewPr
           style={StyleSheet.absoluteFill}
         />
       </LabelFrame>
-      <Text variant="small" className="text-center text-muted">
-        This photo goes to the AI and isn’t kept. You check the name and brand before saving.
-      </Text>
-      <Button
-        label={running ? 'Reading the label…' : 'Read this label'}
-        icon={Sparkles}
-        busy={running}
-        disabled={!online}
-        onPress={read}
-      />
-      <Button
-        label={running ? 'Cancel' : 'Retake'}
-        variant="tertiary"
-        onPress={running ? cancel : onRetake}
-      />
+      <AiTrouble online={online} error={error}>
+        {running
+          ? 'The AI is reading the name and brand. You check them before anything is saved.'
+          : 'This photo goes to the AI and isn’t kept. You check what it reads before saving.'}
+      </AiTrouble>
+      <View className="flex-row flex-wrap-reverse gap-2">
+        <Button
+          label={running ? 'Cancel' : 'Retake'}
+          variant="tertiary"
+          className="grow"
+          onPress={running ? cancel : onRetake}
+        />
+        <Button
+          label="Read this label"
+          icon={Sparkles}
+          className="max-w-full grow-4"
+          busy={running}
+          disabled={!online}
+          onPress={read}
+        />
+      </View>
     </View>
   );
 }

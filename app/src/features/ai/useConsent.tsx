@@ -1,5 +1,6 @@
 import ScanEye from 'lucide-react-native/icons/scan-eye';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useAsk } from '@/components/ask';
 import { consentedAt, type ConsentKind } from '@/domain/consent';
 import { useGrantConsent } from '@/stores/ai.store';
@@ -10,22 +11,22 @@ const QUESTIONS = {
   general: {
     icon: Sparkles,
     title: 'Allow AI features?',
-    text: 'They run only when you start one. Your diary works fully without them.',
+    text: 'They’re optional, and run only when you start one.',
     details: (
       <ConsentTerms
-        sent="For a summary: your scores, tags and products, plus any notes or cycle data you choose. Photos need a separate consent."
-        kept="Only while the answer is being written. Nothing you send is stored."
+        sent="For a summary: scores, tags, products, and any notes or cycle data you choose. No photos."
+        kept="Only until it is answered. Nothing is stored."
       />
     ),
   },
   photo: {
     icon: ScanEye,
     title: 'Allow photo analysis?',
-    text: 'A photo can show who you are, so this is a separate choice.',
+    text: 'A photo can identify you, so it has its own consent.',
     details: (
       <ConsentTerms
-        sent="Only a skin or label photo that you choose, as a smaller copy without its time or place."
-        kept="In memory while it is read, then discarded. It is never stored."
+        sent="Only the skin or label photos you choose, without their time or place."
+        kept="Only while it is being read. No photo is stored."
       />
     ),
   },
@@ -37,8 +38,8 @@ const CHOICES = [
   { label: 'Allow', variant: 'tertiary', answer: true },
 ] as const;
 
-/** Keeps a double tap on the first question from answering the second. */
-const BETWEEN_QUESTIONS_MS = 400;
+/** On a screen lower than this, the icon makes way for the terms. */
+const ROOMY_HEIGHT = 640;
 
 /** When that consent was given, or `null`. */
 export function useConsentedAt(kind: ConsentKind): string | null {
@@ -51,22 +52,20 @@ export function useConsentedAt(kind: ConsentKind): string | null {
  */
 export function useAskConsent() {
   const ask = useAsk();
+  const roomy = useSafeAreaFrame().height >= ROOMY_HEIGHT;
   const grant = useGrantConsent();
   const given = { general: useConsentedAt('general'), photo: useConsentedAt('photo') };
 
   async function obtain(kind: ConsentKind): Promise<boolean> {
     if (given[kind]) return true;
-    if (!(await ask({ ...QUESTIONS[kind], choices: CHOICES, sideBySide: true }))) return false;
+    const icon = roomy ? QUESTIONS[kind].icon : undefined;
+    if (!(await ask({ ...QUESTIONS[kind], icon, choices: CHOICES, consent: true }))) return false;
     return grant.mutateAsync(kind).then(
       () => true,
       () => false,
     );
   }
 
-  return async (kind: ConsentKind): Promise<boolean> => {
-    if (!(await obtain('general'))) return false;
-    if (kind === 'general') return true;
-    if (!given.general) await new Promise((resume) => setTimeout(resume, BETWEEN_QUESTIONS_MS));
-    return obtain('photo');
-  };
+  return async (kind: ConsentKind) =>
+    (await obtain('general')) && (kind === 'general' || obtain('photo'));
 }

@@ -43,6 +43,9 @@ export function useCapture() {
         setError(new Problem('The photo couldn’t be taken. Please try again.'));
       }
     },
-    retake: () => setPicture(null),
+    retake() {
+      setReady(false);
+      setPicture(null);
+    },
   };
 }

@@ -16,7 +16,7 @@ export function NoteTick({ line, sent, onPress }: NoteTickProps) {
       aria-label={line}
       aria-checked={sent}
       onPress={() => onPress()}
-      className="min-h-11 flex-row gap-3 px-3.5 py-3 active:opacity-70"
+      className="min-h-11 flex-row gap-3 bg-surface-secondary px-3.5 py-3 active:opacity-70"
     >
       <View
         className={`size-5 items-center justify-center rounded-md ${sent ? 'bg-accent' : 'border-2 border-separator'}`}

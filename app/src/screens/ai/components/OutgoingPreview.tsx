@@ -9,6 +9,8 @@ import { EndPhotos } from '@/features/ai/EndPhotos';
 import { toggled } from '@/lib/toggled';
 import { NoteTick } from './NoteTick';
 
+const LINES = 'gap-0.5 overflow-hidden rounded-2xl';
+
 function Part({ title, hint, children }: { title: string; hint?: string; children: ReactNode }) {
   return (
     <View className="gap-2 pt-1">
@@ -42,15 +44,6 @@ export function OutgoingPreview({ outgoing, heldBack, onHoldBack }: OutgoingPrev
           <EndPhotos photos={photos} />
         </Part>
       )}
-      <Part title="Figures and products">
-        <View testID="outgoing-stats" className="gap-2 rounded-2xl bg-surface-secondary p-3.5">
-          {request.stats.split('\n').map((line, index) => (
-            <Text key={index} variant="small">
-              {line}
-            </Text>
-          ))}
-        </View>
-      </Part>
       {heldBack && notes.total > 0 && (
         <Part title="Notes" hint="Untick one to keep it back">
           {notes.chosen.length < notes.total && (
@@ -58,11 +51,7 @@ export function OutgoingPreview({ outgoing, heldBack, onHoldBack }: OutgoingPrev
               text={`Only ${notes.chosen.length} of your ${notes.total} notes fit in one summary. They were picked from across these dates, and none is shortened.`}
             />
           )}
-          <View
-            role="group"
-            aria-label="Notes to send"
-            className="rounded-2xl bg-surface-secondary py-0.5"
-          >
+          <View role="group" aria-label="Notes to send" className={LINES}>
             {notes.chosen.map(({ date, line }) => (
               <NoteTick
                 key={date}
@@ -74,6 +63,15 @@ export function OutgoingPreview({ outgoing, heldBack, onHoldBack }: OutgoingPrev
           </View>
         </Part>
       )}
+      <Part title="Figures and products">
+        <View testID="outgoing-stats" className={LINES}>
+          {request.stats.split('\n').map((line, index) => (
+            <Text key={index} variant="small" className="bg-surface-secondary px-3.5 py-2.5">
+              {line}
+            </Text>
+          ))}
+        </View>
+      </Part>
     </Card>
   );
 }

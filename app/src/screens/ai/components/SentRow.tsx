@@ -27,15 +27,17 @@ export const SentRow = memo(function SentRow({ disclosure, first, last }: SentRo
     >
       <IconWell icon={icon} tone={disclosure.feature === 'weather' ? 'muted' : 'accent'} />
       <View className="flex-1">
-        <Text variant="label">{FEATURE_NAMES[disclosure.feature]}</Text>
-        <View className="flex-row flex-wrap justify-between gap-x-3">
-          <Text variant="small" className="shrink text-muted">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+          <Text variant="label" className="shrink">
+            {FEATURE_NAMES[disclosure.feature]}
+          </Text>
+          <Text variant="small" className="shrink">
             {one}
           </Text>
-          <Text variant="small" className="shrink text-muted tabular-nums">
-            {useFormat().instant(disclosure.sentAt)}
-          </Text>
         </View>
+        <Text variant="small" className="text-muted tabular-nums">
+          {useFormat().instant(disclosure.sentAt)}
+        </Text>
       </View>
     </View>
   );

@@ -28,7 +28,7 @@ export function SummaryComposer({ report, header }: { report: PeriodReport; head
     <FiguresCard
       report={report}
       title="For your appointment"
-      caption="The AI puts your record into a few plain sentences"
+      caption="The AI puts your record into plain words"
       chart={false}
     />
   );
@@ -40,8 +40,8 @@ export function SummaryComposer({ report, header }: { report: PeriodReport; head
       {...header}
       footer={<Button label="Cancel" variant="tertiary" onPress={cancel} />}
     >
-      {figures}
       <SummaryProgress photos={outgoing.photos} step={step} />
+      {figures}
     </Page>
   ) : (
     <Page

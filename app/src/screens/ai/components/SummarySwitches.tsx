@@ -1,11 +1,12 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import Droplet from 'lucide-react-native/icons/droplet';
 import Images from 'lucide-react-native/icons/images';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Orbit from 'lucide-react-native/icons/orbit';
 import { ListRow, ListSection, SwitchRow } from '@/components/List';
 import { endPhotos, type Outgoing, type SummaryChoices } from '@/domain/ai-summary/outgoing';
 import { counted } from '@/domain/format';
 import type { PeriodReport } from '@/domain/report/report';
+import { dayText } from '@/domain/report/wording';
 import { useFormat } from '@/stores/context';
 import { useSettings } from '@/stores/settings.store';
 
@@ -20,7 +21,10 @@ interface SummarySwitchesProps {
 
 export function SummarySwitches({ report, notes, choices, onChoose }: SummarySwitchesProps) {
   const cycleEnabled = useSettings((settings) => settings.cycleEnabled);
-  const photos = endPhotos(report, useFormat());
+  const format = useFormat();
+  const photoDays = endPhotos(report, format).map(({ date }) =>
+    dayText(date, report.range, format),
+  );
   const share = choices.notes && notes.sent < notes.total ? `${notes.sent} of ` : '';
 
   /** A source with nothing to send is off, and says why. */
@@ -41,15 +45,15 @@ export function SummarySwitches({ report, notes, choices, onChoose }: SummarySwi
       />
       {cycleEnabled && (
         <SwitchRow
-          icon={Droplet}
+          icon={Orbit}
           title="Cycle data"
           {...source('cycle', report.cycle !== null, 'Period days and estimated phases')}
         />
       )}
       <SwitchRow
         icon={Images}
-        title={photos.length === 1 ? 'Photo' : 'First and latest photos'}
-        {...source('photos', photos.length > 0, photos.map(({ day }) => day).join(' and '))}
+        title={photoDays.length === 1 ? 'Photo' : 'First and latest photos'}
+        {...source('photos', photoDays.length > 0, photoDays.join(' and '))}
       />
     </ListSection>
   );

@@ -12,6 +12,6 @@ export const FEATURE_NAMES: Record<Disclosure['feature'], string> = {
 
 export const CONTENTS = {
   text: { icon: FileText, one: 'Text', many: 'Text' },
-  photo: { icon: Image, one: 'A photo', many: 'Photos' },
-  position: { icon: MapPin, one: 'A rounded position', many: 'Positions' },
+  photo: { icon: Image, one: 'Photo', many: 'Photos' },
+  position: { icon: MapPin, one: 'Rounded position', many: 'Positions' },
 } satisfies Record<Disclosure['content'], unknown>;

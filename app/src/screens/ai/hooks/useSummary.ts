@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { useToast } from '@/components/toast';
+import { announce } from '@/components/concealment';
 import { DEFAULT_CHOICES, outgoingOf, type SummaryChoices } from '@/domain/ai-summary/outgoing';
 import type { PeriodReport } from '@/domain/report/report';
 import { useAskConsent } from '@/features/ai/useConsent';
@@ -12,7 +12,6 @@ export function useSummary(report: PeriodReport) {
   const navigation = useNavigation();
   const { system } = useDevice();
   const format = useFormat();
-  const toast = useToast();
   const askConsent = useAskConsent();
   const { start, ...run } = useSummaryWriting();
   const [choices, setChoices] = useState(DEFAULT_CHOICES);
@@ -33,7 +32,7 @@ export function useSummary(report: PeriodReport) {
       setStep(0);
       start({ outgoing, onStep: setStep }, ({ id }) => {
         system.haptic('success');
-        toast('Saved to your reports.');
+        announce('Your summary is ready, and saved to your reports.');
         // The target makes it replace this screen, even if a notification has opened another.
         const target = navigation.getState()?.key;
         navigation.dispatch({ ...StackActions.replace('SavedReport', { reportId: id }), target });

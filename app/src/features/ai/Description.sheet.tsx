@@ -1,0 +1,62 @@
+import { ActivityIndicator, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Narrative } from '@/components/Narrative';
+import { usePalette } from '@/components/palette';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { ANGLE_NAMES, type DatedPhoto } from '@/domain/photo';
+import { SealedPhoto } from '@/features/photo/SealedPhoto';
+import { useFormat } from '@/stores/context';
+import { AiTrouble } from './AiTrouble';
+import { WritingLines } from './WritingLines';
+
+interface DescriptionSheetProps {
+  photo: DatedPhoto;
+  /** With neither a text nor an error, the answer is on its way. */
+  text: string | undefined;
+  error: Error | null;
+  online: boolean;
+  onRetry(): void;
+  onClose(): void;
+}
+
+export function DescriptionSheet(props: DescriptionSheetProps) {
+  const { photo, text, error, online, onRetry, onClose } = props;
+  const { accent } = usePalette();
+  const name = `${ANGLE_NAMES[photo.angle]} photo`;
+
+  return (
+    <Sheet title="Photo description" onClose={onClose}>
+      <View className="flex-row items-center gap-4">
+        <SealedPhoto filePath={photo.filePath} size="thumbnail" label={name} className="w-24" />
+        <View className="flex-1 gap-0.5">
+          <Text variant="label">
+            {name}, {useFormat().day(photo.date)}
+          </Text>
+          <Text variant="small" className="text-muted">
+            What is visible, and how clear it is for a doctor. The answer isn’t saved.
+          </Text>
+        </View>
+      </View>
+      {text !== undefined && <Narrative text={text} />}
+      {error && (
+        <>
+          <AiTrouble online={online} error={error} />
+          <Button label="Try again" disabled={!online} onPress={onRetry} />
+        </>
+      )}
+      {text === undefined && !error && (
+        <>
+          <View className="flex-row items-center gap-3">
+            <ActivityIndicator aria-hidden color={accent} />
+            <Text variant="label" className="flex-1">
+              Looking at the photo…
+            </Text>
+          </View>
+          <WritingLines />
+          <Button label="Cancel" variant="tertiary" onPress={onClose} />
+        </>
+      )}
+    </Sheet>
+  );
+}
