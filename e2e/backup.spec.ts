@@ -255,5 +255,11 @@ test('a keychain error offers only a retry; a lost key offers a fresh start, onc
   await button(page, 'Start fresh').click();
   await button(page, 'Erase and start fresh').click();
   await expect(button(page, 'Next')).toBeVisible();
+  await button(page, 'Restore a backup').click();
   expect((await app.stored()).days).toEqual([]);
+
+  await expect(page).toHaveURL(/backup\/import/);
+  await app.relaunch();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Next')).toBeVisible();
 });

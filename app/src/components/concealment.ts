@@ -12,9 +12,12 @@ export const useConcealed = create(() => false);
 export function concealing(concealed: boolean, className?: string) {
   return {
     'aria-hidden': concealed,
+    // A phone's ScrollView doesn't understand `aria-hidden`.
+    accessibilityElementsHidden: concealed,
+    importantForAccessibility: concealed ? 'no-hide-descendants' : undefined,
     collapsable: false,
     className: twMerge(className, concealed && 'pointer-events-none opacity-0 web:invisible'),
-  };
+  } as const;
 }
 
 /** Runs `action` now, or once the diary is shown again. Returns a function that calls it off. */

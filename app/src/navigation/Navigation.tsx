@@ -12,7 +12,6 @@ import { RootStack, useHasStarted } from './RootStack';
 
 const Container = createStaticNavigation(RootStack);
 const RecoveryContainer = createStaticNavigation(RecoveryStack);
-const LINKING = { enabled: true, prefixes: ['skindiary://'], config: { initialRouteName: 'Tabs' } };
 const DOCUMENT_TITLE = { enabled: false };
 
 function useTheme() {
@@ -30,6 +29,11 @@ export function Navigation({ startsAfresh }: { startsAfresh: boolean }) {
   const [ready, setReady] = useState(false);
   const hasStarted = useHasStarted();
   const theme = useTheme();
+  const home = hasStarted ? 'Tabs' : 'Onboarding';
+  const linking = useMemo(
+    () => ({ enabled: true, prefixes: ['skindiary://'], config: { initialRouteName: home } }),
+    [home],
+  );
 
   useEffect(() => {
     if (!ready || !hasStarted) return;
@@ -43,10 +47,8 @@ export function Navigation({ startsAfresh }: { startsAfresh: boolean }) {
   return (
     <Container
       ref={navigator}
-      linking={LINKING}
-      initialState={
-        startsAfresh ? { routes: [{ name: hasStarted ? 'Tabs' : 'Onboarding' }] } : undefined
-      }
+      linking={linking}
+      initialState={startsAfresh ? { routes: [{ name: home }] } : undefined}
       theme={theme}
       documentTitle={DOCUMENT_TITLE}
       onReady={() => setReady(true)}

@@ -30,7 +30,12 @@ async function writeDiary(stream: FrameWriter, diary: Diary, createdAt: string, 
     contents: await countContents(db),
     rows: await readAllButDays(db),
   }));
-  await writeJson(stream, manifestSchema, { createdAt, settings });
+  await writeJson(
+    stream,
+    manifestSchema,
+    { createdAt, settings },
+    'your list of questions for the doctor',
+  );
 
   const leftOut: LeftOut[] = [];
   let done = 0;

@@ -259,6 +259,13 @@ describe('exporting', () => {
     expect(contents).toMatchObject({ days: 2, photos: 0 });
   });
 
+  test('a record that no reader would accept is named, and no backup is made', async () => {
+    const phone = await usedPhone();
+    await phone.diary.write([], (db) => db.run('UPDATE entries SET humidityPct = 250'));
+    await expect(backupOf(phone)).rejects.toThrow('the entry for 2025-05-05');
+    expect(readTree(phone.device.files.scratch)).toEqual({});
+  });
+
   test('the estimate is near the real size', async () => {
     const phone = await phoneWithPhotos([300_000, 400_000, 500_000]);
     const { length } = await backupOf(phone);
