@@ -19,10 +19,10 @@ export function ActionTile({ icon, label, locked, onPress }: ActionTileProps) {
       aria-label={label}
       accessibilityHint={locked ? 'Comes with Skin Diary Plus' : undefined}
       onPress={onPress}
-      className="max-w-full min-w-[30%] grow items-center gap-2 px-1 py-3"
+      className="max-w-full grow items-center gap-2 px-0.5 py-3"
     >
       <IconWell icon={icon} />
-      <Text variant="caption" className="text-center font-semibold text-foreground">
+      <Text variant="caption" className="min-w-20 text-center font-semibold text-foreground">
         {label}
       </Text>
       {locked && (

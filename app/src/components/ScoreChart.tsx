@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Path, Text as SvgText } from 'react-native-svg';
 import { dayOnAxis, pinsOf, scoreBars } from '@/domain/chart';
 import { addDays, daysIn, rangeLength, type Day, type DayRange } from '@/domain/day';
 import { counted, type Format } from '@/domain/format';
 import { SCORE_SCALE, SCORES, type ScoredDay } from '@/domain/score';
+import { ChartReadout } from './ChartReadout';
 import { usePalette } from './palette';
 import { Text } from './Text';
 
@@ -30,10 +31,11 @@ export function ScoreChart(props: ScoreChartProps) {
   const palette = usePalette();
   const [width, setWidth] = useState(0);
   const top = marks.length > 0 ? PIN_ROW : 7;
+  const hasRoomForDigits = width / rangeLength(range) >= 17 && height >= 100;
   const stems = marks.map((day) => `M${dayOnAxis(range, day) * width} -6V${height}`).join('');
 
   return (
-    <View className="flex-row">
+    <View className="flex-row select-none">
       <View aria-hidden className="w-4">
         {SCORES.map((score) => (
           <Text
@@ -68,12 +70,27 @@ export function ScoreChart(props: ScoreChartProps) {
                 {scoreBars(range, days, { width, height }).map(({ score, path }) => (
                   <Path key={score} d={path} fill={SCORE_SCALE[score].fill} />
                 ))}
+                {hasRoomForDigits &&
+                  days.map(({ date, score }) => (
+                    <SvgText
+                      key={date}
+                      x={dayOnAxis(range, date) * width}
+                      y={height - 7}
+                      textAnchor="middle"
+                      fontFamily="Figtree_700Bold"
+                      fontSize={12}
+                      fill={SCORE_SCALE[score].ink}
+                    >
+                      {score}
+                    </SvgText>
+                  ))}
               </Svg>
               {pinsOf(range, marks, width, PIN_SPACING).map(({ x, label }) => (
                 <View key={label} className="absolute w-16 items-center" style={{ left: x - 32 }}>
                   <ChartPin label={label} />
                 </View>
               ))}
+              <ChartReadout range={range} days={days} format={format} width={width} />
             </View>
           )}
         </View>

@@ -1,5 +1,5 @@
 import type { Size } from '@/ports/images';
-import { daysBetween, rangeLength, type Day, type DayRange } from './day';
+import { addDays, daysBetween, rangeLength, type Day, type DayRange } from './day';
 import { SCORES, type Score, type ScoredDay } from './score';
 
 /** Where some days lie on the time axis of `range`, as fractions of its width. */
@@ -13,27 +13,44 @@ export function dayOnAxis(range: DayRange, day: Day): number {
   return (daysBetween(range.from, day) + 0.5) / rangeLength(range);
 }
 
+/** The day at that fraction of the width, or the nearest one in the range. */
+export function dayAt(range: DayRange, fraction: number): Day {
+  const length = rangeLength(range);
+  return addDays(range.from, Math.max(0, Math.min(length - 1, Math.floor(fraction * length))));
+}
+
 const WIDEST_BAR = 28;
+const NARROWEST_SLOT = 2;
 const short = (value: number) => Number(value.toFixed(2));
 
-/** One SVG path per score, with a bar for each logged day. An unlogged day has no bar. */
+/**
+ * One SVG path per score colour, with a bar for each logged day. An unlogged day has no bar. Bars
+ * too thin to tell apart touch, and are coloured in layers: each level takes its own score's colour.
+ */
 export function scoreBars(
   range: DayRange,
   days: readonly ScoredDay[],
   { width, height }: Size,
 ): { score: Score; path: string }[] {
   const slot = width / rangeLength(range);
-  // Thin bars touch, so that the only gaps are the unlogged days.
-  const bar = slot < 3 ? slot : Math.min(slot * 0.74, WIDEST_BAR);
-  const radius = slot < 3 ? 0 : short(Math.min(bar / 2.5, 7, height / SCORES.length));
+  const level = height / SCORES.length;
+  const layered = slot < NARROWEST_SLOT;
+  const bar = layered ? slot : Math.min(slot * 0.74, WIDEST_BAR);
+  const radius = short(Math.min(bar / 2.5, 7, level));
   const corner = `a${radius} ${radius} 0 0 1 ${radius}`;
+  const placed = days.map(({ date, score }) => ({
+    score,
+    x: short(daysBetween(range.from, date) * slot + (slot - bar) / 2),
+  }));
 
   return SCORES.map((score) => {
-    const side = short((height * score) / SCORES.length - radius);
-    const shape = `v-${side}${corner} -${radius}h${short(bar - 2 * radius)}${corner} ${radius}v${side}z`;
-    const path = days
-      .filter((day) => day.score === score)
-      .map(({ date }) => `M${short(dayOnAxis(range, date) * width - bar / 2)} ${height}${shape}`)
+    const side = short(level * score - radius);
+    const shape = layered
+      ? `${short(height - level * score)}v${short(level)}h${short(bar)}v-${short(level)}z`
+      : `${height}v-${side}${corner} -${radius}h${short(bar - 2 * radius)}${corner} ${radius}v${side}z`;
+    const path = placed
+      .filter((day) => (layered ? day.score >= score : day.score === score))
+      .map(({ x }) => `M${x} ${shape}`)
       .join('');
     return { score, path };
   }).filter(({ path }) => path !== '');

@@ -4,7 +4,8 @@ import { addDays, dayOf } from '@/domain/day';
 import { goodDaysBasis } from '@/domain/report/wording';
 import { percentText } from '@/domain/score';
 import { saveDay } from './journal';
-import { loadProgress, shareCard } from './progress';
+import { cardFile, loadProgress } from './progress';
+import { shareFile } from './share';
 
 const TODAY = '2027-03-10';
 const ago = (days, score, rest = {}) => ({ date: addDays(TODAY, -days), score, ...rest });
@@ -60,12 +61,13 @@ test('what a share card is drawn from holds no note, tag or product', async () =
 
 describe('sharing the card', () => {
   const png = new Uint8Array([1, 2, 3]);
+  const shareCard = async (session) => shareFile(session, await cardFile(session, 'view', TODAY));
 
   test('asks for a story-sized PNG and leaves no file behind', async () => {
     const session = await openTestSession();
     const { render, files } = session.device;
     render.viewToPng = jest.fn().mockResolvedValue(png);
-    await shareCard(session, 'view', TODAY);
+    await shareCard(session);
     expect(render.viewToPng).toHaveBeenCalledWith('view', { width: 1080, height: 1920 });
     const [{ name, bytes }] = session.outside.sharedFiles;
     expect([name, ...bytes]).toEqual(['skin-diary-2027-03-10.png', ...png]);
@@ -77,7 +79,7 @@ describe('sharing the card', () => {
     const { render, sharing, files } = session.device;
     render.viewToPng = async () => png;
     sharing.shareFile = () => Promise.reject(new Error('No share sheet'));
-    await expect(shareCard(session, 'view', TODAY)).rejects.toThrow('No share sheet');
+    await expect(shareCard(session)).rejects.toThrow('No share sheet');
     expect(await files.list(files.scratch)).toEqual([]);
   });
 });

@@ -3,7 +3,7 @@ import type { Day } from '@/domain/day';
 import { progressOf, progressRange, type Progress } from '@/domain/progress';
 import { countRecords, listScores } from '@/storage/queries/scores';
 import type { Session } from './session';
-import { shareFile } from './share';
+import type { SharedFile } from './share';
 
 export const CARD_PIXELS = { width: 1080, height: 1920 };
 
@@ -13,7 +13,7 @@ export function loadProgress({ diary }: Session, today: Day): Promise<Progress> 
   );
 }
 
-export async function shareCard(session: Session, card: View, today: Day): Promise<void> {
-  const bytes = await session.device.render.viewToPng(card, CARD_PIXELS);
-  await shareFile(session, { name: `skin-diary-${today}.png`, type: 'png', bytes });
+export async function cardFile({ device }: Session, card: View, today: Day): Promise<SharedFile> {
+  const bytes = await device.render.viewToPng(card, CARD_PIXELS);
+  return { name: `skin-diary-${today}.png`, type: 'png', bytes };
 }

@@ -1,6 +1,7 @@
 import type { View } from 'react-native';
 import type { Day } from '@/domain/day';
-import { loadProgress, shareCard } from '@/services/progress';
+import { cardFile, loadProgress } from '@/services/progress';
+import { shareFile } from '@/services/share';
 import { useAction, useDiaryQuery } from './query';
 
 export function useProgress(today: Day) {
@@ -12,6 +13,10 @@ export function useProgress(today: Day) {
   });
 }
 
-export function useShareCard(today: Day) {
-  return useAction((session, card: View) => shareCard(session, card, today));
+export function useCardFile(today: Day) {
+  return useAction((session, card: View) => cardFile(session, card, today));
+}
+
+export function useShareFile() {
+  return useAction(shareFile);
 }

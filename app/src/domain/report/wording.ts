@@ -26,9 +26,10 @@ export function goodDaysBasis({ good, logged }: ScoreTally): string {
   return logged === 0 ? 'No logged days' : `${good} of ${counted(logged, 'logged day')}`;
 }
 
-/** A day of the report, with its year only where the period spans two. */
-export function dayText(day: Day, { from, to }: DayRange, format: Format): string {
-  return format.day(day, from.slice(0, 4) === to.slice(0, 4) ? 'short' : 'medium');
+/** A day of the report, with its year only where a long period spans two. */
+export function dayText(day: Day, range: DayRange, format: Format): string {
+  const isClear = range.from.slice(0, 4) === range.to.slice(0, 4) || rangeLength(range) <= 90;
+  return format.day(day, isClear ? 'short' : 'medium');
 }
 
 function scoreSentences(report: PeriodReport, format: Format): string[] {

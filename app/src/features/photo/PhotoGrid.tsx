@@ -38,7 +38,7 @@ export function PhotoGrid({ month, angle, selected, isDisabled, onPick }: PhotoG
                 testID={`photo-${date}`}
                 disabled={disabled}
                 onPress={() => onPick(photo)}
-                className={`w-1/3 gap-1 p-1 pb-2 active:opacity-70 ${disabled ? 'opacity-30' : ''}`}
+                className={`w-1/4 gap-1 p-1 pb-2 active:opacity-70 ${disabled ? 'opacity-30' : ''}`}
               >
                 <View aria-hidden>
                   <SealedPhoto
@@ -50,8 +50,8 @@ export function PhotoGrid({ month, angle, selected, isDisabled, onPick }: PhotoG
                   {checked && (
                     <View className="absolute inset-0 rounded-2xl border-4 border-accent" />
                   )}
-                  <View className="absolute right-2 bottom-2">
-                    <ScoreBadge score={score} size={24} />
+                  <View className="absolute right-1.5 bottom-1.5">
+                    <ScoreBadge score={score} size={22} />
                   </View>
                 </View>
                 <Text

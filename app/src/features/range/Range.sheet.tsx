@@ -2,7 +2,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { Chip, ChipGroup } from '@/components/Chip';
-import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { lastDays, rangeLength, type DayRange } from '@/domain/day';
 import { counted } from '@/domain/format';
@@ -58,6 +57,7 @@ export function RangeSheet(props: RangeSheetProps) {
               role="radio"
               label={lengthLabel(days)}
               icon={days > freeLimit ? Lock : undefined}
+              className="grow px-2"
               selected={range.to === today && length === days}
               onPress={() => setRange(lastDays(days, today))}
             />
@@ -76,13 +76,10 @@ export function RangeSheet(props: RangeSheetProps) {
         label="Last day"
         value={range.to}
         max={today}
-        hint={`${counted(length, 'day')} in all`}
+        hint={`${counted(length, 'day')} in all.${length > freeLimit ? ` Periods over ${freeLimit} days come with Skin Diary Plus.` : ''}`}
         error={error}
         onChange={(to) => setRange({ ...range, to })}
       />
-      {error === undefined && length > freeLimit && (
-        <Notice icon={Lock} text={`Periods over ${freeLimit} days come with Skin Diary Plus.`} />
-      )}
     </Sheet>
   );
 }

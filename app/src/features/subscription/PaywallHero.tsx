@@ -19,7 +19,7 @@ export function PaywallHero({ feature }: { feature?: PaidFeature }) {
   const { icon, headline, text } = feature ? PAID_FEATURES[feature] : GENERAL;
   return (
     <View className="overflow-hidden rounded-3xl bg-surface shadow-surface">
-      <View className="gap-1 overflow-hidden bg-accent p-5">
+      <View className="gap-1 overflow-hidden bg-accent p-4">
         <View className="absolute -top-20 -right-14 size-52 rounded-full bg-accent-foreground opacity-5" />
         <View className="absolute -top-10 -right-4 size-32 rounded-full bg-accent-foreground opacity-5" />
         <View className="mb-2 size-11 items-center justify-center rounded-2xl bg-accent-foreground">
@@ -32,11 +32,11 @@ export function PaywallHero({ feature }: { feature?: PaidFeature }) {
           {text}
         </Text>
       </View>
-      <View className="gap-3 p-5">
+      <View className="gap-3 p-4">
         <Text variant="overline">Included in Plus</Text>
-        <View className="flex-row flex-wrap gap-3">
+        <View className="flex-row flex-wrap gap-2.5">
           {COLUMNS.map((column, side) => (
-            <View key={side} className="max-w-full grow gap-3">
+            <View key={side} className="max-w-full grow gap-2.5">
               {column.map((item) => (
                 <View key={item.name} className="flex-row items-center gap-2">
                   <View>

@@ -15,7 +15,7 @@ interface PlanChoiceProps {
 export function PlanChoice({ plans, selected, onSelect }: PlanChoiceProps) {
   const percent = annualSaving(plans);
   return (
-    <View role="radiogroup" aria-label="Plan" className="flex-row flex-wrap gap-3">
+    <View role="radiogroup" aria-label="Plan" className="gap-2">
       {plans.map((plan) => {
         const { name, period } = PLAN_WORDS[plan.type];
         const checked = plan.type === selected;
@@ -28,28 +28,28 @@ export function PlanChoice({ plans, selected, onSelect }: PlanChoiceProps) {
             aria-checked={checked}
             aria-label={[name, priceText(plan), saving, trial].filter(Boolean).join(', ')}
             onPress={() => onSelect(plan.type)}
-            className={`max-w-full min-w-[47%] grow items-start rounded-3xl border-2 bg-surface p-3 active:opacity-70 ${checked ? 'border-accent' : 'border-border'}`}
+            className={`flex-row items-center gap-3 rounded-3xl border-2 bg-surface px-3.5 py-3 active:opacity-70 ${checked ? 'border-accent' : 'border-border'}`}
           >
-            <View className="flex-row items-center justify-between gap-2 self-stretch pl-1">
-              <Text variant="label">{name}</Text>
-              <View
-                className={`size-5.5 items-center justify-center rounded-full ${checked ? 'bg-accent' : 'border-2 border-separator'}`}
-              >
-                {checked && (
-                  <Icon icon={Check} size={14} strokeWidth={3} colour="accent-foreground" />
-                )}
+            <View
+              className={`size-5.5 items-center justify-center rounded-full ${checked ? 'bg-accent' : 'border-2 border-separator'}`}
+            >
+              {checked && (
+                <Icon icon={Check} size={14} strokeWidth={3} colour="accent-foreground" />
+              )}
+            </View>
+            <View className="flex-1 flex-row flex-wrap items-center justify-between gap-2">
+              <View className="max-w-full items-start gap-0.5">
+                <Text className="font-semibold">
+                  {name}
+                  {saving && <Text className="font-semibold text-accent"> · {saving}</Text>}
+                </Text>
+                {trial && <Badge tone="accent" label={trial} />}
+              </View>
+              <View className="ml-auto max-w-full items-end">
+                <Text variant="section">{plan.displayPrice}</Text>
+                <Text variant="caption">a {period}</Text>
               </View>
             </View>
-            <Text className="mt-1 px-1 font-bold text-2xl">{plan.displayPrice}</Text>
-            <Text variant="small" className="px-1 text-muted">
-              a {period}
-              {saving && `, ${saving}`}
-            </Text>
-            {trial && (
-              <View className="mt-2 max-w-full">
-                <Badge tone="accent" label={trial} />
-              </View>
-            )}
           </Pressable>
         );
       })}

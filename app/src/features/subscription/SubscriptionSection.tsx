@@ -30,7 +30,7 @@ function PlusRows() {
       <ListRow
         icon={ExternalLink}
         title="Manage subscription"
-        description="Change or cancel it in your store account"
+        description="Change or cancel in the store"
         onPress={() => manage.mutate()}
       />
     </>

@@ -19,7 +19,7 @@ export interface Pitch {
 export const PAID_FEATURES: Record<PaidFeature, Pitch & { name: string }> = {
   compare: {
     icon: Columns2,
-    name: 'Photo comparison',
+    name: 'Comparisons',
     headline: 'See two days side by side',
     text: 'Any two photos, with their scores and what changed in between.',
   },
@@ -31,7 +31,7 @@ export const PAID_FEATURES: Record<PaidFeature, Pitch & { name: string }> = {
   },
   'side-angles': {
     icon: ScanFace,
-    name: 'Left and right photos',
+    name: 'Side photos',
     headline: 'Photograph every side',
     text: 'Left and right beside the front, each with its own overlay.',
   },
@@ -43,7 +43,7 @@ export const PAID_FEATURES: Record<PaidFeature, Pitch & { name: string }> = {
   },
   'long-report': {
     icon: CalendarRange,
-    name: 'Reports up to a year',
+    name: 'Longer reports',
     headline: `Look back further than ${FREE_REPORT_DAYS} days`,
     text: `The same clear summary for any period of up to ${REPORT_DAYS} days.`,
   },
@@ -55,7 +55,7 @@ export const PAID_FEATURES: Record<PaidFeature, Pitch & { name: string }> = {
   },
   pdf: {
     icon: FileText,
-    name: 'PDF for your doctor',
+    name: 'Doctor’s PDF',
     headline: 'A record your doctor can keep',
     text: 'A PDF of any period, made on this phone, with what you choose in it.',
   },

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Share from 'lucide-react-native/icons/share';
 import { ActionTile, ActionTiles } from '@/components/ActionTile';
-import { Chip } from '@/components/Chip';
+import { HeaderAction } from '@/components/HeaderAction';
 import { Loaded } from '@/components/Loaded';
 import { CycleCard } from '@/features/cycle/CycleCard';
 import { PatternsCard } from '@/features/patterns/PatternsCard';
@@ -21,9 +21,7 @@ export function ProgressScreen() {
   return (
     <Page
       title="Progress"
-      actions={
-        <Chip role="button" icon={Share} label="Share" onPress={() => navigate('ShareCard')} />
-      }
+      actions={<HeaderAction icon={Share} label="Share" onPress={() => navigate('ShareCard')} />}
     >
       <Loaded query={query}>
         {(progress) => (

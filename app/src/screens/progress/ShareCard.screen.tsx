@@ -1,16 +1,16 @@
 import Share from 'lucide-react-native/icons/share';
-import { useRef, useState } from 'react';
-import type { View } from 'react-native';
+import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { Loaded } from '@/components/Loaded';
 import { Segmented } from '@/components/Segmented';
 import { Page } from '@/layouts/Page.layout';
 import { useToday } from '@/stores/clock';
-import { useProgress, useShareCard } from '@/stores/progress.store';
+import { useProgress } from '@/stores/progress.store';
 import { CardPreview } from './share/CardPreview';
 import { LOOKS, type Look } from './share/looks';
 import { PhotoOptions } from './share/PhotoOptions';
 import { StoryCard } from './share/StoryCard';
+import { useCardExport } from './share/useCardExport';
 import { useCardPhotos } from './share/useCardPhotos';
 
 const LOOK_OPTIONS = LOOKS.map((look) => ({ value: look, label: look.name }));
@@ -18,8 +18,7 @@ const LOOK_OPTIONS = LOOKS.map((look) => ({ value: look, label: look.name }));
 export function ShareCardScreen() {
   const today = useToday();
   const query = useProgress(today);
-  const share = useShareCard(today);
-  const card = useRef<View>(null);
+  const { card, share, sharing } = useCardExport(today);
   const [look, setLook] = useState<Look>(LOOKS[0]);
   const photos = useCardPhotos();
 
@@ -31,8 +30,8 @@ export function ShareCardScreen() {
           label="Share image"
           icon={Share}
           disabled={!query.data || !photos.ready}
-          busy={share.isPending}
-          onPress={() => card.current && share.mutate(card.current)}
+          busy={sharing}
+          onPress={share}
         />
       }
     >

@@ -1,19 +1,18 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import { Chip } from '@/components/Chip';
+import { HeaderAction } from '@/components/HeaderAction';
 import { Loaded } from '@/components/Loaded';
 import type { DayRange } from '@/domain/day';
 import { REPORT_DAYS } from '@/domain/report/range';
 import { RangePicker } from '@/features/range/RangePicker';
 import { Page } from '@/layouts/Page.layout';
 import { usePeriodReport } from '@/stores/report.store';
-import { DoctorTiles } from './components/DoctorTiles';
 import { ShortSummary } from './components/ShortSummary';
 import { SummaryActions } from './components/SummaryActions';
 import { useReportRange } from './hooks/useReportRange';
 
 const PRESETS = [7, 14, 30];
-const LONGER = [60, 90, 180, REPORT_DAYS];
+const LONGER = [90, 180, REPORT_DAYS];
 
 export function ReportsScreen({ route }: StaticScreenProps<Partial<DayRange> | undefined>) {
   const navigation = useNavigation();
@@ -25,8 +24,7 @@ export function ReportsScreen({ route }: StaticScreenProps<Partial<DayRange> | u
     <Page
       title="Reports"
       actions={
-        <Chip
-          role="button"
+        <HeaderAction
           icon={FolderOpen}
           label="Saved"
           onPress={() => navigation.navigate('SavedReports')}
@@ -34,7 +32,6 @@ export function ReportsScreen({ route }: StaticScreenProps<Partial<DayRange> | u
       }
       footer={report && report.logged > 0 && <SummaryActions report={report} />}
     >
-      <DoctorTiles range={range} />
       <RangePicker
         value={range}
         onChange={choose}

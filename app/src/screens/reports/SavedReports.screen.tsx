@@ -29,7 +29,7 @@ export function SavedReportsScreen() {
               }}
             />
           ) : (
-            <ListSection footnote="Saved reports are encrypted on this phone. They don’t change when you edit a day.">
+            <ListSection footnote="Saved reports are encrypted on this phone. Their text doesn’t change when you edit a day.">
               {reports.map((report) => (
                 <ListRow
                   key={report.id}

@@ -18,14 +18,17 @@ export function GoodDaysCard({ progress }: { progress: Progress }) {
   const spoken = logged === 0 ? 'none logged' : `${percentText(goodPercent)}, ${basis}`;
 
   return (
-    <Card className="gap-4 pt-5">
+    <Card className="pt-5">
       <View className="items-center gap-2">
         <Gauge
-          size={216}
+          size={200}
           value={(goodPercent ?? 0) / 100}
           label={`Good days in the last ${RECENT_DAYS} days: ${spoken}`}
         >
-          <Text allowFontScaling={false} className="font-bold text-[52px] leading-[58px]">
+          <Text
+            allowFontScaling={false}
+            className={`font-bold text-[48px] leading-[54px] ${logged === 0 ? 'text-muted' : ''}`}
+          >
             {percentText(goodPercent)}
           </Text>
           <Text maxFontSizeMultiplier={1.3} className="font-semibold text-[17px] leading-[22px]">
@@ -36,9 +39,7 @@ export function GoodDaysCard({ progress }: { progress: Progress }) {
           </Text>
         </Gauge>
         <Text variant="small" className="text-center text-muted">
-          {logged === 0
-            ? 'A good day is one you score 1 or 2. Log a day to start the dial.'
-            : `${basis} scored 1 or 2`}
+          {logged === 0 ? 'A good day is one you score 1 or 2.' : `${basis} scored 1 or 2`}
         </Text>
       </View>
       {logged === 0 && (

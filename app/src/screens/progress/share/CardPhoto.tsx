@@ -1,24 +1,27 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import { View } from 'react-native';
-import type { DatedPhoto } from '@/domain/photo';
+import { Pressable, View } from 'react-native';
 import { SealedPhoto } from '@/features/photo/SealedPhoto';
 import { useFormat } from '@/stores/context';
 import { CardText } from './CardText';
 import { points, type Look } from './looks';
-import type { Side } from './useCardPhotos';
+import type { CardPhotos, Side } from './useCardPhotos';
 
 interface CardPhotoProps {
   side: Side;
-  photo: DatedPhoto | undefined;
+  photos: CardPhotos;
   look: Look;
-  onShown(side: Side, id: string): void;
 }
 
-export function CardPhoto({ side, photo, look, onShown }: CardPhotoProps) {
+export function CardPhoto({ side, photos: { pair, onShown, setPicking }, look }: CardPhotoProps) {
+  const photo = pair?.[side];
   const format = useFormat();
   return (
     <View className="flex-1" style={{ gap: points(7) }}>
-      <View
+      {/* A shortcut: the labelled buttons are under the card. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => setPicking(side)}
         className="aspect-3/4 items-center justify-center overflow-hidden"
         style={{ backgroundColor: look.panel, borderRadius: points(20) }}
       >
@@ -34,11 +37,8 @@ export function CardPhoto({ side, photo, look, onShown }: CardPhotoProps) {
         ) : (
           <ImagePlus aria-hidden size={points(32)} color={look.soft} />
         )}
-      </View>
-      <View
-        className="flex-row items-center justify-between"
-        style={{ paddingHorizontal: points(4) }}
-      >
+      </Pressable>
+      <View className="flex-row items-baseline justify-center" style={{ gap: points(6) }}>
         <CardText bold size={13} colour={look.ink}>
           {side}
         </CardText>

@@ -9,7 +9,7 @@ export function CardPreview({ ref, children }: { ref: Ref<View>; children: React
 
   return (
     <View
-      className="min-h-72 flex-1 items-center justify-center"
+      className="min-h-52 flex-1 items-center justify-center"
       onLayout={({ nativeEvent: { layout } }) =>
         setScale(Math.min(layout.width / width, layout.height / height))
       }

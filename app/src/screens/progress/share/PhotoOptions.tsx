@@ -1,5 +1,4 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { ListSection, SwitchRow } from '@/components/List';
@@ -7,12 +6,12 @@ import type { Day } from '@/domain/day';
 import { PhotoDaySheet } from '@/features/photo/PhotoDay.sheet';
 import { useFormat } from '@/stores/context';
 import { usePhotoEnds } from '@/stores/photo-days.store';
-import { SIDES, type CardPhotos, type Side } from './useCardPhotos';
+import { SIDES, type CardPhotos } from './useCardPhotos';
 
-export function PhotoOptions({ photos: { pair, toggle, pick } }: { photos: CardPhotos }) {
+export function PhotoOptions({ photos }: { photos: CardPhotos }) {
+  const { pair, toggle, picking, setPicking, pick } = photos;
   const format = useFormat();
   const { data: ends, isPending } = usePhotoEnds('front');
-  const [picking, setPicking] = useState<Side | null>(null);
   const hasTwo = ends != null && ends.first.id !== ends.latest.id;
 
   /** "Before" must be the earlier day, and each side must leave a day for the other. */
@@ -60,10 +59,7 @@ export function PhotoOptions({ photos: { pair, toggle, pick } }: { photos: CardP
           startAt={picking === 'Before' ? 'first' : 'latest'}
           isDisabled={isOutOfOrder}
           onClose={() => setPicking(null)}
-          onPick={(photo) => {
-            pick(picking, photo);
-            setPicking(null);
-          }}
+          onPick={(photo) => pick(picking, photo)}
         />
       )}
     </>

@@ -20,7 +20,7 @@ interface PartProps {
 /** Story apps draw their own controls over the top and bottom, so those stay clear. */
 export function StoryCard({ progress, look, photos }: PartProps & { photos: CardPhotos }) {
   const format = useFormat();
-  const { pair, onShown } = photos;
+  const { pair } = photos;
   const glow = { width: points(340), height: points(340), backgroundColor: look.glow };
 
   return (
@@ -55,7 +55,7 @@ export function StoryCard({ progress, look, photos }: PartProps & { photos: Card
         <>
           <View className="flex-row" style={{ gap: points(10) }}>
             {SIDES.map((side) => (
-              <CardPhoto key={side} side={side} photo={pair[side]} look={look} onShown={onShown} />
+              <CardPhoto key={side} side={side} photos={photos} look={look} />
             ))}
           </View>
           <GoodDaysLine progress={progress} look={look} />
@@ -120,9 +120,14 @@ function StripPanel({ progress, look, columns }: PartProps & { columns: 7 | 14 }
         gap: points(11),
       }}
     >
-      <CardText bold size={20} colour={look.ink}>
-        {counted(progress.daysLogged, 'day')} logged
-      </CardText>
+      <View className="flex-row items-baseline" style={{ gap: points(6) }}>
+        <CardText bold size={20} colour={look.ink}>
+          {counted(progress.daysLogged, 'day')} logged
+        </CardText>
+        <CardText size={13} colour={look.soft}>
+          in all
+        </CardText>
+      </View>
       <ScoreStrip strip={progress.strip} columns={columns} blank={look.blank} />
       <View className="flex-row justify-between">
         <CardText size={11} colour={look.soft}>

@@ -9,6 +9,7 @@ export type CardPhotos = ReturnType<typeof useCardPhotos>;
 export function useCardPhotos() {
   const [pair, setPair] = useState<Partial<Record<Side, DatedPhoto>> | null>(null);
   const [shown, setShown] = useState<Partial<Record<Side, string>>>({});
+  const [picking, setPicking] = useState<Side | null>(null);
 
   return {
     /** `null` while photos are switched off. */
@@ -19,7 +20,13 @@ export function useCardPhotos() {
       setPair(on ? {} : null);
       setShown({});
     },
-    pick: (side: Side, photo: DatedPhoto) => setPair({ ...pair, [side]: photo }),
+    /** The side whose picker is open. */
+    picking,
+    setPicking,
+    pick(side: Side, photo: DatedPhoto) {
+      setPair({ ...pair, [side]: photo });
+      setPicking(null);
+    },
     onShown: (side: Side, id: string) => setShown((before) => ({ ...before, [side]: id })),
   };
 }

@@ -1,5 +1,8 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Share from 'lucide-react-native/icons/share';
 import { Button } from '@/components/Button';
+import { ListRow, ListSection } from '@/components/List';
 import { Text } from '@/components/Text';
 import { aiShareText } from '@/domain/ai-summary/text';
 import { sectionsOf } from '@/domain/report/wording';
@@ -12,9 +15,11 @@ import { useShareText } from '@/stores/report.store';
 import { BulletCard } from './BulletCard';
 
 export function SavedTextPage({ report, ...header }: HeaderProps & { report: SavedReport }) {
+  const navigation = useNavigation();
   const format = useFormat();
   const share = useShareText();
   const isAi = report.kind === 'ai';
+  const range = { from: report.fromDate, to: report.toDate };
 
   return (
     <Page
@@ -27,6 +32,16 @@ export function SavedTextPage({ report, ...header }: HeaderProps & { report: Sav
         />
       }
     >
+      {!isAi && (
+        <ListSection>
+          <ListRow
+            icon={ChartColumn}
+            title="See the chart"
+            description="From your diary as it is now"
+            onPress={() => navigation.dispatch(StackActions.push('Reports', range))}
+          />
+        </ListSection>
+      )}
       <Text variant="small" className="px-2 text-muted">
         As saved on {format.instant(report.createdAt)}
       </Text>

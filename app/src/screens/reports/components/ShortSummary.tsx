@@ -9,8 +9,9 @@ import { observationsOf } from '@/domain/report/wording';
 import { FiguresCard } from '@/features/report/FiguresCard';
 import { useFormat } from '@/stores/context';
 import { BulletCard } from './BulletCard';
-import { ProductsCard } from './ProductsCard';
 import { SpreadCard, TagsCard } from './Counts';
+import { DoctorTiles } from './DoctorTiles';
+import { ProductsCard } from './ProductsCard';
 
 export const ShortSummary = memo(function ShortSummary({ report }: { report: PeriodReport }) {
   const navigation = useNavigation();
@@ -32,8 +33,11 @@ export const ShortSummary = memo(function ShortSummary({ report }: { report: Per
           />
         </Card>
       ) : (
+        <FiguresCard report={report} />
+      )}
+      <DoctorTiles range={report.range} />
+      {report.logged > 0 && (
         <>
-          <FiguresCard report={report} />
           <BulletCard title="In short" items={observations} />
           <SpreadCard report={report} />
           <TagsCard report={report} />
