@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -17,6 +16,7 @@ import { useDevice } from '@/stores/context';
 import type { EntryForm } from '../hooks/useEntryForm';
 import { DayHeading } from './DayHeading';
 import { DraftPhotos } from './DraftPhotos';
+import { ProductChips } from './ProductChips';
 
 interface EntryFieldsProps {
   day: DayForm;
@@ -80,18 +80,11 @@ export function EntryFields({
           onChangeText={(text) => change({ note: text })}
         />
         {day.products.length > 0 && (
-          <ChipGroup label="Products">
-            {day.products.map(({ id, name }) => (
-              <Chip
-                key={id}
-                role="checkbox"
-                icon={Plus}
-                label={name}
-                selected={productIds.includes(id)}
-                onPress={() => change({ productIds: toggled(productIds, id) })}
-              />
-            ))}
-          </ChipGroup>
+          <ProductChips
+            products={day.products}
+            selected={productIds}
+            onToggle={(id) => change({ productIds: toggled(productIds, id) })}
+          />
         )}
       </Card>
       {day.hasDraft && !day.saved && (
