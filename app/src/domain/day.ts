@@ -34,6 +34,11 @@ export function daysBetween(from: Day, to: Day): number {
   return (Date.parse(to) - Date.parse(from)) / MS_PER_DAY;
 }
 
+/** Sorts days oldest first. */
+export function compareDays(one: Day, other: Day): number {
+  return Number(one > other) - Number(one < other);
+}
+
 /** ISO weekday: 1 is Monday. */
 export function weekdayOf(day: Day): number {
   return new Date(day).getUTCDay() || 7;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { daysBetween, daySchema, instantSchema, type Day } from './day';
+import { compareDays, daySchema, instantSchema, type Day } from './day';
 import { characterCount, folded } from './text';
 
 export const CATEGORIES = [
@@ -67,7 +67,7 @@ export function isInUse(product: Product): boolean {
 export function coursesOf(products: readonly Product[], seriesId: string): Product[] {
   return products
     .filter((course) => course.seriesId === seriesId && !course.deletedAt)
-    .sort((one, other) => daysBetween(one.startDate, other.startDate));
+    .sort((one, other) => compareDays(other.startDate, one.startDate));
 }
 
 /** The newest course of each product. */

@@ -1,4 +1,4 @@
-import { daysBetween, type Day } from './day';
+import { compareDays, type Day } from './day';
 import { expiryOf, type Expiry } from './expiry';
 import { CATEGORIES, CATEGORY_NAMES, isInUse, latestCourses, type Product } from './product';
 import type { Reminder } from './reminder';
@@ -35,7 +35,7 @@ const lastChange = ({ product }: ShelfItem) => product.endDate ?? product.startD
 /** By category, with stopped products apart at the end. Within a group the newest comes first. */
 export function grouped(items: readonly ShelfItem[]): ShelfGroup[] {
   const newestFirst = [...items].sort((one, other) =>
-    daysBetween(lastChange(one), lastChange(other)),
+    compareDays(lastChange(other), lastChange(one)),
   );
   const group = (title: string, holds: (product: Product) => boolean) => ({
     title,

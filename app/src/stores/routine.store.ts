@@ -1,20 +1,37 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import type { DayRange } from '@/domain/day';
 import type { Product } from '@/domain/product';
 import type { ProductFields } from '@/domain/product-form';
+import type { Routine } from '@/domain/reminder-slots';
 import { deleteCourses, saveProduct } from '@/services/products';
 import { deleteReminder, saveReminder } from '@/services/reminders';
+import { reconcileSchedule } from '@/services/schedule';
 import { countDaysListing, countListings } from '@/storage/queries/products';
 import { readRoutine } from '@/storage/queries/reminders';
 import { listScores } from '@/storage/queries/scores';
-import { useAction, useDiaryQuery } from './query';
+import { useSession } from './context';
+import { optionsOf, useAction, useDiaryQuery, type DiaryQuery } from './query';
+
+const ROUTINE: DiaryQuery<Routine> = {
+  key: ['routine'],
+  reads: ['products', 'reminders', 'settings'],
+  load: ({ diary }) => diary.read(readRoutine),
+  gcTime: Infinity,
+};
 
 export function useRoutine() {
-  return useDiaryQuery({
-    key: ['routine'],
-    reads: ['products', 'reminders', 'settings'],
-    load: ({ diary }) => diary.read(readRoutine),
-    gcTime: Infinity,
-  });
+  return useDiaryQuery(ROUTINE);
+}
+
+/** Reconciles the schedule, then reads the routine ahead so that its screens open without waiting. */
+export function useRoutineRefresh(): () => Promise<void> {
+  const session = useSession();
+  const client = useQueryClient();
+  return useCallback(async () => {
+    await reconcileSchedule(session);
+    await client.prefetchQuery(optionsOf(session, ROUTINE));
+  }, [client, session]);
 }
 
 export function useListings(id: string, range: DayRange) {

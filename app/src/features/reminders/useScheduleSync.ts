@@ -1,19 +1,20 @@
 import { useCallback, useEffect } from 'react';
 import { useToast } from '@/components/toast';
 import { Problem } from '@/domain/problem';
-import { onPlanChange, reconcileSchedule } from '@/services/schedule';
+import { onPlanChange } from '@/services/schedule';
 import { useForeground } from '@/stores/clock';
 import { useSession } from '@/stores/context';
+import { useRoutineRefresh } from '@/stores/routine.store';
 
 /** A diary that can't be read or written is for the screens to report, not for this. */
 export function useReconcile(): () => void {
-  const session = useSession();
+  const refresh = useRoutineRefresh();
   const toast = useToast();
   return useCallback(() => {
-    reconcileSchedule(session).catch((error: unknown) => {
+    refresh().catch((error: unknown) => {
       if (error instanceof Problem) toast(error.message, 'failed');
     });
-  }, [session, toast]);
+  }, [refresh, toast]);
 }
 
 /** Keeps the phone's notifications in step: at launch, on foreground and after each change. */

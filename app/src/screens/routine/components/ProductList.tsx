@@ -42,7 +42,7 @@ export function ProductList({ items, header, empty }: ProductListProps) {
     <FlatList
       data={lines}
       renderItem={renderLine}
-      initialNumToRender={6}
+      initialNumToRender={5}
       maxToRenderPerBatch={4}
       windowSize={5}
       automaticallyAdjustKeyboardInsets
