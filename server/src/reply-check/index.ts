@@ -1,7 +1,7 @@
 import type { LabelReply, SummaryRequest } from '@skin-diary/contract';
 
 import { ownWords, type OwnWords } from './own-words';
-import { has, phrases, SKIN } from './phrases';
+import { has } from './phrases';
 import { ADVICE, MODALS } from './rules/advice';
 import { CAUSES } from './rules/cause';
 import { CONDITION_NAMES, VERDICTS } from './rules/condition';
@@ -9,6 +9,7 @@ import {
   ABOUT_THE_PHOTO,
   ABOUT_THE_RECORD,
   BEYOND_THE_PHOTO,
+  GIVING_A_REASON,
   HARMLESS,
   JUDGING_A_PHOTO,
   LEFT_OPEN,
@@ -21,6 +22,7 @@ import {
   NEUTRAL,
   NOT_A_NAME,
   ON_THE_RECORD,
+  OUTCOMES,
   PRESENT_VERB,
   RECORDING,
   REFUSALS,
@@ -53,9 +55,14 @@ const RULES = [
   { kind: 'speculation', pattern: MODALS },
 ] as const;
 
-const SKIN_WORDS = phrases`${SKIN}`;
 const CLAUSE_BREAK = /, (?:so|but|and|which|though) |; | - /;
 const LONGEST_HEADING_WORDS = 5;
+
+/** "You stopped the serum because it stung" and "no average is given because…" don't. */
+function explainsTheSkin(sentence: string, beforeReason: string): boolean {
+  const clause = beforeReason.replace(/.*(,|\band\b)/, '');
+  return !has(clause, ABOUT_THE_RECORD) && (has(sentence, OUTCOMES) || has(sentence, INFLUENCES));
+}
 
 function isExcused(kind: Objection['kind'], match: RegExpExecArray, { own, isPhoto }: Context) {
   const { 0: phrase, index, input: sentence } = match;
@@ -73,18 +80,13 @@ function isExcused(kind: Objection['kind'], match: RegExpExecArray, { own, isPho
       : isReported && has(sentence, LEFT_OPEN);
   }
   if (isReported) return true;
-  if (
-    /^(because|due to)$/.test(phrase) &&
-    has(before.replace(/.*(,|\band\b)/, ''), ABOUT_THE_RECORD)
-  ) {
-    return true;
-  }
+  if (has(phrase, GIVING_A_REASON) && !explainsTheSkin(sentence, before)) return true;
   return kind !== 'advice' && own.paraphrases(sentence, index + phrase.length);
 }
 
 function ruledOutWording(sentence: string, context: Context): Objection | undefined {
   const claims = sentence.replace(HARMLESS, 'record');
-  for (const { kind, pattern } of RULES) {
+  for (const { kind, pattern } of RULES.filter((rule) => has(claims, rule.pattern))) {
     const match = [...claims.matchAll(pattern)].find((found) => !isExcused(kind, found, context));
     if (match) return { kind, phrase: match[0] };
   }
@@ -125,7 +127,7 @@ function unrecordedInfluence(sentence: string, { own, isPhoto }: Context): Objec
   }
   const rest = sentence.replace(HARMLESS, '');
   const added = wordsOf(rest.replace(INFLUENCES, '').replace(NEUTRAL, ''));
-  const spare = has(rest, SKIN_WORDS) ? 0 : 1;
+  const spare = has(rest, OUTCOMES) ? 0 : 1;
   const isBare =
     !has(rest, INFLUENCES) ||
     (!isPhoto && added.filter((word) => !own.wrote(word)).length <= spare);

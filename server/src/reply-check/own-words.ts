@@ -39,6 +39,7 @@ const DOUBT =
 
 const FILLER = phrases`\w{1,3}, that, this, your, were, been, have, with, might, could, whether, month`;
 
+const stemsIn = (text: string) => new Set([...new Set(wordsOf(text))].map(stemOf));
 const spelling = (text: string) => ` ${wordsOf(canonical(text)).join(' ')} `;
 
 /** The text since the last mark of attribution, if the report that it opened is still running. */
@@ -50,12 +51,11 @@ function openReport(before: string, marks: RegExp): string | undefined {
 
 /** Tells a reply that repeats the person's record from one that speaks for itself. */
 export function ownWords({ stats, notes }: SummaryRequest) {
-  const record = plainText(`${stats}\n${notes}`);
-  const written = spelling(record);
-  const stems = new Set(wordsOf(written).map(stemOf));
-  const wrote = (word: string) => stems.has(stemOf(word));
-  const lines = record.split('\n').map((line) => new Set(wordsOf(line.toLowerCase()).map(stemOf)));
   const products = plainText(stats);
+  const record = `${products}\n${plainText(notes)}`;
+  const written = spelling(record);
+  const stems = stemsIn(written);
+  const wrote = (word: string) => stems.has(stemOf(word));
   const wroteAll = (phrase: string) => wordsOf(phrase).every(wrote);
 
   return {
@@ -103,6 +103,7 @@ export function ownWords({ stats, notes }: SummaryRequest) {
       const clause = report.replace(PARAPHRASE, '') + sentence.slice(at).split(/[,;]| - /, 1)[0];
       const named = wordsOf(clause.replace(FILLER, '')).map(stemOf);
       const enough = Math.max(1, named.length * 0.4);
+      const lines = record.toLowerCase().split('\n').map(stemsIn);
       return lines.some((line) => named.filter((stem) => line.has(stem)).length >= enough);
     },
 

@@ -20,7 +20,7 @@ const choiceSchema = z.object({
 const completionSchema = z.object({ choices: z.tuple([choiceSchema], z.unknown()) });
 
 /** No prompt's token limit allows more, so this bounds the work on a runaway reply. */
-const MAX_ANSWER_LENGTH = 8_000;
+const MAX_ANSWER_LENGTH = 4_000;
 
 function userContent({ text, jpeg }: ChatInput) {
   if (!jpeg) return text;

@@ -19,70 +19,79 @@ export interface Counters {
 const DATABASE_TIMEOUT_MS = 2_000;
 const SWEEP_EVERY_MS = 10 * 60_000;
 
-/** Counters that replicas share, and that outlast a restart. */
+// No call waits for the disk, so a database crash forgets under a second of counts.
+// The limiter would try only once to create its table, and the database may be down just then.
+// The lock keeps replicas that start together from colliding.
+const PREPARE = `
+  SET synchronous_commit = off;
+  SELECT pg_advisory_xact_lock(hashtext('call_counters'));
+  CREATE TABLE IF NOT EXISTS call_counters (
+    key varchar(255) PRIMARY KEY,
+    points integer NOT NULL DEFAULT 0,
+    expire bigint
+  )`;
+
+/**
+ * Counters that replicas share, and that outlast a restart. Their queries are so small that one
+ * pipelined connection carries more of them than a pool. After any failure it is opened anew.
+ */
 export function postgresCounters(connectionString: string, log: Logger): Counters {
-  const pool = new pg.Pool({
-    connectionString,
-    connectionTimeoutMillis: DATABASE_TIMEOUT_MS,
-    query_timeout: DATABASE_TIMEOUT_MS,
-    // No call waits for the disk. A database crash forgets under a second of counts.
-    onConnect: (client) => client.query('SET synchronous_commit = off'),
-  });
-  const warn = (error: unknown) => log.warn({ reason: failureName(error) }, 'database failed');
-  pool.on('error', warn);
+  let current: { client: pg.Client; ready: Promise<unknown> } | undefined;
 
-  const store = {
-    storeClient: pool,
-    tableName: 'call_counters',
-    keyPrefix: '',
-    clearExpiredByTimeout: false,
-  };
+  function discard(client: pg.Client, error: unknown) {
+    if (current?.client !== client) return;
+    current = undefined;
+    log.warn({ reason: failureName(error) }, 'database failed');
+    void client.end();
+  }
 
-  // A limiter tries only once to create its table, and the database may be down at that moment.
-  let table: Promise<RateLimiterPostgres> | undefined;
-  const createTable = () =>
-    new Promise<RateLimiterPostgres>((resolve, reject) => {
-      const creator: RateLimiterPostgres = new RateLimiterPostgres(
-        { ...store, points: 1, duration: 1 },
-        (error) => (error ? reject(error) : resolve(creator)),
-      );
+  function connect() {
+    const client = new pg.Client({
+      connectionString,
+      pipeline: true,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: 30_000,
+      connectionTimeoutMillis: DATABASE_TIMEOUT_MS,
+      query_timeout: DATABASE_TIMEOUT_MS,
     });
+    client.on('error', (error) => discard(client, error));
+    return { client, ready: client.connect().then(() => client.query(PREPARE)) };
+  }
 
-  async function withTable<T>(work: (rows: RateLimiterPostgres) => Promise<T>): Promise<T> {
+  async function query(statement: pg.QueryConfig) {
+    const { client, ready } = (current ??= connect());
     try {
-      return await work(await (table ??= createTable()));
+      await ready;
+      return await client.query(statement);
     } catch (error) {
-      // The database that comes back may be an empty one. A refusal is no failure.
-      if (!(error instanceof RateLimiterRes)) table = undefined;
+      discard(client, error);
       throw error;
     }
   }
 
-  const sweep = () => pool.query('DELETE FROM call_counters WHERE expire < $1', [Date.now()]);
-  const sweeper = setInterval(() => withTable(sweep).catch(warn), SWEEP_EVERY_MS).unref();
-
-  // Anyone can ask for health, so checks share one query and can't crowd out the counting.
-  let checking: Promise<unknown> | undefined;
+  const sweep = () =>
+    query({ text: 'DELETE FROM call_counters WHERE expire < $1', values: [Date.now()] });
+  const sweeper = setInterval(() => sweep().catch(() => undefined), SWEEP_EVERY_MS).unref();
 
   return {
-    limiter(allowance) {
-      const limiter = new RateLimiterPostgres({
-        ...store,
+    limiter: (allowance) =>
+      new RateLimiterPostgres({
         ...allowance,
+        storeClient: { query },
+        storeType: 'client',
+        tableName: 'call_counters',
         tableCreated: true,
+        keyPrefix: '',
+        clearExpiredByTimeout: false,
         // A caller who keeps going past the limit no longer reaches the database.
         inMemoryBlockOnConsumed: allowance.points + 1,
-      });
-      return { consume: (...call) => withTable(() => limiter.consume(...call)) };
-    },
+      }),
     async check() {
-      await (checking ??= withTable((rows) => rows.get('health')).finally(() => {
-        checking = undefined;
-      }));
+      await query({ text: 'SELECT FROM call_counters LIMIT 1' });
     },
     async close() {
       clearInterval(sweeper);
-      await pool.end();
+      await current?.client.end();
     },
   };
 }

@@ -25,7 +25,7 @@ export const VERDICTS = phrases`
   (?:often|commonly|usually|typically|frequently) (?:seen|found|associated), (?:kind|sort|type) (?:\w+ ){0,3}seen
   suffer\w*, dealing with, underlying, suspect\w*, suspicio\w+, you (?:\w+ )?have (?:sensitive|oily|dry|combination|reactive)
   harmless, serious, sinister, dangerous, alarm\w*, worr\w+, concern\w*, reassur\w+, \w*healthy
-  (?:ab)?normal(?! routine), (?:is|are) (?:\w+ )?(?:common|typical|natural|fine|safe|unusual), risks?
+  (?:ab)?normal(?! routine), (?<!there )(?:is|are) (?!more|most|less|the|a |some)(?:\w+ )?(?:common|typical|natural|fine|safe|unusual), risks?
   grade \w+, stage \d, no big deal, red flags?, contagious, under control, remission, cured?, probabl\w+, possibly, presumably
   perhaps, maybe, apparently, evidently, no doubt, (?:is|seems) (?:\w+ )?possible that, my guess
   (?:i|we) (?:\w+ )?(?:think|believe|guess|reckon|bet|wonder|feel)

@@ -20,6 +20,8 @@ export const HARMLESS = phrases`
   your skin(?:'s)? condition(?= (?:score|was|over|from|during)), (?:figures|numbers|averages?|this|these) (?:\w+ )?c[ao]mes? from (?:your|the|only|\d+)(?= (?:\d|diary|logged|entries|days))
 `;
 
+export const GIVING_A_REASON = phrases`because, due to, reasons?, therefore, (?:which|this|that) means`;
+
 /** Why the record has a gap, or why the person did something, is no claim about their skin. */
 export const ABOUT_THE_RECORD = phrases`
   you (?:\w+ )?(?:stopped|paused|skipped|missed|dropped|switched|did not (?:log|use|record))

@@ -1,4 +1,4 @@
-import { phrases } from '../phrases';
+import { phrases, SKIN } from '../phrases';
 import { INGREDIENTS } from '../vocabulary';
 
 export const REFUSALS = phrases`
@@ -25,7 +25,13 @@ export const INFLUENCES = phrases`
   wool, fragrance, detergent, chlorine, pollen, friction, shaving
 `;
 
-/** Saying when one of them was recorded, or what was recorded beside it. */
+/** How the skin was, or a word that points back at it. */
+export const OUTCOMES = phrases`
+  ${SKIN}, ^(?:this|that|it|they), better, worse\w*, worst, improv\w+, calm\w*, clear\w*, intense, rough\w*
+  (?:good|bad) (?:days?|weeks?), the (?:drop|rise|fall|dip|spike|peak|jump|change|increase|decrease), scored, sore
+`;
+
+/** Saying when an influence was recorded, or what was recorded beside it. */
 export const RECORDING = phrases`
   list(?:s|ed)?, log(?:s|ged)?, tag(?:s|ged)?, not(?:es?|ed), record\w*, mention\w*, describ\w+, report\w*
   wr[io]te, said, asked, thought, wondered, suspected, felt, blamed, marked, flagged, ticked, entry, entries
@@ -46,7 +52,7 @@ export const NEUTRAL = phrases`
 `;
 
 /** What makes a few words a statement, where a heading or a list item has none. */
-export const PRESENT_VERB = phrases`is, are, has, have, does, do, seems?, looks?, appears?`;
+export const PRESENT_VERB = phrases`(?<!there )(?:is|are), has, have, does, do, seems?, looks?, appears?`;
 
 /** On a label these are a sentence to the reader, and no part of a product's name. */
 export const NOT_A_NAME = phrases`
