@@ -36,7 +36,7 @@ export function ChartReadout({ range, days, format, width }: ChartReadoutProps) 
         <View className="pointer-events-none flex-1">
           <View className="absolute inset-y-0 w-px bg-foreground" style={{ left: x - 0.5 }} />
           <View
-            className="absolute -top-2 items-center rounded-lg bg-foreground py-1"
+            className="absolute -top-1 items-center rounded-lg bg-accent py-1"
             style={{
               width: BUBBLE,
               left: Math.max(-8, Math.min(x - BUBBLE / 2, width - BUBBLE + 8)),
@@ -45,7 +45,7 @@ export function ChartReadout({ range, days, format, width }: ChartReadoutProps) 
             <Text
               selectable={false}
               allowFontScaling={false}
-              className="font-semibold text-[12px] leading-[16px] text-surface"
+              className="font-semibold text-[12px] leading-[16px] text-accent-foreground"
             >
               {format.day(day, 'short')} ·{' '}
               {score ? `${score} ${SCORE_SCALE[score].word}` : 'Not logged'}

@@ -4,6 +4,7 @@ import Svg, { Path, Text as SvgText } from 'react-native-svg';
 import { dayOnAxis, pinsOf, scoreBars } from '@/domain/chart';
 import { addDays, daysIn, rangeLength, type Day, type DayRange } from '@/domain/day';
 import { counted, type Format } from '@/domain/format';
+import { dayText } from '@/domain/report/wording';
 import { SCORE_SCALE, SCORES, type ScoredDay } from '@/domain/score';
 import { ChartReadout } from './ChartReadout';
 import { usePalette } from './palette';
@@ -113,7 +114,7 @@ function DateAxis({ range, format }: Pick<ScoreChartProps, 'range' | 'format'>) 
           allowFontScaling={false}
           className={`${AXIS_TEXT} ${isWeek ? 'flex-1 text-center' : ''}`}
         >
-          {format.day(day, isWeek ? 'weekdayShort' : 'short')}
+          {isWeek ? format.day(day, 'weekdayShort') : dayText(day, range, format)}
         </Text>
       ))}
       {!isWeek && (

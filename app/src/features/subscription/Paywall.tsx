@@ -7,6 +7,7 @@ import { explain } from '@/domain/problem';
 import { Page } from '@/layouts/Page.layout';
 import type { PlanType } from '@/ports/billing';
 import { usePlans } from '@/stores/subscription.store';
+import { IncludedCard } from './IncludedCard';
 import { PaywallHero } from './PaywallHero';
 import { PlanChoice } from './PlanChoice';
 import { PurchaseBar } from './PurchaseBar';
@@ -30,6 +31,7 @@ export function Paywall({ feature }: { feature?: PaidFeature }) {
       <PaywallHero feature={feature} />
       {isPending && <Loading />}
       {plan && <PlanChoice plans={plans} selected={plan.type} onSelect={setChosen} />}
+      <IncludedCard />
       <SmallPrint />
     </Page>
   );

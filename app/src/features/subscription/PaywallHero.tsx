@@ -11,46 +11,22 @@ const GENERAL: Pitch = {
   text: 'See change over months, and arrive at appointments prepared.',
 };
 
-const FEATURES = Object.values(PAID_FEATURES);
-const COLUMNS = [0, 1].map((side) => FEATURES.filter((_, index) => index % 2 === side));
-
-/** The feature that the person came for, above everything that is paid. */
+/** The feature that the person came for. */
 export function PaywallHero({ feature }: { feature?: PaidFeature }) {
   const { icon, headline, text } = feature ? PAID_FEATURES[feature] : GENERAL;
   return (
-    <View className="overflow-hidden rounded-3xl bg-surface shadow-surface">
-      <View className="gap-1 overflow-hidden bg-accent p-4">
-        <View className="absolute -top-20 -right-14 size-52 rounded-full bg-accent-foreground opacity-5" />
-        <View className="absolute -top-10 -right-4 size-32 rounded-full bg-accent-foreground opacity-5" />
-        <View className="mb-2 size-11 items-center justify-center rounded-2xl bg-accent-foreground">
-          <Icon icon={icon} size={22} colour="accent" />
-        </View>
-        <Heading maxFontSizeMultiplier={1.4} className="font-bold text-2xl text-accent-foreground">
-          {headline}
-        </Heading>
-        <Text variant="small" className="text-accent-foreground">
-          {text}
-        </Text>
+    <View className="gap-1 overflow-hidden rounded-3xl bg-accent p-4">
+      <View className="absolute -top-20 -right-14 size-52 rounded-full bg-accent-foreground opacity-5" />
+      <View className="absolute -top-10 -right-4 size-32 rounded-full bg-accent-foreground opacity-5" />
+      <View className="mb-2 size-11 items-center justify-center rounded-2xl bg-accent-foreground">
+        <Icon icon={icon} size={22} colour="accent" />
       </View>
-      <View className="gap-3 p-4">
-        <Text variant="overline">Included in Plus</Text>
-        <View className="flex-row flex-wrap gap-2.5">
-          {COLUMNS.map((column, side) => (
-            <View key={side} className="max-w-full grow gap-2.5">
-              {column.map((item) => (
-                <View key={item.name} className="flex-row items-center gap-2">
-                  <View>
-                    <Icon icon={item.icon} size={18} colour="accent" />
-                  </View>
-                  <Text variant="small" className="shrink font-medium">
-                    {item.name}
-                  </Text>
-                </View>
-              ))}
-            </View>
-          ))}
-        </View>
-      </View>
+      <Heading maxFontSizeMultiplier={1.4} className="font-bold text-2xl text-accent-foreground">
+        {headline}
+      </Heading>
+      <Text variant="small" className="text-accent-foreground">
+        {text}
+      </Text>
     </View>
   );
 }

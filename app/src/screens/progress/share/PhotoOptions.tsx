@@ -1,4 +1,3 @@
-import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { ListSection, SwitchRow } from '@/components/List';
@@ -37,7 +36,6 @@ export function PhotoOptions({ photos }: { photos: CardPhotos }) {
               <Chip
                 key={side}
                 role="button"
-                icon={pair[side] ? undefined : ImagePlus}
                 label={
                   pair[side]
                     ? `${side}: ${format.day(pair[side].date, 'short')}`

@@ -31,6 +31,9 @@ export function SpreadCard({ report: { spread, logged } }: { report: PeriodRepor
 
 export function TagsCard({ report: { tags, logged } }: { report: PeriodReport }) {
   const { accent } = usePalette();
+  if (tags.every(({ count }) => count === 0)) {
+    return <Card title="Tags" caption="None was added in this period." />;
+  }
   return (
     <Card title="Tags" caption={`Of ${counted(logged, 'logged day')}`}>
       {tags.map(({ tag, count }) => (
