@@ -1,0 +1,73 @@
+import { daysAgo, expect, test, TODAY } from './support';
+
+const RANGE = `${daysAgo(29)}/${TODAY}`;
+const CONSENTED_AT = '2027-01-10T09:00:00.000Z';
+
+const SCREENS = [
+  `/day/${daysAgo(1)}`,
+  `/log/${daysAgo(2)}`,
+  '/reminders',
+  '/share',
+  '/patterns',
+  '/compare',
+  '/timelapse',
+  '/cycle',
+  '/reports',
+  '/visit-summary',
+  `/pdf/${RANGE}`,
+  `/ai-summary/${RANGE}`,
+  '/backup/export',
+  '/subscribe',
+  '/privacy',
+  '/sent',
+];
+
+test('a tour of the whole app, with weather off and no AI action, sends nothing', async ({
+  app,
+  page,
+  baseURL,
+}) => {
+  test.slow();
+  const elsewhere = [];
+  page.context().on('request', (request) => {
+    const url = request.url();
+    if (url.startsWith('http') && !url.startsWith(`${baseURL}/`)) elsewhere.push(url);
+  });
+  const tap = (name, role = 'button') => page.getByRole(role, { name, exact: true }).click();
+
+  // With every consent and permission given, so that only the lack of an action holds data back.
+  await app.open('/', {
+    demo: 14,
+    plan: 'paid',
+    controls: { permissions: { location: 'granted', sleep: 'granted' } },
+    seed: {
+      settings: {
+        aiConsentAt: CONSENTED_AT,
+        photoAiConsentAt: CONSENTED_AT,
+        weatherEnabled: false,
+        sleepEnabled: true,
+        cycleEnabled: true,
+      },
+    },
+  });
+  await tap('Score 3, Moderate', 'radio');
+  for (const name of ['Add photo', 'Take photo', 'Use photo', 'Save']) await tap(name);
+  await expect(page.getByRole('button', { name: 'Edit' })).toBeVisible();
+  for (const name of ['Calendar', 'Progress', 'Settings', 'Routine']) await tap(name, 'tab');
+  await tap('Add product');
+  await tap('Scan', 'tab');
+  await app.scanBarcode('4006381333931');
+  await tap('Label', 'tab');
+  await tap('Take photo');
+  await expect(page.getByRole('button', { name: 'Read this label' })).toBeVisible();
+
+  for (const path of SCREENS) {
+    await app.open(path);
+    await expect(page.getByRole('heading', { level: 1 }).last()).toBeVisible();
+    await page.waitForLoadState('networkidle');
+    expect(new URL(page.url()).pathname).toBe(path);
+  }
+  await expect(page.getByText('Nothing has been sent')).toBeVisible();
+  expect(app.requests()).toEqual([]);
+  expect(elsewhere).toEqual([]);
+});
