@@ -18,11 +18,13 @@ import {
 } from './rules/harmless';
 import { PREDICTIONS } from './rules/prediction';
 import {
+  ACTION_AS_SUBJECT,
   INFLUENCES,
   NEUTRAL,
   NOT_A_NAME,
   ON_THE_RECORD,
   OUTCOMES,
+  PASSING_TIME,
   PRESENT_VERB,
   RECORDING,
   REFUSALS,
@@ -81,7 +83,8 @@ function isExcused(kind: Objection['kind'], match: RegExpExecArray, { own, isPho
   }
   if (isReported) return true;
   if (has(phrase, GIVING_A_REASON) && !explainsTheSkin(sentence, before)) return true;
-  return kind !== 'advice' && own.paraphrases(sentence, index + phrase.length);
+  const mayParaphrase = kind !== 'advice' || before.includes(' whether ');
+  return mayParaphrase && own.paraphrases(sentence, index + phrase.length);
 }
 
 function ruledOutWording(sentence: string, context: Context): Objection | undefined {
@@ -105,15 +108,16 @@ function unfamiliarWording(sentence: string, { own }: Context): Objection | unde
 
 /** "Fragrance is a common irritant" uses no ruled-out word, but it reports nothing either. */
 function offTheRecord(sentence: string, { own, isPhoto }: Context): Objection | undefined {
-  if (isPhoto) return undefined;
+  if (isPhoto)
+    return has(sentence, PASSING_TIME) ? { kind: 'off-record', phrase: sentence } : undefined;
   const reportsNothing = (text: string) => !has(text, ON_THE_RECORD) && !has(text, HARMLESS);
+  const isClaim = (clause: string) =>
+    has(clause, ACTION_AS_SUBJECT) || (has(clause, PRESENT_VERB) && reportsNothing(clause));
   const added = wordsOf(sentence).filter((word) => !own.wrote(word));
   const phrase =
     added.length > LONGEST_HEADING_WORDS && reportsNothing(sentence)
       ? sentence
-      : sentence
-          .split(CLAUSE_BREAK)
-          .find((part) => has(part, PRESENT_VERB) && reportsNothing(part));
+      : sentence.split(CLAUSE_BREAK).find(isClaim);
   return phrase ? { kind: 'off-record', phrase } : undefined;
 }
 

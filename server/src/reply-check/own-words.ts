@@ -12,7 +12,7 @@ const YOU = String.raw`(?:you|they|user|person|diarist|writer|and)(?: also| late
 /** What marks the words after it as the person's. */
 const ATTRIBUTION = phrases`
   ${YOU} ${BELIEVED}
-  ${YOU} (?:wr[io]te|written|noted?|mention(?:ed)?|said|say|describe[sd]?|reported|called|added)
+  ${YOU} (?:wr[io]te|written|noted?|mention(?:ed)?|said|say|describe[sd]?|reported|call(?:ed)?|added)
   ${YOU} (?:recorded|logged|refer(?:red)?|commented|jotted|listed|named|used the (?:word|term))
   (?:notes?|entry|entries|diary) (?:\w+ ){0,5}?(?:says?|said|reads?|mention|describ|refer|record|call|stat|report|ask|wonder)\w*
   according to your, in your (?:own )?(?:words|notes?), your own words?, notes?(?: [\w ]{1,20})?(?=:)

@@ -16,6 +16,9 @@ export const INGREDIENTS = wordsIn(`
 const SKIN_CARE_WORDS = wordsIn(`
   exfoliant exfoliate moisturise moisturize sunscreen suncream skincare toner topical spf
   uv gp derm mg ml mm cm hr hrs min mins avg approx vs eg ie etc dr st nd rd th ve ll pm ok
+  dermatologist dermatology diarist corticosteroid premenstrual hydrate app jpeg outlier workweek
+  mon tue tues thu thur thurs fri christmas easter sideburn threadlike asymmetrical demarcated
+  mid non pre post semi multi re underlit lamplight hoodie splotch
   luteal follicular ovulation unlogged untagged unscored timeframe timeline dataset midpoint stat
   baseline recap midweek uptick breakout flareup jawline hairline cheekbone earlobe eyelid
   underarm forearm fingertip collarbone neckline midline browline cuticle nape stubble

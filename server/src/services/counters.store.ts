@@ -1,10 +1,6 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
-import {
-  RateLimiterPostgres,
-  RateLimiterRes,
-  type RateLimiterAbstract,
-} from 'rate-limiter-flexible';
+import { RateLimiterPostgres, type RateLimiterAbstract } from 'rate-limiter-flexible';
 
 import { failureName } from '../api-error';
 

@@ -27,12 +27,12 @@ const IMPERATIVE_AFTER_COMMA = String.raw`(?<=,\s)(?:${LEAD_IN} )*(?!mention|mak
 export const ADVICE = phrases`
   ${IMPERATIVE}, ${IMPERATIVE_AFTER_COMMA}
   should, ought, must, needs?, needed, (?:have|has) to, had better, recommend\w*, advi[cs]\w+, consider(?:ing|ation)?
-  try, (?<!(?:ed|were|after|began) )trying, avoid(?:ing)?, ensure, (?:make|be) sure, remember, please, tips?(?! of), urge\w*, encourage[sd]?
+  try, (?<!(?:ed|were|after|began) )trying, avoid(?:ing)?, ensure, (?:make|be) sure, remember, please, (?<!(?:the|its|their|white|pale|yellow|nose|finger) )tips?(?! of), urge\w*, encourage[sd]?
   worth\w*, wise\w*, sensible, prudent, ideas?, ideal\w*, options?, alternatives?, choices?, solutions?(?= is| would)
   important, essential, crucial, vital, necessary, (?:is|are) (?:the )?key, matters, priority, warrant\w*, merits?
   deserves?, calls? for, requires?, (?:is|are) (?:\w+ )?(?:best|better|safer|safest|gentler|kinder|plenty|preferable)
   best (?:to|not|bet|thing|way|left|kept), better (?:to|off), (?:time|moment|no reason) (?:to|for a), next steps?, action\w*
-  makes? sense, you (?:\w+ )?want, goals?, targets?, (?:some)?thing to (?:do|\w+ (?:with|about)), stay the course, appropriate, candidate, homework
+  makes? sense, you (?:\w+ )?want, goals?, targets?, thing to do, something to (?!do)\w+ (?:with|about), stay the course, appropriate, candidate, homework
   to-?do(?=:), (?:good|smart|right|reasonable|safe|logical|natural) (?:move|step|plan|approach|call|start|place|habit)
   way (?:to go|forward), a long way, your (?:best )?friend, no harm, never hurts, feel free, an eye on, in mind, patien(?:t with|ce)
   if (?:i|you|it|they|symptoms), unless, in your (?:shoes|place|position), (?:how|what) about, let's, let us

@@ -4,6 +4,7 @@ import { phrases } from '../phrases';
 export const CONDITION_NAMES = phrases`
   acne\w*, eczema\w*, rosacea, psoria\w+, \w{3,}itis, (?!diagn)\w{3,}[oa]sis, \w{4,}omas?, lupus
   cancer\w*, tumou?rs?, malignan\w+, benign, herpes, shingles, hives, warts?, scabies, ringworm
+  leprosy, syphilis, gangrene, jaundice, ana?emia, lice, lichen, bunions?, callus\w*, a corn
   measles, chicken ?pox, impetigo, thrush, dandruff, cold sores?, boils?, cyst\w*, abscess\w*, ulcer\w*
   infect\w+, infest\w+, allerg\w+, intoleran\w+, fung\w+, bacteri\w+, viral, virus\w*, yeast, mites?
   bites, (?:insect|bug|tick|mosquito) bite, sunburn\w*, (?:a|chemical|razor|wind) ?burn, skin tags?, (?:age|liver|sun) spots?, frostbite

@@ -34,23 +34,25 @@ export const ABOUT_THE_PHOTO = phrases`
   lighting, (?:the|warm|low|dim|even|natural|overhead|yellow|side|window|bright|harsh|indoor|ceiling) light(?! (?:pink|red|brown))
   behind the (?:person|head|subject), daylight, lamp, flash, glare, shadows?, blur\w*, focus\w*, fram(?:e|ed|ing), crop\w*, angle, resolution
   grain\w*, (?:over|under)-?exposed, backli\w+, reflection, (?:colou?r|yellow|orange|blue|warm) cast, camera, lens, background
-  (?:useful|usable|helpful|of (?:\w+ )?use) (?:\w+ ){0,2}(?:to|for|as), usefulness, (?:hard|harder|difficult|easy|easier) to ${SEEN}
+  light is, detail, phone, filter, ruler, window, movement, (?:was|been) taken
+  colou?rs? (?:may|might|could) (?:not be|differ|look|appear|be (?:\w+ ){0,2}(?:off|inaccurate))
+  (?:useful|usable|helpful|enough|of (?:\w+ )?use) (?:\w+ ){0,2}(?:to|for|as), usefulness, (?:hard|harder|difficult|easy|easier) to ${SEEN}
   ${CLINICIAN} (?:\w+ ){0,4}(?:${SEEN}|an? \w+ (?:view|picture|sense|look)|useful)
 `;
 
 /** These turn talk of the photo into talk of the skin's past or future. */
 export const BEYOND_THE_PHOTO = phrases`
-  treat\w*, sweat\w*, scratch\w+, pick\w+, rubb\w+, irritat\w+, heal\w*, fade\w*, spread, scar, clear up
+  inflam\w+, persists?, treat\w*, sweat\w*, scratch\w+, pick\w+, rubb\w+, irritat\w+, heal\w*, fade\w*, spread, scar, clear up
   worse\w*, settle, gone, go away, days, weeks, in person, should (?:see|look|check|be (?:seen|checked|shown|examined)), appointment, prescri\w+, nothing
 `;
 
 export const JUDGING_A_PHOTO = phrases`
-  ideal, should, ideas?, fits?, fine, natural, normal, probably, possibly, (?:un)?likely, is (?:\w+ )?better, needs?
+  perhaps, if it, as if, ideal, should, ideas?, fits?, fine, natural, normal, probably, possibly, (?:un)?likely, is (?:\w+ )?better, needs?
 `;
 
 /** A photo can show a cream, or sunlight, for what it is. */
 export const ON_THE_SKIN = phrases`
-  (?:layer|film|trace|smear|sheen|tube|bottle|jar)s? of, residue, cream-colou?red, (?:direct|bright|by the) sun, the sun is
+  (?:layer|film|trace|smear|sheen|tube|bottle|jar|pot|tub|bar)s? of, residue, cream-colou?red, (?:direct|bright|by the) sun, the sun is
 `;
 
 export const LEFT_OPEN = phrases`

@@ -15,5 +15,6 @@ export const PREDICTIONS = phrases`
   if (?:this|that|these|things|the (?:trend|pattern)), (?:on (?:its|their) own|by itself)
   (?:usually|typically|normally|generally|often|commonly|tends? to) (?:\w+ )?(?:fade|clear|settle|heal|pass|improve|resolve|return|ease|get|go|come|take|last|worsen|flare|peak)e?s?
   (?<!(?:was|were|you|[,])\s)(?:typically|usually|normally) (?!\w+(?:ed|er)\b|\d|[aio]n |at |a |the |around|between|after|before|fell|rose|came|sat)\w+
+  (?:is|are) due, here to stay, another (?:flare(?:-up)?|breakout) is, (?:is|are) the next
   (?:most|many|some) (?:people|users|patients)
 `;

@@ -13,7 +13,9 @@ export const ON_THE_RECORD = phrases`
   \d+\w*, two, three, four, five, six, seven, eight, nine, ten, half, month, period, (?:most|some|several|good|few) days
   scores?, averages?, notes?, tags?, entry, entries, diary, records?, logs?, logging, summary, overview
   mentioned, recorded, logged, listed, noted, tagged, recap, figures, data, photos?, observations?, most (?:common|frequent)
-  estimates?, comparison, (?:lower|higher|less|more) than, the same as, scale
+  estimates?, comparison, (?:less|more) than, the same as, scale, trends?, patterns?, counts?, timing
+  (?:lower|higher)(?! (?:dose|strength)), an? (?:\w+ )?(?:drop|rise|difference)(?! of [a-z]), unchanged, missing, brief
+  dates?, main points, in use, your routine, the only (?:new )?(?:product|treatment|medication), they (?:cover|mention|include)
 `;
 
 /** The things that a person might change, or hold responsible for their skin. */
@@ -22,12 +24,12 @@ export const INFLUENCES = phrases`
   moisturi[sz]ers?, sunscreen, spf, steroids?, antibiotics?, medication, treatment, dose, products?
   stress\w*, sleep, (?:late|short|bad) nights, exams?, deadlines?, weather, humidity, air, uv, sun, heat\w*
   the cold, wind, diet, food, dairy, milk, sugar, wine, alcohol, coffee, showers?, swimming, exercise
-  wool, fragrance, detergent, chlorine, pollen, friction, shaving
+  wool, fragrance, detergent, chlorine, pollen, friction, shaving, washing, rub(?:s|bing), picking, your cycle
 `;
 
 /** How the skin was, or a word that points back at it. */
 export const OUTCOMES = phrases`
-  ${SKIN}, ^(?:this|that|it|they), better, worse\w*, worst, improv\w+, calm\w*, clear\w*, intense, rough\w*
+  ${SKIN}, ^(?:this|that|it), better, worse\w*, worst, improv\w+, calm\w*, clear\w*, intense, rough\w*
   (?:good|bad) (?:days?|weeks?), the (?:drop|rise|fall|dip|spike|peak|jump|change|increase|decrease), scored, sore
 `;
 
@@ -36,9 +38,10 @@ export const RECORDING = phrases`
   list(?:s|ed)?, log(?:s|ged)?, tag(?:s|ged)?, not(?:es?|ed), record\w*, mention\w*, describ\w+, report\w*
   wr[io]te, said, asked, thought, wondered, suspected, felt, blamed, marked, flagged, ticked, entry, entries
   start(?:ed|ing)?, stop(?:ped|ping), not stop, commenced, discontinued, beg[au]n, ended, finished, added, introduc\w+, joined, paused, resumed
-  used, using, appli\w+, tried, switched, swapped, replaced, continued, prescribed, routine, you took, you had
+  used, using, appli\w+, tried, switched, swapped, replaced, continued, prescribed, routine, you took, you had, experienced
   averaged, ranged, peaked, coincid\w+, overlap\w*, associated, correlat\w+, after, before, since, when, while
   during, until, alongside, followed, same, days?, nights? (?:of|with), times, once, twice, appear(?:s|ed)? (?:in|on)
+  (?:went|came|occurred) (?:together|with), accompanied, in use, the only, cover(?:s|ed)?, includ\w+
 `;
 
 /** Words that only measure or join, and so can claim nothing by themselves. */
@@ -52,7 +55,14 @@ export const NEUTRAL = phrases`
 `;
 
 /** What makes a few words a statement, where a heading or a list item has none. */
-export const PRESENT_VERB = phrases`(?<!there )(?:is|are), has, have, does, do, seems?, looks?, appears?`;
+export const PRESENT_VERB = phrases`(?<!there )(?:is|are), has, have, does, do, seems?, looks?, appears?, (?!shows|covers|includes|describes)\w{2,}[^s\W]s (?:the|your|an?|it)`;
+
+/** "Dropping the toner ended the burning": an action as the subject is being credited or urged. */
+export const ACTION_AS_SUBJECT =
+  /^(?!during|following|including|according|regarding|covering|nothing|averaging|ranging|rising|falling)(?:not )?\w{2,}ing (?:your|the|an?|it|them|more|less|out|back|off) [^,]+$/;
+
+/** A photo is of one moment. */
+export const PASSING_TIME = phrases`days, weeks?, months, over time, with time, a day or`;
 
 /** On a label these are a sentence to the reader, and no part of a product's name. */
 export const NOT_A_NAME = phrases`
