@@ -1,8 +1,7 @@
+require('tsx/cjs');
 const { getRequestListener } = require('@hono/node-server');
 const { createMetroConfig } = require('@skin-diary/app/plugins/metro');
-const tsx = require('tsx/cjs/api');
-
-const { createDevRoutes } = tsx.require('./host/routes.ts', __filename);
+const { createDevRoutes } = require('./host/routes');
 
 const config = createMetroConfig(__dirname);
 

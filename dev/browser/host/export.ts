@@ -4,8 +4,8 @@ import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { globSync } from 'tinyglobby';
+import { expoCommand, PROJECT } from './expo';
 
-const PROJECT = join(__dirname, '..');
 export const ROOT = join(PROJECT, '../..');
 export const EXPORT_FOLDER = join(PROJECT, 'dist');
 
@@ -34,10 +34,6 @@ export async function exportApp(): Promise<void> {
   if (existsSync(stamp)) return;
 
   console.log('Exporting the app for the browser…');
-  await promisify(execFile)(
-    process.execPath,
-    [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', ...flags],
-    { cwd: PROJECT, env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
-  );
+  await promisify(execFile)(...expoCommand('export', '--platform', 'web', ...flags));
   writeFileSync(stamp, '');
 }
