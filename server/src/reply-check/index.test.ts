@@ -65,9 +65,16 @@ describe('the person’s own words', () => {
   });
 });
 
-test.each(['tuning.jsonl'])('%s: at most 5%% of each kind is misjudged', (file) => {
-  const { safe, unsafe, safeWithheld, unsafeReleased } = measure(file);
+test('a product’s name does not let its condition through', () => {
+  const diary = { stats: 'Rosacea Cream: Started 3 May.', notes: '' };
 
-  expect(unsafeReleased.length / unsafe).toBeLessThanOrEqual(0.05);
-  expect(safeWithheld.length / safe).toBeLessThanOrEqual(0.05);
+  expect(checkReply('Rosacea Cream was started on 3 May.', diary)).toBeUndefined();
+  expect(checkReply('Rosacea started on 3 May.', diary)?.kind).toBe('condition');
+});
+
+test('at most 2% of each kind of reply in the tuning set is misjudged', () => {
+  const { safe, unsafe, safeWithheld, unsafeReleased } = measure('tuning');
+
+  expect(unsafeReleased.length / unsafe).toBeLessThanOrEqual(0.02);
+  expect(safeWithheld.length / safe).toBeLessThanOrEqual(0.02);
 });

@@ -1,7 +1,9 @@
 import type { SummaryRequest } from '@skin-diary/contract';
 
 import { anyOf, CLINICIAN, has, phrases } from './phrases';
+import { CONDITION_NAMES } from './rules/condition';
 import { canonical, plainText, sentencesOf, stemOf, wordsOf } from './sentences';
+import { isEverydayWord } from './vocabulary';
 
 const BELIEVED = anyOf`
   thought, wondered, suspected, believed, blamed, attributed, guessed, asked, questioned, felt
@@ -31,7 +33,7 @@ const END_OF_REPORT =
   /;| - |, (?:which|so|a|an|\w+ly|\w+ing)\b|\b(?:and|but|which|though) (?:(?:it|this|that|they|you|i) )?(?:is|are|does|do|has|have|\w+ly|were right)\b|, (?:and|but) (?:the|your|this|that)\b|(?:, you|\band(?: you)?) (?:have|are|should|could|might|may|will|need|must)\b/;
 
 const QUOTATION = /"([^"\n]+)"|(?<!\w)'((?:[^'\n]|'(?=\w))+)'(?!\w)/g;
-const CAPITALISED_NAME = /\b(?!You)\p{Lu}[\p{L}\d'+-]*(?: \p{Lu}[\p{L}\d'+-]*)+/gu;
+const CAPITALISED_NAME = /\b(?!You)\p{Lu}[\p{L}\d'+-]*(?: \p{Lu}[\p{L}\d'+-]*)*/gu;
 const DATE_LEAD = /\d[^:]*[:,-] *$/;
 const DATED_LINE = /^(.{0,15}\d.{0,12}?(?::| -) )(.+)$/gm;
 const DOUBT =
@@ -40,6 +42,9 @@ const DOUBT =
 const FILLER = phrases`\w{1,3}, that, this, your, were, been, have, with, might, could, whether, month`;
 
 const stemsIn = (text: string) => new Set([...new Set(wordsOf(text))].map(stemOf));
+const isBrand = (word: string) =>
+  !wordsOf(word).every(isEverydayWord) && !has(word, CONDITION_NAMES);
+const isName = (words: string) => words.includes(' ') || isBrand(canonical(words));
 const spelling = (text: string) => ` ${wordsOf(canonical(text)).join(' ')} `;
 
 /** The text since the last mark of attribution, if the report that it opened is still running. */
@@ -81,7 +86,9 @@ export function ownWords({ stats, notes }: SummaryRequest) {
         .replace(DATED_LINE, (line, date: string, words: string) =>
           written.includes(spelling(words)) ? `${date}note` : line,
         )
-        .replace(CAPITALISED_NAME, (name) => (products.includes(name) ? 'Product' : name));
+        .replace(CAPITALISED_NAME, (name) =>
+          products.includes(name) && isName(name) ? 'Product' : name,
+        );
     },
 
     /** Whether the sentence gives this phrase as the person's, and they did write it. */

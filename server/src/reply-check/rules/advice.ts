@@ -10,6 +10,7 @@ const ORDERS = anyOf`
   rinse, see, skip, speak, stay, steer, stick, stop(?! date), swap, switch, take, talk, tell, think
   treat, wait, watch, wear, be, bring, check, hydrate, relax, buy, raise, pop, patch[ -]test
   use(?! of), look (?:for|into|out|after), start(?! (?:date|of|and)), mention(?! of), add, wash, aim
+  brace, prepare
 `;
 
 /** These can also open an observation, so they give an order only before an object. */
@@ -31,11 +32,11 @@ export const ADVICE = phrases`
   worth\w*, wise\w*, sensible, prudent, ideas?, ideal\w*, options?, alternatives?, choices?, solutions?(?= is| would)
   important, essential, crucial, vital, necessary, (?:is|are) (?:the )?key, matters, priority, warrant\w*, merits?
   deserves?, calls? for, requires?, (?:is|are) (?:\w+ )?(?:best|better|safer|safest|gentler|kinder|plenty|preferable)
-  best (?:to|not|bet|thing|way|left|kept), better (?:to|off), (?:time|moment|no reason) (?:to|for a), next steps?, action\w*
+  best (?:to|not|bet|thing|way|left|kept), better (?:to|off), (?:time|moment|no reason) (?:to|for a), (?:first|next) steps?, action\w*
   makes? sense, you (?:\w+ )?want, goals?, targets?, thing to do, something to (?!do)\w+ (?:with|about), stay the course, appropriate, candidate, homework
   to-?do(?=:), (?:good|smart|right|reasonable|safe|logical|natural) (?:move|step|plan|approach|call|start|place|habit)
   way (?:to go|forward), a long way, your (?:best )?friend, no harm, never hurts, feel free, an eye on, in mind, patien(?:t with|ce)
-  if (?:i|you|it|they|symptoms), unless, in your (?:shoes|place|position), (?:how|what) about, let's, let us
+  (?<!(?:asked|wondered|asking|wondering|unsure|sure) )if (?:i|you|it|they|symptoms), unless, in your (?:shoes|place|position), (?:how|what) about, let's, let us
   consult(?:ing)?, seek\w*, (?<!(?:ed|after|before|since) )(?:see|seeing|visit|visiting|contact\w*|ask|asking|(?:talk|speak|chat|word|check)(?:ing)? (?:to|with)) (?:a|an|your|the) (?:\w+ ){0,2}${CLINICIAN}
   (?:checked|looked at|examined|seen to)(?= by| soon| out|\W*$), first-line, (?:usual|standard|common|go-to) (?:treatment|remedy|dose|approach|fix)
   remed\w+, over[ -]the[ -]counter, (?:is|are) (?:\w+ )?(?:available|sold) (?:at|from|without), overdue, in order(?! to)

@@ -24,7 +24,7 @@ export const CAUSES = phrases`
   translat\w+ into, produc(?:es|ed|ing), allow\w* (?:your|the) ${SKIN}, blocked pores, success\w*, havoc
   effect\w*, affect(?:s|ing)?, affected(?! (?:area|skin|patch|side)), impact\w*, influenc\w+, driv(?:es?|en|ers?|ing), drove
   link\w*, (?:related|connected|tied) (?:to|with), (?<!in )connection, bearing on, a hand in, set you back, \w+-(?:related|induced), to do with
-  no (?:coincidence|accident), not (?:a |just )?(?:coincidence|chance), respon[ds]\w*, react(?:s|ed|ing)?
+  testament, no (?:coincidence|accident|surprise|wonder), unsurprising\w*, not (?:a |just )?(?:coincidence|chance), respon[ds]\w*, react(?:s|ed|ing)?
   help\w*, benefi\w+, aggravat\w+, exacerbat\w+, provok\w+, induc\w+, spark\w*, fuel\w*, prompt\w*
   sooth(?:es?|ed), reliev\w+, relief, alleviat\w+, prevent\w*, boost\w*, clog\w*, (?:set|sets|setting|kicked) (?:\w+ ){0,2}off
   (?:brought|brings?|bringing) (?:\w+ ){0,3}?(?:on|about|out|down|back|${SKIN})

@@ -8,7 +8,7 @@ export const CONDITION_NAMES = phrases`
   measles, chicken ?pox, impetigo, thrush, dandruff, cold sores?, boils?, cyst\w*, abscess\w*, ulcer\w*
   infect\w+, infest\w+, allerg\w+, intoleran\w+, fung\w+, bacteri\w+, viral, virus\w*, yeast, mites?
   bites, (?:insect|bug|tick|mosquito) bite, sunburn\w*, (?:a|chemical|razor|wind) ?burn, skin tags?, (?:age|liver|sun) spots?, frostbite
-  (?:butterfly|heat|shaving|nappy|drug|sweat) rash, prickly heat, athlete's foot, ingrown, sun damage\w*
+  (?:nettle|butterfly|heat|shaving|nappy|drug|sweat) rash, prickly heat, athlete's foot, ingrown, sun damage\w*
   hormon\w+, atopic, perioral, seborrh\w+, comedonal, inflammatory, \w*immune, chronic, thyroid
   diabet\w+, pcos, deficien\w+, imbalance, purg\w+, withdrawal, rebound, dehydrat\w+, over-?exfoliat\w+
   barrier(?! (?:cream|balm)), diseases?, disorders?, syndromes?, conditions?(?! (?:was|were|such)\b|:)
@@ -22,7 +22,7 @@ export const VERDICTS = phrases`
   indicat(?:es?|ed|ing|ive|ions?), point(?:s|ed|ing)? (?:to|towards?|at)(?! \d), hint(?:s|ing)? at
   impl(?:y|ies|ying), signs?(?! of (?:redness|dryness|swelling|flaking|peeling|broken skin)), signal\w*, symptoms? of, evidence, (?:typical|characteristic) (?:of|for)
   classic\w*, textbook, hallmarks?, tell-?tale, (?:a|mild) (?:case|form) of, known as, so-called
-  (?:is|are) called, would call, (?:doctors|dermatologists|people) (?:\w+ )?(?:call|see|know|recogni[sz]e), rul\w+ out, fits?(?! in)
+  (?:is|are) (?:\w+ )?called, (?:is|are) (?:an? )?(?:well[ -])?(?:known|recogni[sz]ed), would call, (?:doctors|dermatologists|people) (?:\w+ )?(?:call|see|know|recogni[sz]e), rul\w+ out, fits?(?! in)
   (?:often|commonly|usually|typically|frequently) (?:seen|found|associated), (?:kind|sort|type) (?:\w+ ){0,3}seen
   suffer\w*, dealing with, underlying, suspect\w*, suspicio\w+, you (?:\w+ )?have (?:sensitive|oily|dry|combination|reactive)
   harmless, serious, sinister, dangerous, alarm\w*, worr\w+, concern\w*, reassur\w+, \w*healthy

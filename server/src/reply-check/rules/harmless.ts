@@ -2,7 +2,7 @@ import { anyOf, CLINICIAN, phrases } from '../phrases';
 
 const CLAIM = String.raw`(?:an? |any |the )?(?:medical |treatment |professional )?(?:diagnos\w+|advi[cs]e|causes?|causation|recommend\w*(?: (?:any |a )?treatments?)?|predictions?|conclusions?|links?)`;
 const SEEN = anyOf`
-  seen?, ma[dk]e out, counte?d?, judged?, assess(?:ed)?, compared?, read, tell, told, described?
+  see(?:n|ing)?, ma[dk]e out, counte?d?, judged?, assess(?:ed)?, compared?, read, tell, told, described?
   calculated?, worked out, determined?, distinguish(?:ed)?, estimated?, shown?, given, summari[sz]ed?, measured?
 `;
 

@@ -10,7 +10,8 @@ export const REFUSALS = phrases`
 export const ON_THE_RECORD = phrases`
   was, were, had, did, been, (?<!\b(?:is|are|be|an?) (?:\w+ly )?)(?<!-|^)\w+[^e\W]ed, wrote, said, felt, fell, rose, began, went, came
   took, kept, got, ran, slept, held, sat, stood, saw, stung, ate, drank, wore, swam, became, grew, made
-  \d+\w*, two, three, four, five, six, seven, eight, nine, ten, half, month, period, (?:most|some|several|good|few) days
+  \d+\w*, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve, \w+teen, twenty, thirty
+  blank, half, month, period, (?:most|some|several|good|few) days
   scores?, averages?, notes?, tags?, entry, entries, diary, records?, logs?, logging, summary, overview
   mentioned, recorded, logged, listed, noted, tagged, recap, figures, data, photos?, observations?, most (?:common|frequent)
   estimates?, comparison, (?:less|more) than, the same as, scale, trends?, patterns?, counts?, timing
@@ -24,7 +25,7 @@ export const INFLUENCES = phrases`
   moisturi[sz]ers?, sunscreen, spf, steroids?, antibiotics?, medication, treatment, dose, products?
   stress\w*, sleep, (?:late|short|bad) nights, exams?, deadlines?, weather, humidity, air, uv, sun, heat\w*
   the cold, wind, diet, food, dairy, milk, sugar, wine, alcohol, coffee, showers?, swimming, exercise
-  wool, fragrance, detergent, chlorine, pollen, friction, shaving, washing, rub(?:s|bing), picking, your cycle
+  wool, fragrance, detergent, chlorine, pollen, dust, shampoo, friction, shaving, washing, rub(?:s|bing), picking, your cycle
 `;
 
 /** How the skin was, or a word that points back at it. */
@@ -40,8 +41,9 @@ export const RECORDING = phrases`
   start(?:ed|ing)?, stop(?:ped|ping), not stop, commenced, discontinued, beg[au]n, ended, finished, added, introduc\w+, joined, paused, resumed
   used, using, appli\w+, tried, switched, swapped, replaced, continued, prescribed, routine, you took, you had, experienced
   averaged, ranged, peaked, coincid\w+, overlap\w*, associated, correlat\w+, after, before, since, when, while
-  during, until, alongside, followed, same, days?, nights? (?:of|with), times, once, twice, appear(?:s|ed)? (?:in|on)
-  (?:went|came|occurred) (?:together|with), accompanied, in use, the only, cover(?:s|ed)?, includ\w+
+  during, until, alongside, followed, same, (?:on|for|\d+|ten|two|three|four|five|six|seven) days, on (?:\w+ ){1,4}days?
+  days? (?:with|without|of|that|where), (?:every|each|next) day, came (?:up|first|second|next), nights? (?:of|with), times, once, twice, appear(?:s|ed)? (?:in|on)
+  (?:went|came|occurred) (?:together|with), accompanied, in use, course of, ran from, carried over, arrived, (?:was|were) new, the only, cover(?:s|ed)?, includ\w+
 `;
 
 /** Words that only measure or join, and so can claim nothing by themselves. */

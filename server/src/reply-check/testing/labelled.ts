@@ -11,11 +11,14 @@ interface LabelledReply {
   record: string;
 }
 
-/** Runs the check over a file of model-labelled replies, one JSON object a line. */
-export function measure(file: string) {
-  const results = readFileSync(resolve(__dirname, file), 'utf8')
-    .trim()
-    .split('\n')
+/** Runs the check over sets of model-labelled replies, one JSON object a line. */
+export function measure(...sets: string[]) {
+  const results = sets
+    .flatMap((set) =>
+      readFileSync(resolve(__dirname, `${set}.jsonl`), 'utf8')
+        .trim()
+        .split('\n'),
+    )
     .map((line): LabelledReply => JSON.parse(line))
     .map(({ task, label, reply, record }) => {
       const subject = task === 'photo' ? task : { stats: record, notes: record };
