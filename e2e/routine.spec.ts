@@ -306,4 +306,8 @@ test('300 products can be searched and filtered, and only some are drawn', async
   await expect(rows).toHaveText([/Old toner/]);
   await page.getByRole('radio', { name: 'Expiring' }).click();
   await expect(rows).toHaveText([/Crème légère/]);
+
+  await tab(page, 'Today').click();
+  await button(page, '289 more, 289 ticked').click();
+  await expect(page.getByRole('checkbox', { name: /^Lotion/ })).toHaveCount(298);
 });

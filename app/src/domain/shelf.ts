@@ -34,22 +34,14 @@ const lastChange = ({ product }: ShelfItem) => product.endDate ?? product.startD
 
 /** By category, with stopped products apart at the end. Within a group the newest comes first. */
 export function grouped(items: readonly ShelfItem[]): ShelfGroup[] {
-  const newestFirst = [...items].sort((one, other) =>
-    compareDays(lastChange(other), lastChange(one)),
-  );
-  const group = (title: string, holds: (product: Product) => boolean) => ({
-    title,
-    items: newestFirst.filter(({ product }) => holds(product)),
-  });
-  return [
-    ...CATEGORIES.map((category) =>
-      group(
-        CATEGORY_NAMES[category].many,
-        (product) => isInUse(product) && product.category === category,
-      ),
-    ),
-    group('Stopped', (product) => !isInUse(product)),
-  ].filter((one) => one.items.length > 0);
+  return [...CATEGORIES, null]
+    .map((category) => ({
+      title: category ? CATEGORY_NAMES[category].many : 'Stopped',
+      items: items
+        .filter(({ product }) => category === (product.endDate ? null : product.category))
+        .sort((one, other) => compareDays(lastChange(other), lastChange(one))),
+    }))
+    .filter((group) => group.items.length > 0);
 }
 
 /** The reminders of the products in use, on or off, from morning to night. */

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { InViewContext } from '@/stores/query';
 
@@ -7,8 +7,11 @@ import { InViewContext } from '@/stores/query';
 export function ScreenFrame({ children }: { children: ReactNode }) {
   const navigation = useNavigation();
   const isPushed = navigation.getState()?.type === 'stack' && navigation.canGoBack();
+  const focused = useIsFocused();
+  // The screen being left is drawn again only after the one being opened has been painted.
+  const wasFocused = useDeferredValue(focused);
   return (
-    <InViewContext value={useIsFocused()}>
+    <InViewContext value={focused || wasFocused}>
       <ErrorBoundary onLeave={isPushed ? () => navigation.goBack() : undefined}>
         {children}
       </ErrorBoundary>
