@@ -10,7 +10,7 @@ import { createBrowserDevice } from './device';
 import { loadControls } from './device/controls';
 import { claimStorage, storage } from './device/storage';
 import { createHandle, watchConnections } from './handle';
-import { createPhotographer } from './portrait/photographer';
+import { createPhotographer } from './drawings/photographer';
 import { showSplash } from './system/Splash';
 
 export interface LaunchOptions {

@@ -7,7 +7,7 @@ import type { LaunchOptions } from '../../dev/browser/launch';
 export type Driver = Awaited<ReturnType<typeof createDriver>>;
 
 /** Long enough to fill ten years of diary on a busy computer. */
-const LAUNCH_TIMEOUT_MS = 300_000;
+const LAUNCH_TIMEOUT_MS = 100_000;
 
 /** Launches the app in a page and works the stand-ins around it. */
 export async function createDriver(page: Page) {

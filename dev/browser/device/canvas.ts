@@ -15,3 +15,9 @@ export function paint({ width, height }: Size, draw: (pen: Pen) => void, quality
 
 export const bytesOf = (dataUri: string) =>
   Uint8Array.fromBase64(dataUri.slice(dataUri.indexOf(',') + 1));
+
+/** `path` is SVG path data. */
+export function fill(pen: Pen, path: string, colour: string | CanvasGradient) {
+  pen.fillStyle = colour;
+  pen.fill(new Path2D(path));
+}

@@ -38,7 +38,7 @@ export function createDevRoutes({ apiUrl, printer }: HostOptions) {
   const routes = new Hono()
     .basePath('/_host')
     .get('/api-url', (c) => c.text(apiUrl))
-    .get('/storage-worker.js', async (c) =>
+    .get('/sql-worker.js', async (c) =>
       c.body(await (worker ??= bundleWorker()), 200, { 'content-type': 'text/javascript' }),
     )
     .post('/pdf', csrf(), async (c) =>

@@ -3,7 +3,8 @@ import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from
 import type { Picture } from '@/ports/images';
 import type { ViewfinderProps } from '@/ports/views';
 import { paint } from '../device/canvas';
-import { portrait } from '../portrait/portrait';
+import { bottle } from '../drawings/bottle';
+import { portrait } from '../drawings/portrait';
 
 const DRAWN_SIZE = { width: 900, height: 1200 };
 
@@ -13,7 +14,7 @@ function frameOf(video: HTMLVideoElement | null): Picture {
   return { ...size, uri: paint(size, (pen) => pen.drawImage(video, 0, 0), 0.95) };
 }
 
-/** Shows the webcam, or a drawn face where the browser has none to give. */
+/** Shows the webcam, or a drawing where the browser has none to give. */
 export function createViewfinder(controls: Controls) {
   return function Viewfinder({ ref, facing, onReady, onError }: ViewfinderProps) {
     const video = useRef<HTMLVideoElement>(null);
@@ -34,7 +35,10 @@ export function createViewfinder(controls: Controls) {
             return stream;
           },
           () => {
-            const uri = portrait({ angle: 'front', score: 2, pose: 1 }, DRAWN_SIZE);
+            const isForLabel = facing === 'back' && video.current?.closest('[role="dialog"]');
+            const uri = isForLabel
+              ? bottle(DRAWN_SIZE)
+              : portrait({ angle: 'front', score: 2, pose: 1 }, DRAWN_SIZE);
             setDrawn({ ...DRAWN_SIZE, uri });
           },
         );

@@ -2,7 +2,7 @@ import { createRandom } from '@skin-diary/stand-ins/sample/random';
 import type { Angle } from '@/domain/photo';
 import type { Score } from '@/domain/score';
 import type { Size } from '@/ports/images';
-import { paint, type Pen } from '../device/canvas';
+import { fill, paint, type Pen } from '../device/canvas';
 import { FACING, TURNED, type Figure } from './shapes';
 
 /** No one holds a phone the same way twice. */
@@ -30,11 +30,6 @@ function glow(pen: Pen, x: number, y: number, radius: number, rgb: string, stren
   gradient.addColorStop(1, `rgb(${rgb} / 0)`);
   pen.fillStyle = gradient;
   pen.fillRect(x - radius, y - radius, 2 * radius, 2 * radius);
-}
-
-function fill(pen: Pen, path: string, colour: string | CanvasGradient) {
-  pen.fillStyle = colour;
-  pen.fill(new Path2D(path));
 }
 
 function stroke(pen: Pen, path: string, colour: string, width: number) {
