@@ -3,6 +3,7 @@ import type { ControlPatch } from '@skin-diary/stand-ins';
 import { readFile } from 'node:fs/promises';
 import type { SqlValue } from '@/ports/sql';
 import type { LaunchOptions } from '../../dev/browser/launch';
+import { settle } from './settle';
 
 export type Driver = Awaited<ReturnType<typeof createDriver>>;
 
@@ -32,7 +33,11 @@ export async function createDriver(page: Page) {
       await launched(page.goto(path));
     },
     /** Quits and starts again on the same screen. The diary and the controls stay. */
-    relaunch: () => launched(page.reload()),
+    async relaunch() {
+      // After going back, the address follows the screen a moment later.
+      await settle(page);
+      await launched(page.reload());
+    },
     background: () => page.evaluate(() => window.skinDiary.setInForeground(false)),
     foreground: () => page.evaluate(() => window.skinDiary.setInForeground(true)),
 

@@ -1,11 +1,11 @@
-import { openDB, type IDBPDatabase } from 'idb';
+import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
 import type { Files } from '@/ports/files';
 import { unshared } from './crypto';
 
 type Content = Uint8Array<ArrayBuffer> | Blob;
 
 /** Keyed by path. A folder's key ends in a slash. */
-interface Disk {
+interface Disk extends DBSchema {
   files: { key: string; value: Content };
 }
 
