@@ -76,9 +76,9 @@ const DEVICE_MODULES = [
 
 /** Node and Chromium have these, so no test would notice that a phone doesn't. */
 const NOT_IN_HERMES = [
+  ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy' })),
   ...[
     'toSorted',
-    'groupBy',
     'fromAsync',
     'withResolvers',
     'throwIfAborted',
