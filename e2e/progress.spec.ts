@@ -66,7 +66,10 @@ test('acceptance 8: ten entries with four good days show 40%, and no photo until
   await expect(card.locator('img')).toHaveCount(0);
 });
 
-test('an empty Progress shows a dash, and follows the first saved day', async ({ app, page }) => {
+test('an empty Progress shows a dash, then it and the summary follow each save', async ({
+  app,
+  page,
+}) => {
   await app.open('/progress');
   const gauge = page.getByRole('img', { name: 'Good days in the last 28 days' });
   await expect(gauge).toContainText('—');
@@ -78,4 +81,15 @@ test('an empty Progress shows a dash, and follows the first saved day', async ({
   await expect(
     page.getByRole('img', { name: /^Scores of the last 28 days.*none, 2$/ }),
   ).toBeVisible();
+
+  await button(page, 'Reports').click();
+  await expect(page.getByText('21 Jan, scored 2 (mild).')).toBeVisible();
+  await button(page, 'Back').click();
+  await openTab(page, 'Today');
+  await button(page, 'Edit').click();
+  await saveToday(page, 4);
+  await openTab(page, 'Progress');
+  await expect(gauge).toHaveAccessibleName(/ 0%, 0 of 1 logged day$/);
+  await button(page, 'Reports').click();
+  await expect(page.getByText('21 Jan, scored 4 (intense).')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Dimensions, View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 import { dayOnAxis, pinsOf, scoreBars } from '@/domain/chart';
 import { addDays, daysIn, rangeLength, type Day, type DayRange } from '@/domain/day';
@@ -10,6 +10,8 @@ import { ChartReadout } from './ChartReadout';
 import { usePalette } from './palette';
 import { Text } from './Text';
 
+/** Of page, card and score axis. Guessing the width puts the bars in the first frame. */
+const USUAL_MARGINS = 80;
 const PIN_ROW = 24;
 const PIN_SPACING = 32;
 const AXIS_TEXT = 'font-medium text-[11px] leading-[14px] text-muted';
@@ -30,7 +32,7 @@ interface ScoreChartProps {
 export function ScoreChart(props: ScoreChartProps) {
   const { range, days, format, marks = [], height = 120, children } = props;
   const palette = usePalette();
-  const [width, setWidth] = useState(0);
+  const [width, setWidth] = useState(() => Dimensions.get('window').width - USUAL_MARGINS);
   const top = marks.length > 0 ? PIN_ROW : 7;
   const hasRoomForDigits = width / rangeLength(range) >= 17 && height >= 100;
   const stems = marks.map((day) => `M${dayOnAxis(range, day) * width} -6V${height}`).join('');

@@ -1,10 +1,11 @@
 import { View } from 'react-native';
-import Svg, { G, Rect, Text } from 'react-native-svg';
+import Svg, { Path, Text } from 'react-native-svg';
 import type { Progress } from '@/domain/progress';
-import { SCORE_SCALE } from '@/domain/score';
+import { SCORE_SCALE, SCORES } from '@/domain/score';
 
 const TILE = 20;
 const GAP = 3;
+const RADIUS = 6.5;
 
 interface ScoreStripProps {
   strip: Progress['strip'];
@@ -20,6 +21,13 @@ export function ScoreStrip({ strip, columns, blank }: ScoreStripProps) {
   const width = columns * (TILE + GAP) - GAP;
   const height = Math.ceil(strip.length / columns) * (tall + GAP) - GAP;
   const fontSize = tall * 0.46;
+  const tiles = strip.map((day, index) => ({
+    ...day,
+    x: (index % columns) * (TILE + GAP),
+    y: Math.floor(index / columns) * (tall + GAP),
+  }));
+  // One path a colour. Its round stroke turns each small rectangle into a tile.
+  const core = `m${RADIUS} ${RADIUS}h${TILE - 2 * RADIUS}v${tall - 2 * RADIUS}h${2 * RADIUS - TILE}z`;
 
   return (
     <View
@@ -29,28 +37,41 @@ export function ScoreStrip({ strip, columns, blank }: ScoreStripProps) {
       style={{ width: '100%', aspectRatio: width / height }}
     >
       <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
-        {strip.map(({ date, score }, index) => {
-          const x = (index % columns) * (TILE + GAP);
-          const y = Math.floor(index / columns) * (tall + GAP);
-          const fill = score ? SCORE_SCALE[score].fill : blank;
+        {[null, ...SCORES].map((score) => {
+          const colour = score ? SCORE_SCALE[score].fill : blank;
+          const path = tiles
+            .filter((tile) => tile.score === score)
+            .map(({ x, y }) => `M${x} ${y}${core}`)
+            .join('');
           return (
-            <G key={date}>
-              <Rect x={x} y={y} width={TILE} height={tall} rx={6.5} fill={fill} />
-              {score && (
-                <Text
-                  x={x + TILE / 2}
-                  y={y + tall / 2 + fontSize * 0.35}
-                  textAnchor="middle"
-                  fontFamily="Figtree_700Bold"
-                  fontSize={fontSize}
-                  fill={SCORE_SCALE[score].ink}
-                >
-                  {score}
-                </Text>
-              )}
-            </G>
+            path !== '' && (
+              <Path
+                key={colour}
+                d={path}
+                fill={colour}
+                stroke={colour}
+                strokeWidth={2 * RADIUS}
+                strokeLinejoin="round"
+              />
+            )
           );
         })}
+        {tiles.map(
+          ({ date, score, x, y }) =>
+            score && (
+              <Text
+                key={date}
+                x={x + TILE / 2}
+                y={y + tall / 2 + fontSize * 0.35}
+                textAnchor="middle"
+                fontFamily="Figtree_700Bold"
+                fontSize={fontSize}
+                fill={SCORE_SCALE[score].ink}
+              >
+                {score}
+              </Text>
+            ),
+        )}
       </Svg>
     </View>
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { memo } from 'react';
 import { Card } from '@/components/Card';
+import { Deferred } from '@/components/Deferred';
 import { Disclaimer } from '@/components/Disclaimer';
 import { EmptyState } from '@/components/EmptyState';
 import type { PeriodReport } from '@/domain/report/report';
@@ -36,15 +37,13 @@ export const ShortSummary = memo(function ShortSummary({ report }: { report: Per
         <FiguresCard report={report} />
       )}
       <DoctorTiles range={report.range} />
-      {report.logged > 0 && (
-        <>
-          <BulletCard title="In short" items={observations} />
-          <SpreadCard report={report} />
-          <TagsCard report={report} />
-        </>
-      )}
-      {report.courses.length > 0 && <ProductsCard report={report} />}
-      <Disclaimer />
+      {report.logged > 0 && <BulletCard title="In short" items={observations} />}
+      <Deferred>
+        {report.logged > 0 && <SpreadCard report={report} />}
+        {report.logged > 0 && <TagsCard report={report} />}
+        {report.courses.length > 0 && <ProductsCard report={report} />}
+        <Disclaimer />
+      </Deferred>
     </>
   );
 });

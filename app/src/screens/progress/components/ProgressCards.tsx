@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import { memo } from 'react';
+import { ActionTile, ActionTiles } from '@/components/ActionTile';
+import { Deferred } from '@/components/Deferred';
+import type { Day } from '@/domain/day';
+import type { Progress } from '@/domain/progress';
+import { reportRangeOf } from '@/domain/report/range';
+import { CycleCard } from '@/features/cycle/CycleCard';
+import { PatternsCard } from '@/features/patterns/PatternsCard';
+import { PaidTile } from '@/features/subscription/PaidTile';
+import { usePeriodReport } from '@/stores/report.store';
+import { GoodDaysCard } from './GoodDaysCard';
+import { MonthsCard } from './MonthsCard';
+import { StripCard } from './StripCard';
+
+export const ProgressCards = memo(function ProgressCards({ progress }: { progress: Progress }) {
+  const { navigate } = useNavigation();
+  return (
+    <>
+      <GoodDaysCard progress={progress} />
+      <StripCard progress={progress} />
+      <ActionTiles>
+        <ActionTile icon={ClipboardList} label="Reports" onPress={() => navigate('Reports')} />
+        <PaidTile feature="compare" label="Compare" onPress={() => navigate('Compare')} />
+        <PaidTile feature="timelapse" label="Timelapse" onPress={() => navigate('Timelapse')} />
+      </ActionTiles>
+      <Deferred>
+        <MonthsCard months={progress.months} />
+        <PatternsCard />
+        <CycleCard />
+        <SummaryAhead today={progress.range.to} />
+      </Deferred>
+    </>
+  );
+});
+
+/** Reads the summary that Reports opens with, so that it slides in whole. */
+function SummaryAhead({ today }: { today: Day }) {
+  usePeriodReport(reportRangeOf(undefined, today));
+  return null;
+}
