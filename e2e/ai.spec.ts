@@ -72,7 +72,7 @@ test('a summary sends exactly what its preview shows, and Settings lists it', as
   const notes = await page.getByRole('checkbox', { checked: true }).innerText();
   expect(stats).toContain('Menstrual period days: 11 Jan 2027 to 15 Jan 2027');
 
-  await button(page, 'Create summary').dblclick();
+  await button(page, 'Create summary').dblclick({ delay: 60 });
   await expect(page.getByRole('heading', { name: 'Latest photo, 20 Jan 2027' })).toBeVisible();
   const photo = { image: expect.stringMatching(/^\/9j\//), photoConsentAt: BOTH.photoAiConsentAt };
   expect(app.requests().map(({ body }) => JSON.parse(body))).toEqual([

@@ -6,10 +6,13 @@ import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type ButtonProps } from './Button';
 import { useConcealed } from './concealment';
-import { ConsentAnswers } from './ConsentAnswers';
 import { IconWell, type WellTone } from './Icon';
+import { TapGuard } from './TapGuard';
 
 const FADE = { entering: FadeIn.duration(150), exiting: FadeOut.duration(150) };
+
+/** With less height than this, the icon makes way for the details. */
+const ROOMY_HEIGHT = 580;
 
 export interface DialogProps {
   title: string;
@@ -38,6 +41,11 @@ export function Dialog({
   const insets = useSafeAreaInsets();
   const maxHeight = useSafeAreaFrame().height - 2 * Math.max(insets.top, insets.bottom, 16);
   if (useConcealed()) return null;
+
+  const hasRoom = !details || maxHeight >= ROOMY_HEIGHT;
+  const buttons = actions.map((action) => (
+    <Button key={action.label} className={consent ? 'min-w-[45%] grow' : undefined} {...action} />
+  ));
   return (
     <HeroDialog isOpen onOpenChange={onDismiss} className="absolute">
       <HeroDialog.Portal unstable_accessibilityContainerViewIsModal>
@@ -49,19 +57,13 @@ export function Dialog({
           style={{ maxHeight }}
         >
           <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerClassName="gap-3">
-            {icon && <IconWell icon={icon} tone={tone} size={48} round />}
+            {icon && hasRoom && <IconWell icon={icon} tone={tone} size={48} round />}
             <HeroDialog.Title className="font-bold text-xl">{title}</HeroDialog.Title>
             <HeroDialog.Description>{text}</HeroDialog.Description>
             {details}
-            {consent && <ConsentAnswers actions={actions} />}
+            {consent && <TapGuard className="mt-1 flex-row flex-wrap gap-2">{buttons}</TapGuard>}
           </ScrollView>
-          {!consent && (
-            <View className="gap-2">
-              {actions.map((action) => (
-                <Button key={action.label} {...action} />
-              ))}
-            </View>
-          )}
+          {!consent && <View className="gap-2">{buttons}</View>}
         </HeroDialog.Content>
       </HeroDialog.Portal>
     </HeroDialog>

@@ -120,6 +120,13 @@ describe('notes', () => {
     expect(request.stats).toContain(`Notes included: ${notes.sent} of 365.`);
   });
 
+  test('one that is held back leaves no trace in the request', () => {
+    const { request } = outgoing(reportOf([{ note: 'Private' }, { note: 'Dry' }]), {
+      heldBack: [FIRST],
+    });
+    expect(request).toEqual(outgoing(reportOf([{}, { note: 'Dry' }])).request);
+  });
+
   test('holding one back lets no unseen note take its place', () => {
     const [, ...rest] = outgoing(year).request.notes.split('\n');
     expect(outgoing(year, { heldBack: [FIRST] }).request.notes.split('\n')).toEqual(rest);

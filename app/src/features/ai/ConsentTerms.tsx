@@ -17,7 +17,7 @@ export function ConsentTerms({ sent, kept }: ConsentTermsProps) {
     {
       icon: Server,
       title: 'Who receives it',
-      text: 'The Skin Diary server and its AI model, with no account.',
+      text: 'The Skin Diary server and the AI model it uses.',
     },
     { icon: Timer, title: 'How long it is kept', text: kept },
   ];

@@ -16,7 +16,7 @@ function Describer({ photo }: { photo: DatedPhoto }) {
   const askConsent = useAskConsent();
   const online = useOnline();
   const hint = online
-    ? `Sends only this ${photo.angle} photo to the AI`
+    ? `Sends this ${photo.angle} photo to the AI`
     : 'You’re offline. The AI needs a connection.';
 
   async function describe() {

@@ -26,17 +26,17 @@ export function DescriptionSheet(props: DescriptionSheetProps) {
   const name = `${ANGLE_NAMES[photo.angle]} photo`;
 
   return (
-    <Sheet title="Photo description" onClose={onClose}>
-      <View className="flex-row items-center gap-4">
-        <SealedPhoto filePath={photo.filePath} size="thumbnail" label={name} className="w-24" />
-        <View className="flex-1 gap-0.5">
-          <Text variant="label">
-            {name}, {useFormat().day(photo.date)}
-          </Text>
-          <Text variant="small" className="text-muted">
-            What is visible, and how clear it is for a doctor. The answer isn’t saved.
-          </Text>
-        </View>
+    <Sheet tall title="Photo description" onClose={onClose}>
+      <View className="items-center gap-2">
+        <SealedPhoto
+          filePath={photo.filePath}
+          size="full"
+          label={name}
+          className="w-1/2 rounded-3xl"
+        />
+        <Text variant="caption" className="text-center">
+          {name}, {useFormat().day(photo.date)} · Answer not saved
+        </Text>
       </View>
       {text !== undefined && <Narrative text={text} />}
       {error && (
@@ -50,7 +50,7 @@ export function DescriptionSheet(props: DescriptionSheetProps) {
           <View className="flex-row items-center gap-3">
             <ActivityIndicator aria-hidden color={accent} />
             <Text variant="label" className="flex-1">
-              Looking at the photo…
+              Looking at skin, light and focus…
             </Text>
           </View>
           <WritingLines />

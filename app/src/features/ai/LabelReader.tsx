@@ -3,6 +3,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
+import { useConcealed } from '@/components/concealment';
 import { CameraAccess } from '@/features/camera/CameraAccess';
 import { useDevice } from '@/stores/context';
 import { useOnline } from '@/stores/online';
@@ -16,6 +17,7 @@ export function LabelReader({ onRead }: { onRead(label: LabelReply): void }) {
   const { Viewfinder } = useDevice().views;
   const { viewfinder, ready, picture, error, take, pick, retake } = useLabelPicture();
   const online = useOnline();
+  const concealed = useConcealed();
 
   if (picture) {
     return <LabelReview picture={picture} online={online} onRead={onRead} onRetake={retake} />;
@@ -23,9 +25,7 @@ export function LabelReader({ onRead }: { onRead(label: LabelReply): void }) {
   return (
     <View className="gap-3">
       <CameraAccess purpose="photograph a product’s label">
-        <LabelFrame>
-          <Viewfinder {...viewfinder} facing="back" />
-        </LabelFrame>
+        <LabelFrame>{!concealed && <Viewfinder {...viewfinder} facing="back" />}</LabelFrame>
       </CameraAccess>
       <AiTrouble online={online} error={error}>
         Show the name and brand. Leave out any sticker with your own details.

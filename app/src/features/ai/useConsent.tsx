@@ -1,6 +1,5 @@
 import ScanEye from 'lucide-react-native/icons/scan-eye';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useAsk } from '@/components/ask';
 import { consentedAt, type ConsentKind } from '@/domain/consent';
 import { useGrantConsent } from '@/stores/ai.store';
@@ -14,8 +13,8 @@ const QUESTIONS = {
     text: 'They’re optional, and run only when you start one.',
     details: (
       <ConsentTerms
-        sent="For a summary: scores, tags, products, and any notes or cycle data you choose. No photos."
-        kept="Only until it is answered. Nothing is stored."
+        sent="For a summary: scores, tags, products, and any notes or cycle data you choose. Photos need their own consent."
+        kept="Only until it is answered. The server stores none of it."
       />
     ),
   },
@@ -26,7 +25,7 @@ const QUESTIONS = {
     details: (
       <ConsentTerms
         sent="Only the skin or label photos you choose, without their time or place."
-        kept="Only while it is being read. No photo is stored."
+        kept="Only while it is being read. The server stores no photo."
       />
     ),
   },
@@ -37,9 +36,6 @@ const CHOICES = [
   { label: 'Decline', variant: 'tertiary', answer: false },
   { label: 'Allow', variant: 'tertiary', answer: true },
 ] as const;
-
-/** On a screen lower than this, the icon makes way for the terms. */
-const ROOMY_HEIGHT = 640;
 
 /** When that consent was given, or `null`. */
 export function useConsentedAt(kind: ConsentKind): string | null {
@@ -52,14 +48,12 @@ export function useConsentedAt(kind: ConsentKind): string | null {
  */
 export function useAskConsent() {
   const ask = useAsk();
-  const roomy = useSafeAreaFrame().height >= ROOMY_HEIGHT;
   const grant = useGrantConsent();
   const given = { general: useConsentedAt('general'), photo: useConsentedAt('photo') };
 
   async function obtain(kind: ConsentKind): Promise<boolean> {
     if (given[kind]) return true;
-    const icon = roomy ? QUESTIONS[kind].icon : undefined;
-    if (!(await ask({ ...QUESTIONS[kind], icon, choices: CHOICES, consent: true }))) return false;
+    if (!(await ask({ ...QUESTIONS[kind], choices: CHOICES, consent: true }))) return false;
     return grant.mutateAsync(kind).then(
       () => true,
       () => false,

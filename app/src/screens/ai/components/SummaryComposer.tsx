@@ -1,6 +1,7 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { Button } from '@/components/Button';
 import { Disclaimer } from '@/components/Disclaimer';
+import { TapGuard } from '@/components/TapGuard';
 import { Text } from '@/components/Text';
 import type { Outgoing } from '@/domain/ai-summary/outgoing';
 import { sourcesText } from '@/domain/ai-summary/text';
@@ -38,7 +39,11 @@ export function SummaryComposer({ report, header }: { report: PeriodReport; head
     <Page
       key="running"
       {...header}
-      footer={<Button label="Cancel" variant="tertiary" onPress={cancel} />}
+      footer={
+        <TapGuard>
+          <Button label="Cancel" variant="tertiary" onPress={cancel} />
+        </TapGuard>
+      }
     >
       <SummaryProgress photos={outgoing.photos} step={step} />
       {figures}
