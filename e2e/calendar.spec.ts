@@ -61,7 +61,10 @@ test('arrows, swipes, the jump and the year view reach a leap February and a six
   await expect(title(page)).toHaveText('December 2026');
   await swipe(cell(page, '2026-12-17'), 'right');
   await expect(title(page)).toHaveText('November 2026');
-  await expect(page.getByTestId('calendar-week')).toHaveCount(6);
+  const tops = await page
+    .getByTestId(/^day-/)
+    .evaluateAll((days) => days.map((day) => day.getBoundingClientRect().top));
+  expect(new Set(tops).size).toBe(6);
   await expect(page.getByTestId(/^day-/)).toHaveCount(30);
   await expectUnder(page, '2026-11-30', 'Mon');
   await swipe(cell(page, '2026-11-19'), 'left');
@@ -200,6 +203,13 @@ test('a search and its filters mark the grid and list the days', async ({ app, p
   await button(page, 'Close search').click();
   await expect(rows).toHaveCount(0);
   await expect(page.getByTestId('calendar-figures')).toBeVisible();
+
+  await button(page, 'Search').click();
+  await expect(field).toBeEmpty();
+  await field.blur();
+  await page.keyboard.press('Escape');
+  await expect(field).toBeHidden();
+  await expect(page).toHaveURL('/calendar');
 });
 
 test('a long list of matches scrolls to its end, with only a part of it drawn', async ({

@@ -77,6 +77,16 @@ test('a day shows what was recorded and no more, and steps over unlogged days', 
   await expect(button(page, 'Previous logged day')).toBeDisabled();
   await swipe(screen, 'left');
   await expect(heading(page, '11 Jan 2027')).toBeVisible();
+  const photo = button(page, 'Open the front photo');
+  await photo.hover();
+  await page.mouse.down();
+  await page.mouse.move(80, await photo.boundingBox().then((box) => box!.y + box!.height / 2), {
+    steps: 6,
+  });
+  await page.mouse.up();
+  await expect(page).toHaveURL('/day/2027-01-19');
+  await button(page, 'Previous logged day').click();
+  await expect(heading(page, '11 Jan 2027')).toBeVisible();
   await button(page, 'Next logged day').click();
   await expect(heading(page, '19 Jan 2027')).toBeVisible();
   await expect(button(page, 'Next logged day')).toBeDisabled();

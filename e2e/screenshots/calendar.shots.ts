@@ -2,11 +2,11 @@ import { daysAgo, expect, test } from '../support';
 import { button } from '../support/steps';
 
 test('calendar, month and year', async ({ app, page, shoot }) => {
-  await app.open('/calendar', { demo: 500 });
+  await app.open('/calendar', { demo: 400 });
   await shoot('calendar-month', { largeText: true });
   await button(page, /choose a month/).click();
-  await page.getByRole('radio', { name: '2026' }).click();
   await shoot('calendar-jump', { largeText: true });
+  await page.getByRole('radio', { name: '2026' }).click();
   await button(page, /^November 2026/).click();
   await shoot('calendar-six-rows');
   await page.getByRole('radio', { name: 'Year' }).click();
@@ -30,7 +30,6 @@ test('calendar, searching', async ({ app, page, shoot }) => {
   await shoot('calendar-filters', { largeText: true });
   await button(page, /^Show \d+ days/).click();
   await page.getByRole('radio', { name: 'Year' }).click();
-  await button(page, 'Previous year').click();
   await shoot('calendar-filtered-year');
 });
 

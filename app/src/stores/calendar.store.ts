@@ -1,13 +1,17 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { rangeOf, turned, type CalendarPage } from '@/domain/calendar';
 import { cyclesOf } from '@/domain/cycle';
 import type { Day } from '@/domain/day';
 import { isBlank, type Search } from '@/domain/search';
+import type { Session } from '@/services/session';
 import { findFirstDate, findNeighbours, listGlances } from '@/storage/queries/calendar';
 import { findDay } from '@/storage/queries/entries';
 import { listVisiblePeriods } from '@/storage/queries/periods';
 import { listProducts } from '@/storage/queries/products';
 import { searchDays } from '@/storage/queries/search';
-import { useDiaryQuery } from './query';
+import { useSession } from './context';
+import { optionsOf, useDiaryQuery } from './query';
 
 export type PageDays = NonNullable<ReturnType<typeof usePageDays>['data']>;
 export type Backdrop = NonNullable<ReturnType<typeof useBackdrop>['data']>;
@@ -64,15 +68,29 @@ export function useMatches(search: Search | null) {
   });
 }
 
-export function useDayDetail(date: Day) {
-  return useDiaryQuery({
+function dayDetail(date: Day) {
+  return {
     key: ['day-detail', date],
-    reads: ['entries'],
-    load: ({ diary }) =>
+    reads: ['entries'] as const,
+    load: ({ diary }: Session) =>
       diary.read(async (db) => {
         const [day, neighbours] = await Promise.all([findDay(db, date), findNeighbours(db, date)]);
         return { date, day, ...neighbours };
       }),
     keepPrevious: true,
-  });
+  };
+}
+
+export function useDayDetail(date: Day) {
+  return useDiaryQuery(dayDetail(date));
+}
+
+/** Starts reading a day while the finger is still on it. */
+export function useDayPrefetch() {
+  const client = useQueryClient();
+  const session = useSession();
+  return useCallback(
+    (date: Day) => void client.prefetchQuery(optionsOf(session, dayDetail(date))),
+    [client, session],
+  );
 }

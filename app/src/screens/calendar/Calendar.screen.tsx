@@ -1,40 +1,20 @@
 import SearchIcon from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
 import { IconButton } from '@/components/IconButton';
 import { Loaded } from '@/components/Loaded';
-import { NO_FILTERS, type Search } from '@/domain/search';
 import { Page } from '@/layouts/Page.layout';
 import { useMatches } from '@/stores/calendar.store';
-import { CalendarPages } from './components/CalendarPages';
+import { CalendarViews } from './components/CalendarViews';
 import { ActiveFilters } from './components/search/ActiveFilters';
 import { ListHeading } from './components/search/ListHeading';
-import { MatchCount } from './components/search/MatchCount';
 import { MatchList } from './components/search/MatchList';
 import { SearchBar } from './components/search/SearchBar';
-import { TodayButton } from './components/TodayButton';
-import { ViewSwitch, type CalendarView } from './components/ViewSwitch';
-import { useCalendarPage } from './hooks/useCalendarPage';
-
-const NEW_SEARCH: Search = { text: '', ...NO_FILTERS };
+import { useSearch } from './hooks/useSearch';
 
 export function CalendarScreen() {
-  const [search, setSearch] = useState<Search | null>(null);
-  const [listOnly, setListOnly] = useState(false);
+  const { search, change, start, close } = useSearch();
   const query = useMatches(search);
   const result = (search && query.data) ?? null;
-  const count = result?.dates.length;
-  const { page, show } = useCalendarPage(result);
-
-  function toggleSearch() {
-    setSearch(search ? null : NEW_SEARCH);
-    setListOnly(false);
-  }
-
-  function switchTo(view: CalendarView) {
-    setListOnly(view === 'list');
-    if (view !== 'list') show({ ...page, unit: view });
-  }
 
   return (
     <Page
@@ -44,22 +24,17 @@ export function CalendarScreen() {
         <IconButton
           icon={search ? X : SearchIcon}
           label={search ? 'Close search' : 'Search'}
-          onPress={toggleSearch}
+          onPress={search ? close : start}
         />
       }
     >
-      {search && <SearchBar search={search} onChange={setSearch} />}
+      {search && <SearchBar search={search} onChange={change} />}
       <MatchList result={result}>
-        {search && <ActiveFilters search={search} onChange={setSearch} />}
-        <ViewSwitch value={listOnly ? 'list' : page.unit} hasList={!!search} onChange={switchTo}>
-          {search ? <MatchCount count={count} /> : <TodayButton page={page} onShow={show} />}
-        </ViewSwitch>
-        {!listOnly && count !== 0 && !query.error && (
-          <CalendarPages page={page} dates={result?.dates} onShow={show} />
-        )}
-        {(result || listOnly || query.error) && (
+        {search && <ActiveFilters search={search} onChange={change} />}
+        <CalendarViews searching={search !== null} result={result} />
+        {search && (
           <Loaded query={query}>
-            {() => <ListHeading count={count} onClear={() => setSearch(NEW_SEARCH)} />}
+            {() => <ListHeading count={result?.dates.length} onClear={start} />}
           </Loaded>
         )}
       </MatchList>

@@ -1,4 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
 import { Loaded } from '@/components/Loaded';
 import { Swipe } from '@/components/Swipe';
 import type { Day } from '@/domain/day';
@@ -9,6 +11,7 @@ import { useFormat } from '@/stores/context';
 import { DayActions } from './components/day/DayActions';
 import { DayRecord } from './components/day/DayRecord';
 import { NoEntry } from './components/day/NoEntry';
+import { ReadAhead } from './components/day/ReadAhead';
 import { Stepper } from './components/Stepper';
 import { useAnnounce } from './hooks/useAnnounce';
 import { useDayRemoval } from './hooks/useDayRemoval';
@@ -24,8 +27,13 @@ export function DayScreen({ route }: StaticScreenProps<{ date: Day }>) {
   const weekday = format.day(date, 'weekday');
   useAnnounce(format.day(date, 'spoken'));
 
+  const [direction, setDirection] = useState<-1 | 1>();
+  const neighbour = (count: -1 | 1) => (count < 0 ? previous : next);
+  const ahead = direction && neighbour(direction);
+
   function step(count: -1 | 1) {
-    const target = count < 0 ? previous : next;
+    const target = neighbour(count);
+    setDirection(count);
     if (target) navigation.setParams({ date: target });
   }
 
@@ -33,29 +41,26 @@ export function DayScreen({ route }: StaticScreenProps<{ date: Day }>) {
     <Page
       title={format.day(date)}
       subtitle={date === useToday() ? `Today, ${weekday}` : weekday}
+      scroll={false}
       actions={
         <Stepper unit="logged day" hasPrevious={!!previous} hasNext={!!next} onStep={step} />
       }
       footer={day && <DayActions date={date} onDelete={() => remove(day)} />}
     >
-      <Swipe onPrevious={() => step(-1)} onNext={() => step(1)} className="grow gap-4">
-        <Loaded query={query}>
-          {({ products, cycles }) =>
-            day ? (
-              <DayRecord day={day} products={products} cycles={cycles} />
-            ) : (
-              <NoEntry date={date} />
-            )
-          }
-        </Loaded>
-      </Swipe>
-      {previous && <ReadAhead date={previous} />}
-      {next && <ReadAhead date={next} />}
+      <ScrollView tabIndex={0} contentContainerClassName="grow p-4">
+        <Swipe onPrevious={() => step(-1)} onNext={() => step(1)} className="grow gap-4">
+          <Loaded query={query}>
+            {({ products, cycles }) =>
+              day ? (
+                <DayRecord day={day} products={products} cycles={cycles} />
+              ) : (
+                <NoEntry date={date} />
+              )
+            }
+          </Loaded>
+        </Swipe>
+      </ScrollView>
+      {ahead && <ReadAhead date={ahead} />}
     </Page>
   );
-}
-
-function ReadAhead({ date }: { date: Day }) {
-  useDayDetail(date);
-  return null;
 }

@@ -53,7 +53,7 @@ export function MonthJumpSheet({ current, onChoose, onClose }: MonthJumpProps) {
               className="w-1/3 p-1 active:opacity-70"
             >
               <View
-                className={`grow items-center rounded-2xl py-2 ${shown ? 'bg-accent' : 'bg-default'}`}
+                className={`grow items-center rounded-2xl px-1 py-2 ${shown ? 'bg-accent' : 'bg-default'}`}
               >
                 <Text className={`font-semibold ${ink}`}>{nameOf(month, 'monthShort')}</Text>
                 <Text variant="caption" className={`text-center ${ink}`}>

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
+import { memo } from 'react';
 import { ListRow, ListSection } from '@/components/List';
-import { routineChanges } from '@/domain/calendar';
-import type { DayRange } from '@/domain/day';
+import { rangeOf, routineChanges, type CalendarPage } from '@/domain/calendar';
 import type { Product } from '@/domain/product';
 import { useFormat } from '@/stores/context';
 
@@ -14,14 +14,17 @@ export const CHANGES = {
 
 interface RoutineChangesProps {
   products: readonly Product[];
-  range: DayRange;
+  page: CalendarPage;
 }
 
 /** Names the products behind the grid's marks, also on days without an entry. */
-export function RoutineChanges({ products, range }: RoutineChangesProps) {
+export const RoutineChanges = memo(function RoutineChanges({
+  products,
+  page,
+}: RoutineChangesProps) {
   const navigation = useNavigation();
   const format = useFormat();
-  const changes = routineChanges(products, range);
+  const changes = routineChanges(products, rangeOf(page));
   if (changes.length === 0) return null;
 
   return (
@@ -40,4 +43,4 @@ export function RoutineChanges({ products, range }: RoutineChangesProps) {
       })}
     </ListSection>
   );
-}
+});

@@ -28,5 +28,9 @@ export function useCalendarPage(result: SearchResult | null) {
   const show = useCallback((wanted: CalendarPage) => {
     if (wanted.year >= YEAR_LIMITS.first && wanted.year <= YEAR_LIMITS.last) setPage(wanted);
   }, []);
-  return { page, show };
+  const setUnit = useCallback(
+    (unit: CalendarPage['unit']) => setPage((shown) => ({ ...shown, unit })),
+    [],
+  );
+  return { page, show, setUnit };
 }

@@ -11,7 +11,7 @@ import { usePaidOpen } from '@/stores/access';
 export function DayActions({ date, onDelete }: { date: Day; onDelete(): void }) {
   const navigation = useNavigation();
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="flex-row flex-wrap items-center gap-2">
       <IconButton
         icon={Trash}
         label="Delete"
@@ -24,12 +24,12 @@ export function DayActions({ date, onDelete }: { date: Day; onDelete(): void }) 
         variant="secondary"
         icon={usePaidOpen() ? Columns2 : Lock}
         onPress={() => navigation.navigate('Compare', { date })}
-        className="shrink grow gap-1.5 px-3"
+        className="max-w-full grow gap-1.5 px-3"
       />
       <Button
         label="Edit"
         onPress={() => navigation.navigate('Entry', { date })}
-        className="grow-4 self-stretch px-3"
+        className="grow-4 px-3"
       />
     </View>
   );

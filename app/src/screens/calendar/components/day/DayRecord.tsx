@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { cycleDayOf } from '@/domain/cycle';
@@ -17,19 +17,25 @@ export const DayRecord = memo(function DayRecord({
   cycles,
 }: Backdrop & { day: LoggedDay }) {
   const { date, note, photos } = day;
+  // The photos start loading before the cards far below them are built.
+  const whole = useDeferredValue(true, photos.length === 0);
 
   return (
     <>
       <DayPhotos date={date} photos={photos} />
       <DayScore day={day} />
-      <DayProducts day={day} products={products} />
-      {note !== '' && (
-        <Card title="Note" className="gap-1">
-          <Text>{note}</Text>
-        </Card>
+      {whole && (
+        <>
+          <DayProducts day={day} products={products} />
+          {note !== '' && (
+            <Card title="Note" className="gap-1">
+              <Text>{note}</Text>
+            </Card>
+          )}
+          <Conditions day={day} cycleDay={cycleDayOf(cycles, date)} />
+          <PhotoDescription day={day} />
+        </>
       )}
-      <Conditions day={day} cycleDay={cycleDayOf(cycles, date)} />
-      <PhotoDescription day={day} />
     </>
   );
 });

@@ -12,6 +12,7 @@ export function PhotoDescription({ day: { date, score, photos } }: { day: Logged
 
   return (
     <View className="gap-2">
+      <DescribePhoto photo={{ ...photo, date, score }} />
       {photos.length > 1 && (
         <Segmented
           label="Photo to describe"
@@ -21,7 +22,6 @@ export function PhotoDescription({ day: { date, score, photos } }: { day: Logged
           onChange={choose}
         />
       )}
-      <DescribePhoto photo={{ ...photo, date, score }} />
     </View>
   );
 }

@@ -10,39 +10,51 @@ import {
   type CalendarPage,
   type CellSources,
 } from '@/domain/calendar';
+import { useDayPrefetch } from '@/stores/calendar.store';
 import { useToday } from '@/stores/clock';
 import { useFormat } from '@/stores/context';
 import { useFirstWeekday } from '../../hooks/useFirstWeekday';
 import { DayCell } from './DayCell';
 
-type MonthGridProps = Omit<CellSources, 'today'> & { month: CalendarPage };
+type MonthGridProps = Omit<CellSources, 'today'> & { month: CalendarPage; compact: boolean };
 
-export function MonthGrid({ month, ...sources }: MonthGridProps) {
+export function MonthGrid({ month, compact, ...sources }: MonthGridProps) {
   const navigation = useNavigation();
   const weeks = monthCells(rangeOf(month), useFirstWeekday(), { ...sources, today: useToday() });
+  const prefetch = useDayPrefetch();
   const open = useCallback(
     ({ date, score }: CalendarCell) => navigation.navigate(score ? 'Day' : 'Entry', { date }),
     [navigation],
   );
 
-  // Cells are keyed by their place, so that a new month repaints them instead of rebuilding them.
+  // Keyed by the day of the month, so that a turn moves the cells instead of building new ones.
   return (
     <>
       <Weekdays />
-      {weeks.map((week, row) => (
-        <View key={row} testID="calendar-week" className="flex-row">
-          {week.map((cell, column) =>
+      <View className="flex-row flex-wrap">
+        {weeks
+          .flat()
+          .map((cell, place) =>
             cell ? (
-              <DayCell key={column} {...cell} onOpen={open} />
+              <DayCell
+                key={cell.date.slice(8)}
+                {...cell}
+                compact={compact}
+                onTouch={prefetch}
+                onOpen={open}
+              />
             ) : (
-              <View key={column} className="flex-1" />
+              place < 7 && <Gap key={`gap-${place}`} />
             ),
           )}
-        </View>
-      ))}
+      </View>
     </>
   );
 }
+
+const Gap = memo(function Gap() {
+  return <View className="w-[14.2857%]" />;
+});
 
 /** Hidden from screen readers, since each day speaks its own weekday. */
 const Weekdays = memo(function Weekdays() {

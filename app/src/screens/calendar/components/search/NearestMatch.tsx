@@ -21,7 +21,7 @@ export function NearestMatch({ page, dates, onShow }: NearestMatchProps) {
     <Pressable
       role="button"
       onPress={() => onShow(nearest)}
-      className="mx-1 min-h-11 justify-center rounded-2xl bg-accent-soft px-3 py-1 active:opacity-70"
+      className="mx-1 mb-1 min-h-11 justify-center rounded-2xl bg-accent-soft px-3 py-1 active:opacity-70"
     >
       <Text variant="small" className="text-center font-semibold text-accent-soft-foreground">
         {`Go to the nearest match, ${nameOf(nearest)}`}
