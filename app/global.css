@@ -41,6 +41,10 @@
       --separator: #8a938f;
       --field-background: #ffffff;
       --field-border: #c3cac7;
+      --phase-menstrual: #d6455d;
+      --phase-follicular: #17907c;
+      --phase-ovulation: #3b82d6;
+      --phase-luteal: #8468cf;
       --surface-shadow: 0 1px 2px 0 rgba(16, 35, 31, 0.06);
     }
 
@@ -65,6 +69,10 @@
       --separator: #6b7470;
       --field-background: #222625;
       --field-border: #3b413f;
+      --phase-menstrual: #ff8f9e;
+      --phase-follicular: #5fd0b7;
+      --phase-ovulation: #7db8f7;
+      --phase-luteal: #b7a2f2;
       --surface-shadow: 0 0 0 0 rgba(0, 0, 0, 0);
     }
   }

@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
+import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { Icon } from '@/components/Icon';
@@ -14,11 +15,24 @@ interface SealedPhotoProps {
   /** Sets the width or height; the other follows at 3:4. */
   className?: string;
   onLoad?(): void;
+  onError?(): void;
 }
 
 /** A photo from the vault, or a placeholder when it can't be read. */
-export function SealedPhoto({ filePath, size, label, className, onLoad }: SealedPhotoProps) {
+export function SealedPhoto({
+  filePath,
+  size,
+  label,
+  className,
+  onLoad,
+  onError,
+}: SealedPhotoProps) {
   const { data: uri, isError } = usePhotoUri(filePath, size);
+  const fail = useEffectEvent(() => onError?.());
+  useEffect(() => {
+    if (isError) fail();
+  }, [isError]);
+
   return (
     <View
       accessible
@@ -35,6 +49,7 @@ export function SealedPhoto({ filePath, size, label, className, onLoad }: Sealed
           accessibilityLabel=""
           cachePolicy="none"
           onLoad={onLoad}
+          onError={onError}
           style={StyleSheet.absoluteFill}
         />
       )}
