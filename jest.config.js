@@ -6,6 +6,7 @@ const APP_ALIAS = { '^@/(.*)$': '<rootDir>/app/src/$1' };
 const NEED_BABEL = [
   '@?expo',
   '@?react-native',
+  '@exodus',
   '@kingstinct',
   '@lodev09',
   '@react-navigation',
@@ -46,7 +47,7 @@ module.exports = {
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '\\.phone\\.test\\.'],
       transform: { [SCRIPTS]: ['babel-jest', { presets: ['babel-preset-expo'] }] },
-      transformIgnorePatterns: ['/node_modules/(?!uuid/)'],
+      transformIgnorePatterns: ['/node_modules/(?!uuid/|@exodus/)'],
     },
     phoneProject('ios'),
     phoneProject('android'),

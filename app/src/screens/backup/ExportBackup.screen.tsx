@@ -4,13 +4,13 @@ import { Button } from '@/components/Button';
 import { ErrorNotice } from '@/components/Notice';
 import { newPasswordSchema } from '@/domain/backup';
 import { Page } from '@/layouts/Page.layout';
+import { useHeld } from '@/lib/useHeld';
 import { exportBackup, type BackupFile } from '@/services/backup/export';
 import { useSession } from '@/stores/context';
 import { BackupPreview } from './components/BackupPreview';
 import { BackupReady } from './components/BackupReady';
 import { NewPassword } from './components/NewPassword';
 import { Working } from './components/Working';
-import { useHeld } from './hooks/useHeld';
 import { useJob } from './hooks/useJob';
 
 export function ExportBackupScreen() {

@@ -2,6 +2,7 @@ import PackageCheck from 'lucide-react-native/icons/package-check';
 import Share from 'lucide-react-native/icons/share';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
+import { Hero } from '@/components/Hero';
 import { ErrorNotice, Notice } from '@/components/Notice';
 import { leftOutText } from '@/domain/backup';
 import { Page } from '@/layouts/Page.layout';
@@ -9,7 +10,6 @@ import type { BackupFile } from '@/services/backup/export';
 import { useFormat } from '@/stores/context';
 import { useHandOver } from '../hooks/useHandOver';
 import { FileRow } from './FileRow';
-import { Hero } from './Hero';
 
 export function BackupReady({ backup }: { backup: BackupFile }) {
   const format = useFormat();

@@ -4,10 +4,10 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
+import { Hero } from '@/components/Hero';
 import { ListRow, ListSection } from '@/components/List';
 import { ErrorNotice } from '@/components/Notice';
 import { Page } from '@/layouts/Page.layout';
-import { Hero } from './Hero';
 
 interface ChooseFileProps {
   busy: boolean;

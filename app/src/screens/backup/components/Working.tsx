@@ -2,9 +2,9 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Hero } from '@/components/Hero';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Page } from '@/layouts/Page.layout';
-import { Hero } from './Hero';
 
 const WORDING = {
   export: {

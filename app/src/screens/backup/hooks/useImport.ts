@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useToast } from '@/components/toast';
 import type { Replaced } from '@/domain/backup';
+import { useHeld } from '@/lib/useHeld';
 import type { PickedFile } from '@/ports/sharing';
 import { inspectBackup, openBackup, type OpenedBackup } from '@/services/backup/import';
 import { describeReplaced } from '@/services/backup/restore';
 import { useDevice } from '@/stores/context';
 import { useVault } from '@/stores/vault.store';
-import { useHeld } from './useHeld';
 import { useJob } from './useJob';
 
 export interface Review {

@@ -7,11 +7,11 @@ import { Text } from '@/components/Text';
 import type { Day } from '@/domain/day';
 import type { Angle } from '@/domain/photo';
 import { useCapture } from '@/features/camera/useCapture';
+import { Overlay } from '@/features/photo/Overlay';
 import { useDevice } from '@/stores/context';
 import { useDraftPhoto } from '@/stores/draft.store';
 import { useSettings, useUpdateSettings } from '@/stores/settings.store';
 import { useSelfTimer } from '../hooks/useSelfTimer';
-import { Overlay } from './Overlay';
 import { ShutterBar } from './ShutterBar';
 
 interface CameraProps {

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
-import { IconWell } from '@/components/Icon';
-import { Heading, Text } from '@/components/Text';
+import { IconWell } from './Icon';
+import { Heading, Text } from './Text';
 
 export function Hero({ icon, title, text }: { icon: LucideIcon; title: string; text: string }) {
   return (

@@ -3,9 +3,9 @@ import Svg, { Ellipse, G, Path } from 'react-native-svg';
 import { Text } from '@/components/Text';
 import type { Day } from '@/domain/day';
 import type { Angle } from '@/domain/photo';
-import { SealedPhoto } from '@/features/photo/SealedPhoto';
 import { useFormat } from '@/stores/context';
 import { useEarlierPhoto } from '@/stores/photo.store';
+import { SealedPhoto } from './SealedPhoto';
 
 const GUIDES: Record<Angle, { hint: string; midline: string }> = {
   front: { hint: 'Fill the guide, in even light', midline: 'M150 62V318' },
