@@ -1,5 +1,6 @@
 import type { Browser } from '@playwright/test';
 import { chromiumPath } from './chromium';
+import { lendFonts } from './print-fonts';
 
 export interface PrintJob {
   html: string;
@@ -13,9 +14,9 @@ const inches = (points: number) => `${points / 72}in`;
 export async function printPdf({ html, page }: PrintJob, lent?: Browser) {
   const { chromium } = await import('@playwright/test');
   const browser = lent ?? (await chromium.launch({ executablePath: chromiumPath() }));
-  const tab = await browser.newPage({ javaScriptEnabled: false, offline: true });
+  const tab = await browser.newPage({ javaScriptEnabled: false, offline: true, bypassCSP: true });
   try {
-    await tab.setContent(html);
+    await tab.setContent(html + (await lendFonts(tab)));
     const size = { width: inches(page.width), height: inches(page.height) };
     return new Uint8Array(await tab.pdf({ ...size, printBackground: true }));
   } finally {

@@ -12,6 +12,17 @@ export const manipulator = {
   steps: [],
 };
 
+let cachedFiles = 0;
+
+/** A new file where a native module would leave its result. */
+function cached(folder, extension, content) {
+  const { File, Paths } = jest.requireActual('expo-file-system');
+  const file = new File(Paths.cache, folder, `${++cachedFiles}.${extension}`);
+  file.create({ intermediates: true });
+  file.write(content);
+  return { uri: file.uri };
+}
+
 class Context {
   crop(rect) {
     return this.step({ crop: rect });
@@ -23,12 +34,8 @@ class Context {
     return {
       release: () => this.step('release image'),
       saveAsync: async (options) => {
-        const { File, Paths } = jest.requireActual('expo-file-system');
-        const file = new File(Paths.cache, 'ImageManipulator', 'saved.jpg');
-        file.create({ intermediates: true });
-        file.write(manipulator.jpeg);
         this.step({ save: options });
-        return { uri: file.uri };
+        return cached('ImageManipulator', 'jpg', manipulator.jpeg);
       },
     };
   }
@@ -76,7 +83,7 @@ export const expoModules = {
   ExponentImagePicker: { launchImageLibraryAsync: replying({ canceled: true, assets: null }) },
   ExpoDocumentPicker: { getDocumentAsync: replying({ canceled: true, assets: null }) },
   ExpoSharing: { shareAsync: replying() },
-  ExpoPrint: { printToFileAsync: jest.fn() },
+  ExpoPrint: { printToFileAsync: jest.fn(async () => cached('Print', 'pdf', '%PDF-1.4')) },
   ExpoNetwork: { getNetworkStateAsync: replying({ isConnected: true }) },
   ExpoHaptics: { selectionAsync: replying(), notificationAsync: replying() },
   ExpoSplashScreen: { preventAutoHideAsync: replying(true), hide: jest.fn() },

@@ -1,7 +1,71 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import CalendarSearch from 'lucide-react-native/icons/calendar-search';
+import { useState } from 'react';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
 import type { DayRange } from '@/domain/day';
+import { rangeSchema, REPORT_DAYS } from '@/domain/report/range';
+import { RangeSheet } from '@/features/range/Range.sheet';
 import { Page } from '@/layouts/Page.layout';
+import { useFormat } from '@/stores/context';
+import { usePdf } from '@/stores/pdf.store';
+import { PdfActions } from './components/PdfActions';
+import { PdfOptions } from './components/PdfOptions';
+import { PdfStage } from './components/PdfStage';
+import { usePdfOrder } from './hooks/usePdfOrder';
 
-export function PdfScreen(_props: StaticScreenProps<DayRange>) {
-  return <Page title="PDF">{null}</Page>;
+const SHORTCUTS = [30, 90, 180, REPORT_DAYS];
+const allowedRange = rangeSchema(REPORT_DAYS);
+
+export function PdfScreen({ route }: StaticScreenProps<DayRange>) {
+  const navigation = useNavigation();
+  const [choosingDates, setChoosingDates] = useState(false);
+  const options = usePdfOrder(route.params);
+  const { range } = options.order;
+  const query = usePdf(options.order);
+  const obstacle =
+    allowedRange.safeParse(range).error?.issues[0]?.message ??
+    (query.data === null && !query.isFetching ? 'No days were logged in these dates.' : null);
+
+  function setRange(dates: DayRange) {
+    setChoosingDates(false);
+    navigation.dispatch(CommonActions.setParams(dates));
+  }
+  const chooseDates = () => setChoosingDates(true);
+
+  return (
+    <>
+      <Page
+        title="PDF"
+        subtitle={useFormat().range(range)}
+        actions={<IconButton icon={CalendarRange} label="Change dates" onPress={chooseDates} />}
+        scroll={obstacle !== null}
+        footer={obstacle === null && <PdfActions query={query} />}
+      >
+        {obstacle === null ? (
+          <>
+            <PdfStage query={query} />
+            <PdfOptions {...options} onRange={setRange} />
+          </>
+        ) : (
+          <EmptyState
+            icon={CalendarSearch}
+            title="No PDF for these dates"
+            text={obstacle}
+            action={{ label: 'Choose other dates', onPress: chooseDates }}
+          />
+        )}
+      </Page>
+      {choosingDates && (
+        <RangeSheet
+          initial={range}
+          shortcuts={SHORTCUTS}
+          limit={REPORT_DAYS}
+          onChoose={setRange}
+          onClose={() => setChoosingDates(false)}
+        />
+      )}
+    </>
+  );
 }

@@ -1,0 +1,42 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
+import Share from 'lucide-react-native/icons/share';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { useToast } from '@/components/toast';
+import type { usePdf } from '@/stores/pdf.store';
+import { useSaveReport, useSharePdf } from '@/stores/report.store';
+
+export function PdfActions({ query }: { query: ReturnType<typeof usePdf> }) {
+  const toast = useToast();
+  const share = useSharePdf();
+  const save = useSaveReport();
+  // The PDF that is being replaced may hold what has just been switched off.
+  const made = query.isSuccess && !query.isFetching && !query.isPlaceholderData ? query.data : null;
+  const isSaved = save.isSuccess && save.variables.pdf === made?.pdf;
+
+  return (
+    <View className="flex-row items-center gap-2">
+      <Button
+        label="Share PDF"
+        icon={Share}
+        className="flex-1"
+        disabled={!made}
+        busy={share.isPending}
+        onPress={() => made && share.mutate(made)}
+      />
+      <IconButton
+        label={isSaved ? 'PDF saved' : 'Save PDF'}
+        icon={isSaved ? BookmarkCheck : Bookmark}
+        colour="accent"
+        className="size-12"
+        disabled={!made || save.isPending || isSaved}
+        onPress={() =>
+          made &&
+          save.mutate(made, { onSuccess: () => toast('This PDF is now in Reports, under Saved.') })
+        }
+      />
+    </View>
+  );
+}

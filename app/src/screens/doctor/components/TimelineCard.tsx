@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { Pressable } from 'react-native';
+import { Card } from '@/components/Card';
+import { Overview } from '@/components/Overview';
+import { ScoreChart } from '@/components/ScoreChart';
+import { Text } from '@/components/Text';
+import { counted } from '@/domain/format';
+import { fitLanes, lanesOf } from '@/domain/report/lanes';
+import type { PeriodReport } from '@/domain/report/report';
+import { headlineFigures } from '@/domain/report/visit';
+import { CHART_CAPTION } from '@/features/report/ReportChart';
+import { useFormat } from '@/stores/context';
+import { CoursesSheet } from '../Courses.sheet';
+import { LANE_HEIGHT, LaneRow } from './LaneRow';
+import { TagCounts } from './TagCounts';
+
+/** What fits on one screen. The chart takes the room of up to three unused rows. */
+const LANE_ROWS = 6;
+const LOWEST_CHART = 80;
+
+export function TimelineCard({ report }: { report: PeriodReport }) {
+  const format = useFormat();
+  const [listing, setListing] = useState(false);
+  const { range, days } = report;
+  const lanes = lanesOf(report.courses);
+  const { shown, more } = fitLanes(lanes, LANE_ROWS);
+  const unusedRows = Math.max(0, Math.min(3, LANE_ROWS - lanes.length));
+
+  return (
+    <Card className="gap-1.5 pt-2 pb-2.5">
+      <Overview items={headlineFigures(report)} />
+      <ScoreChart
+        range={range}
+        days={days}
+        format={format}
+        height={LOWEST_CHART + unusedRows * LANE_HEIGHT}
+      >
+        {lanes.length > 0 && (
+          <Pressable
+            role="button"
+            accessibilityHint="Lists every product with its dates"
+            className="min-h-11 justify-center active:opacity-60"
+            onPress={() => setListing(true)}
+          >
+            {shown.map((lane) => (
+              <LaneRow key={lane.product.id} lane={lane} range={range} />
+            ))}
+            {more > 0 && (
+              <Text variant="caption" className="pt-1 font-semibold text-accent">
+                Show {counted(more, 'more product')}
+              </Text>
+            )}
+          </Pressable>
+        )}
+      </ScoreChart>
+      <Text variant="caption" className="text-center">
+        {CHART_CAPTION}
+      </Text>
+      <TagCounts tags={report.tags} />
+      {listing && <CoursesSheet report={report} lanes={lanes} onClose={() => setListing(false)} />}
+    </Card>
+  );
+}
