@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { SCORE_SCALE } from '@/domain/score';
+import { LOGO } from '@/domain/logo';
 import { usePalette } from './palette';
 import { Heading } from './Text';
 
@@ -15,16 +15,16 @@ export function Logo({
   const palette = usePalette();
   const { page, face } = colours ?? { page: palette.accent, face: palette['accent-foreground'] };
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 48 48">
-      <Path d="M24 0h18a6 6 0 0 1 6 6v18A24 24 0 1 1 24 0Z" fill={page} />
+    <Svg aria-hidden width={size} height={size} viewBox={LOGO.viewBox}>
+      <Path d={LOGO.page} fill={page} />
       <Path
-        d="M11.5 20q4 4.5 8 0M28.5 20q4 4.5 8 0M19 32.5q5 4.5 10 0"
+        d={LOGO.face}
         fill="none"
         stroke={face}
-        strokeWidth={2.8}
+        strokeWidth={LOGO.faceStroke}
         strokeLinecap="round"
       />
-      <Circle cx={37} cy={29} r={2.8} fill={SCORE_SCALE[3].fill} />
+      <Circle {...LOGO.spot} />
     </Svg>
   );
 }
