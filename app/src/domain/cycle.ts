@@ -1,5 +1,5 @@
-import { addDays, daysBetween, type Day } from './day';
-import type { PeriodLog } from './period';
+import { addDays, daysBetween, daysIn, type Day, type DayRange } from './day';
+import { periodDays, type PeriodLog } from './period';
 
 export const PHASES = ['menstrual', 'follicular', 'ovulation', 'luteal'] as const;
 export type Phase = (typeof PHASES)[number];
@@ -12,7 +12,6 @@ export const PHASE_NAMES: Record<Phase, string> = {
 };
 
 const DEFAULT_LENGTH = 28;
-const DEFAULT_PERIOD_DAYS = 5;
 const RECENT_GAPS = 5;
 
 /** From one period's start to the day before the next. */
@@ -57,11 +56,11 @@ export function cyclesOf(periods: readonly PeriodLog[]): Cycle[] {
   const estimate = gaps.length ? Math.round(mean(gaps.slice(-RECENT_GAPS))) : DEFAULT_LENGTH;
   const longest = 2 * median(gaps);
 
-  return sorted.map(({ startDate, endDate }, index) => {
+  return sorted.map((period, index) => {
     const gap = gaps[index];
     return {
-      start: startDate,
-      periodEnd: endDate ?? addDays(startDate, DEFAULT_PERIOD_DAYS - 1),
+      start: period.startDate,
+      periodEnd: periodDays(period).to,
       length: gap ?? estimate,
       finished: gap !== undefined,
       unusuallyLong: gap !== undefined && gap > longest,
@@ -82,6 +81,37 @@ export function cycleDayOf(cycles: readonly Cycle[], day: Day): CycleDay | null 
   if (!cycle) return null;
   const number = daysBetween(cycle.start, day) + 1;
   return { cycle, number, phase: phaseOf(cycle, day, number), late: number > cycle.length };
+}
+
+/** The finished cycles that the estimated length rests on. */
+export function estimateBasis(cycles: readonly Cycle[]): Cycle[] {
+  return cycles.filter(({ finished }) => finished).slice(-RECENT_GAPS);
+}
+
+export function cycleDays({ start, length }: Cycle): DayRange {
+  return { from: start, to: addDays(start, length - 1) };
+}
+
+export interface PhaseSpan extends DayRange {
+  phase: Phase;
+}
+
+/** The cycle's phases in order. A short cycle or a long period leaves some out. */
+export function phaseSpans(cycle: Cycle): PhaseSpan[] {
+  const spans: PhaseSpan[] = [];
+  daysIn(cycleDays(cycle)).forEach((day, index) => {
+    const phase = phaseOf(cycle, day, index + 1);
+    const last = spans.at(-1);
+    if (last?.phase === phase) last.to = day;
+    else if (phase) spans.push({ phase, from: day, to: day });
+  });
+  return spans;
+}
+
+/** Where the date field starts for a period missing from `gap`: one median cycle in. */
+export function missedStart(cycles: readonly Cycle[], gap: Cycle): Day {
+  const lengths = cycles.filter(({ finished }) => finished).map(({ length }) => length);
+  return addDays(gap.start, Math.round(median(lengths)));
 }
 
 /** "Luteal (estimated)". A phase is never shown without that word. */

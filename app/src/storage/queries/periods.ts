@@ -1,4 +1,4 @@
-import { asc } from 'drizzle-orm';
+import { asc, eq } from 'drizzle-orm';
 import type { PeriodLog } from '@/domain/period';
 import type { Db } from '../database';
 import { periods } from '../schema';
@@ -8,4 +8,12 @@ import { readSettings } from './settings';
 export async function listVisiblePeriods(db: Db): Promise<PeriodLog[]> {
   const { cycleEnabled } = await readSettings(db);
   return cycleEnabled ? db.select().from(periods).orderBy(asc(periods.startDate)) : [];
+}
+
+export async function putPeriod(db: Db, period: PeriodLog): Promise<void> {
+  await db.insert(periods).values(period).onConflictDoUpdate({ target: periods.id, set: period });
+}
+
+export async function removePeriod(db: Db, id: string): Promise<void> {
+  await db.delete(periods).where(eq(periods.id, id));
 }
