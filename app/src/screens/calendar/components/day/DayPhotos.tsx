@@ -50,6 +50,7 @@ function PhotoTile({ date, photo, size }: { date: Day; photo: Photo; size: Photo
     >
       <View className="aspect-3/4 w-full" style={{ maxHeight }} />
       <SealedPhoto
+        key={filePath}
         filePath={filePath}
         size={size}
         label={`${ANGLE_NAMES[angle]} photo`}

@@ -4,7 +4,7 @@ import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { ScoreBadge } from '@/components/ScoreBadge';
 import { TAG_ICONS } from '@/components/tag-icons';
-import { Heading, Text } from '@/components/Text';
+import { Heading } from '@/components/Text';
 import { TAG_NAMES, type LoggedDay } from '@/domain/entry';
 import { SCORE_SCALE, SCORES } from '@/domain/score';
 import { useFormat } from '@/stores/context';

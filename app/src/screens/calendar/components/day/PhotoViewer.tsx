@@ -36,6 +36,7 @@ export function PhotoViewer({ day, photo, onAngle, onClose }: PhotoViewerProps) 
       <Zoomable zoom={zoom} className="flex-1 bg-black">
         <View className="m-auto w-full" style={{ maxWidth: screen.height * PHOTO_ASPECT }}>
           <SealedPhoto
+            key={photo.id}
             filePath={photo.filePath}
             size="full"
             label={name}

@@ -27,7 +27,7 @@ export const DayCell = memo(function DayCell(cell: DayCellProps) {
       disabled={upcoming}
       onPressIn={() => score && onTouch(date)}
       onPress={() => onOpen(cell)}
-      className="w-[14.2857%] items-center active:opacity-60"
+      className="w-[14.28%] items-center active:opacity-60"
     >
       {compact ? (
         <CompactDay number={number} isToday={isToday} score={matches === false ? null : score} />

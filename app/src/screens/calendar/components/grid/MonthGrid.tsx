@@ -53,7 +53,7 @@ export function MonthGrid({ month, compact, ...sources }: MonthGridProps) {
 }
 
 const Gap = memo(function Gap() {
-  return <View className="w-[14.2857%]" />;
+  return <View className="w-[14.28%]" />;
 });
 
 /** Hidden from screen readers, since each day speaks its own weekday. */
