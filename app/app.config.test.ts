@@ -109,7 +109,11 @@ describe('Android', () => {
   function libraryPermissions() {
     const paths = Object.keys(dependencies)
       .flatMap((name) => ['.', '..'].map((up) => join(__dirname, up, 'node_modules', name)))
-      .concat(join(__dirname, 'modules/store-billing'), join(__dirname, 'modules/system-intents'))
+      .concat(
+        ['disk-sync', 'store-billing', 'system-intents'].map((name) =>
+          join(__dirname, 'modules', name),
+        ),
+      )
       .map((folder) => join(folder, 'android/src/main/AndroidManifest.xml'))
       .filter(existsSync);
     return paths.flatMap((path) => readFileSync(path, 'utf8').match(USES_PERMISSION) ?? []);

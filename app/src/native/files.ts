@@ -1,5 +1,6 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { Files } from '@/ports/files';
+import { diskSync } from '../../modules/disk-sync';
 
 const withoutSlash = ({ uri }: Directory) => uri.replace(/\/$/, '');
 const cache = withoutSlash(Paths.cache);
@@ -23,6 +24,8 @@ export const files: Files = {
     } finally {
       await writer.close();
     }
+    // A row that refers to the file is committed next, and must not outlive it in a power cut.
+    if (uri.startsWith(files.documents)) await diskSync.syncFile(uri);
   },
 
   async openReader(uri) {

@@ -63,6 +63,14 @@ describe('files', () => {
     expect(await files.read(`${folder}/file`)).toEqual(bytes(9));
   });
 
+  test('a diary file is whole on the disk before its write ends', async () => {
+    const uri = `${files.documents}/vault/files/synced`;
+    native.DiskSync.syncFile.mockImplementationOnce(async (synced) => {
+      throw new Error(`Can’t sync ${await files.read(synced)}`);
+    });
+    await expect(files.write(uri, bytes(4, 5))).rejects.toThrow('Can’t sync 4,5');
+  });
+
   test('streams in parts, with a short read only at the end', async () => {
     const writer = await files.openWriter(`${folder}/stream`);
     await writer.write(bytes(1, 2));

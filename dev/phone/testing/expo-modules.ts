@@ -87,6 +87,7 @@ export const expoModules = {
   ExpoNetwork: { getNetworkStateAsync: replying({ isConnected: true }) },
   ExpoHaptics: { selectionAsync: replying(), notificationAsync: replying() },
   ExpoSplashScreen: { preventAutoHideAsync: replying(true), hide: jest.fn() },
+  DiskSync: { syncFile: replying() },
   StoreBilling: {
     products: replying([]),
     currentEntitlements: replying([]),
