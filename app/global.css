@@ -14,6 +14,9 @@
   --field-radius: 16px;
   --field-border-width: 1px;
 
+  /* The warning ink is too dark to give a clean tint. */
+  --color-warning-soft: #f0a8282e;
+
   --text-2xs: 0.6875rem;
   --text-2xs--line-height: calc(0.875 / 0.6875);
 }

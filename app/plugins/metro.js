@@ -2,9 +2,6 @@ const { getDefaultConfig } = require('expo/metro-config');
 const path = require('node:path');
 const { withUniwindConfig } = require('uniwind/metro');
 
-const HAS_TWO_BUILDS = /^(zod|react-hook-form)(\/|$)/;
-const AS_IMPORT = { isESMImport: true, mainFields: ['module', 'main'] };
-
 /** Metro for any Expo project that bundles this app. */
 exports.createMetroConfig = (projectRoot) => {
   const inApp = (file) => path.relative(projectRoot, path.join(__dirname, '..', file));
@@ -14,14 +11,6 @@ exports.createMetroConfig = (projectRoot) => {
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });
-
-  // The app imports these and the form resolver requires them, which would bundle each one twice.
-  config.resolver.resolveRequest = (context, name, platform) =>
-    context.resolveRequest(
-      HAS_TWO_BUILDS.test(name) ? { ...context, ...AS_IMPORT } : context,
-      name,
-      platform,
-    );
 
   return withUniwindConfig(config, {
     cssEntryFile: inApp('global.css'),

@@ -4,7 +4,7 @@ import type { Picture } from '@/ports/images';
 import type { ViewfinderHandle } from '@/ports/views';
 import { useDevice } from '@/stores/context';
 
-/** Takes a picture with a `Viewfinder` and holds it. Its plaintext file goes on a retake or on leaving. */
+/** Takes a picture with a `LiveCamera` and holds it. Its plaintext file goes on a retake or on leaving. */
 export function useCapture() {
   const { images } = useDevice();
   const ref = useRef<ViewfinderHandle>(null);
@@ -15,7 +15,7 @@ export function useCapture() {
   useEffect(() => () => void (picture && images.discard(picture)), [images, picture]);
 
   return {
-    /** Spread these on the `Viewfinder`, and unmount it while there is a picture. */
+    /** Spread these on the `LiveCamera`, and unmount it while there is a picture. */
     viewfinder: {
       ref,
       onReady() {

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { ErrorNotice } from '@/components/Notice';
@@ -18,7 +18,7 @@ export function ExportBackupScreen() {
   const { run, progress, error, cancel } = useJob();
   const [backup, setBackup] = useHeld<BackupFile>(({ uri }) => session.device.files.remove(uri));
   const form = useForm({
-    resolver: zodResolver(newPasswordSchema),
+    resolver: standardSchemaResolver(newPasswordSchema),
     defaultValues: { password: '', repeated: '' },
   });
   const create = form.handleSubmit(({ password }) =>

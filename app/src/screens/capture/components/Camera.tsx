@@ -6,9 +6,13 @@ import { PhotoFrame } from '@/components/PhotoFrame';
 import { Text } from '@/components/Text';
 import type { Day } from '@/domain/day';
 import type { Angle } from '@/domain/photo';
+import { LiveCamera } from '@/features/camera/LiveCamera';
 import { useCapture } from '@/features/camera/useCapture';
+<<<<<<< Updated upstream
 import { Overlay } from '@/features/photo/Overlay';
 import { useDevice } from '@/stores/context';
+=======
+>>>>>>> Stashed changes
 import { useDraftPhoto } from '@/stores/draft.store';
 import { useSettings, useUpdateSettings } from '@/stores/settings.store';
 import { useSelfTimer } from '../hooks/useSelfTimer';
@@ -24,7 +28,6 @@ interface CameraProps {
 
 /** The live view with its overlay, then the review of the picture taken. */
 export function Camera({ date, angle, next, onKept }: CameraProps) {
-  const { Viewfinder } = useDevice().views;
   const facing = useSettings((settings) => settings.cameraFacing);
   const updateSettings = useUpdateSettings();
   const { viewfinder, ready, picture, error, take, retake } = useCapture();
@@ -54,7 +57,7 @@ export function Camera({ date, angle, next, onKept }: CameraProps) {
           />
         ) : (
           <>
-            <Viewfinder {...viewfinder} facing={facing} />
+            <LiveCamera {...viewfinder} facing={facing} />
             <Overlay date={date} angle={angle} mirrored={facing === 'front'} />
             {timer.secondsLeft !== null && (
               <View className="absolute inset-0 items-center justify-center">

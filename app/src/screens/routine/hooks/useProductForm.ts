@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { upcomingAlerts } from '@/domain/expiry';
 import { isInUse, type Product } from '@/domain/product';
@@ -21,7 +21,7 @@ export function useProductForm(
   const save = useSaveProduct();
   const askForNotifications = useAskForNotifications();
   const form = useForm({
-    resolver: zodResolver(productFormSchema(products, today), undefined, { raw: true }),
+    resolver: standardSchemaResolver(productFormSchema(products, today), undefined, { raw: true }),
     defaultValues: initial,
   });
 

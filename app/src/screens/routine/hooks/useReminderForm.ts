@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useConfirm } from '@/components/ask';
 import { reminderFieldsSchema, type ReminderFields } from '@/domain/reminder';
@@ -17,7 +17,7 @@ export function useReminderForm(routine: Routine, initial: ReminderFields, onDon
   const save = useSaveReminder({ inlineError: true });
   const remove = useDeleteReminder();
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(reminderFieldsSchema),
+    resolver: standardSchemaResolver(reminderFieldsSchema),
     defaultValues: initial,
     mode: 'onChange',
   });

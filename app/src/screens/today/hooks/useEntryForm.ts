@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useLayoutEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useConfirm } from '@/components/ask';
@@ -20,7 +20,10 @@ export function useEntryForm(day: DayForm | undefined, onClosed: () => void) {
   const keep = useKeepDraft();
   const save = useSaveDay();
   const discard = useDiscardDraft();
-  const form = useForm({ resolver: zodResolver(entryFieldsSchema), defaultValues: BLANK });
+  const form = useForm({
+    resolver: standardSchemaResolver(entryFieldsSchema),
+    defaultValues: BLANK,
+  });
 
   // While the form holds changes that its draft doesn't, because a write is under way or has
   // failed, what is read from the diary must not replace them.
@@ -71,8 +74,9 @@ export function useEntryForm(day: DayForm | undefined, onClosed: () => void) {
     },
     async discard() {
       if (!day) return;
+      const hasChanges = day.hasDraft || aheadOfDraft.current !== null;
       const sure =
-        !day.hasDraft ||
+        !hasChanges ||
         (await confirm({
           title: day.saved ? 'Discard your changes?' : 'Discard this draft?',
           text: day.saved
