@@ -8,11 +8,7 @@ import type { Day } from '@/domain/day';
 import type { Angle } from '@/domain/photo';
 import { LiveCamera } from '@/features/camera/LiveCamera';
 import { useCapture } from '@/features/camera/useCapture';
-<<<<<<< Updated upstream
 import { Overlay } from '@/features/photo/Overlay';
-import { useDevice } from '@/stores/context';
-=======
->>>>>>> Stashed changes
 import { useDraftPhoto } from '@/stores/draft.store';
 import { useSettings, useUpdateSettings } from '@/stores/settings.store';
 import { useSelfTimer } from '../hooks/useSelfTimer';
