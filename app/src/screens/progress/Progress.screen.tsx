@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Share from 'lucide-react-native/icons/share';
 import { HeaderAction } from '@/components/HeaderAction';
 import { Loaded } from '@/components/Loaded';
