@@ -1,5 +1,6 @@
 import { addDays, lastDays, rangeLength, type DayRange } from '../day';
 import { TAGS, type LoggedDay, type Tag } from '../entry';
+import { findPatterns, type Finding } from '../patterns/patterns';
 import type { PeriodLog } from '../period';
 import type { Product } from '../product';
 import { spreadOf, tally, type ScoreCount, type ScoredDay, type ScoreTally } from '../score';
@@ -32,6 +33,8 @@ export interface PeriodReport extends ScoreTally {
   /** In the order they started. */
   courses: Course[];
   conditions: Record<Condition, Average | null>;
+  /** The patterns that stand out within the range alone. */
+  findings: Finding[];
   photos: KeyPhotos | null;
   /** Always `null` while cycle tracking is off. */
   cycle: CycleFigures | null;
@@ -74,6 +77,7 @@ export function periodReport(range: DayRange, records: ReportRecords): PeriodRep
       uvIndex: averageOf(days, 'uvIndex'),
       sleepMinutes: averageOf(days, 'sleepMinutes'),
     },
+    findings: findPatterns(days).findings,
     photos: keyPhotosOf(days),
     cycle: cycleFiguresOf(range, periods, days),
   };

@@ -2,6 +2,7 @@ import { rangeLength, type Day, type DayRange } from '../day';
 import { DISCLAIMER } from '../disclaimer';
 import { TAG_NAMES } from '../entry';
 import { counted, type Format } from '../format';
+import { findingText, PATTERNS_CAVEAT } from '../patterns/wording';
 import {
   meanChange,
   meanText,
@@ -101,7 +102,7 @@ export function courseDatesText(course: Course, range: DayRange, format: Format)
 
 /** The short summary as plain text. It holds no notes, photos or cycle data. */
 export function summaryText(report: PeriodReport, format: Format): string {
-  const { range, logged, spread, tags, courses } = report;
+  const { range, logged, spread, tags, courses, findings } = report;
   const list = (title: string, lines: string[]) =>
     lines.length > 0 ? [title, ...lines.map((line) => `• ${line}`)] : [];
   const scoreLines = spread.map(
@@ -116,6 +117,8 @@ export function summaryText(report: PeriodReport, format: Format): string {
   return [
     ['Skin Diary summary', `${format.range(range)} (${counted(report.length, 'day')})`],
     list('In short', observationsOf(report, format)),
+    list('Patterns', findings.map(findingText)),
+    findings.length > 0 ? [PATTERNS_CAVEAT] : [],
     list('Scores', logged > 0 ? scoreLines : []),
     list('Tags', logged > 0 ? tagLines : []),
     list('Products', productLines),

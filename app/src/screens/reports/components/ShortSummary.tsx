@@ -12,6 +12,7 @@ import { useFormat } from '@/stores/context';
 import { BulletCard } from './BulletCard';
 import { SpreadCard, TagsCard } from './Counts';
 import { DoctorTiles } from './DoctorTiles';
+import { FindingsCard } from './FindingsCard';
 import { ProductsCard } from './ProductsCard';
 
 export const ShortSummary = memo(function ShortSummary({ report }: { report: PeriodReport }) {
@@ -39,6 +40,7 @@ export const ShortSummary = memo(function ShortSummary({ report }: { report: Per
       <DoctorTiles range={report.range} />
       {report.logged > 0 && <BulletCard title="In short" items={observations} />}
       <Deferred>
+        {report.logged > 0 && <FindingsCard findings={report.findings} />}
         {report.logged > 0 && <SpreadCard report={report} />}
         {report.logged > 0 && <TagsCard report={report} />}
         {report.courses.length > 0 && <ProductsCard report={report} />}

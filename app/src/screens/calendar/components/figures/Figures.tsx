@@ -5,12 +5,12 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Overview } from '@/components/Overview';
+import { ScoreSpread } from '@/components/ScoreSpread';
 import { turned } from '@/domain/calendar';
 import { meanText, tally, type ScoreTally } from '@/domain/score';
 import type { PageDays } from '@/stores/calendar.store';
 import { usePageName } from '../../hooks/usePageName';
 import { NothingLogged } from './NothingLogged';
-import { ScoreSpread } from './ScoreSpread';
 
 const FIGURES = [
   { icon: CalendarCheck, label: 'Days logged', text: ({ logged }: ScoreTally) => String(logged) },

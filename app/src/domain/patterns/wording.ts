@@ -1,0 +1,86 @@
+import { TAG_NAMES } from '../entry';
+import { counted, durationText } from '../format';
+import { meanText } from '../score';
+import { gapOf, type Group } from './comparison';
+import { isTag, type Factor, type Lag } from './factors';
+import type { FactorCheck, Finding, Patterns } from './patterns';
+import { MIN_LOGGED } from './readiness';
+
+export const PATTERNS_CAVEAT =
+  'A pattern shows that two things went together in this diary. It doesn’t show why.';
+
+export const FACTOR_NAMES: Record<Factor, string> = {
+  ...TAG_NAMES,
+  humidity: 'Higher humidity',
+  uv: 'Higher UV',
+  sleep: 'Shorter sleep',
+};
+
+export const LAG_NAMES: Record<Lag, string> = { 0: 'Same day', 1: 'Day after', 2: '2 days after' };
+
+export const VERDICT_TITLES = { nothing: 'Nothing stands out', early: 'Too early to tell' };
+
+type Divided = Pick<Finding, 'factor' | 'median'>;
+
+/** Which readings count: "above 64%". */
+function lineText({ factor, median }: Divided): string {
+  if (factor === 'sleep') return `under ${durationText(median ?? 0)}`;
+  return `above ${median}${factor === 'humidity' ? '%' : ''}`;
+}
+
+function eventText(divided: Divided): string {
+  const { factor } = divided;
+  if (factor === 'new_product') return 'you tagged a new product';
+  if (isTag(factor)) return `you tagged ${TAG_NAMES[factor].toLowerCase()}`;
+  const subject = { humidity: 'humidity was', uv: 'the UV index was', sleep: 'you slept' }[factor];
+  return `${subject} ${lineText(divided)}`;
+}
+
+/** "3.4 (18 days)". */
+export function groupText({ mean, logged }: Group): string {
+  return `${meanText(mean)} (${counted(logged, 'day')})`;
+}
+
+/** "The day after you tagged stress". */
+export function occasionText(finding: Finding): string {
+  return `${['On days when', 'The day after', 'Two days after'][finding.lag]} ${eventText(finding)}`;
+}
+
+export function findingText(finding: Finding): string {
+  const { exposed, others } = finding;
+  return `${occasionText(finding)}, your score averaged ${groupText(exposed)}; otherwise ${groupText(others)}.`;
+}
+
+/** "Scores 0.9 higher the day after". */
+export function gapText(finding: Finding): string {
+  const gap = gapOf(finding);
+  const when = ['the same day', 'the day after', 'two days after'][finding.lag];
+  return `Scores ${meanText(Math.abs(gap))} ${gap > 0 ? 'higher' : 'lower'} ${when}`;
+}
+
+/** What a factor's comparison rests on, or what it still lacks. */
+export function checkText(check: FactorCheck): string {
+  const { factor, days, shortfall } = check;
+  if (shortfall?.of === 'readings') {
+    return `Recorded on ${shortfall.has} of the ${shortfall.needs} days needed`;
+  }
+  const basis = `${counted(days, 'day')} ${isTag(factor) ? 'tagged' : lineText(check)}`;
+  if (!shortfall) return basis;
+
+  const { of, has, needs } = shortfall;
+  if (of === 'spells') return `${basis}, in ${has} of the ${needs} separate spells needed`;
+  if (!isTag(factor)) return 'The readings are too alike to compare so far';
+  return `${of === 'days with' ? 'Tagged' : 'Left untagged'} on ${has} of the ${needs} days needed`;
+}
+
+/** Why there is no finding. */
+export function verdictText({ verdict, logged }: Patterns): string {
+  if (verdict === 'nothing') {
+    return `Across ${logged} logged days, nothing that could be compared went with your scores more than chance would explain.`;
+  }
+  if (logged === 0) return `Patterns need at least ${MIN_LOGGED} logged days.`;
+  if (logged < MIN_LOGGED) {
+    return `Patterns need at least ${MIN_LOGGED} logged days, so ${MIN_LOGGED - logged} more.`;
+  }
+  return 'There are enough scores, but too few tags or weather and sleep readings to compare them with.';
+}

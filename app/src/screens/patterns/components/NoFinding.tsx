@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Text } from '@/components/Text';
+import type { Patterns } from '@/domain/patterns/patterns';
+import { MIN_LOGGED } from '@/domain/patterns/readiness';
+import { VERDICT_TITLES, verdictText } from '@/domain/patterns/wording';
+import { VERDICT_ICONS } from '@/features/patterns/icons';
+import { useToday } from '@/stores/clock';
+import { useFormat } from '@/stores/context';
+
+interface NoFindingProps {
+  verdict: keyof typeof VERDICT_TITLES;
+  patterns: Patterns;
+}
+
+export function NoFinding({ verdict, patterns }: NoFindingProps) {
+  const { navigate } = useNavigation();
+  const format = useFormat();
+  const today = useToday();
+  const { logged, range } = patterns;
+
+  return (
+    <Card className="gap-4">
+      <View className="-mx-4 -mt-5 -mb-8">
+        <EmptyState
+          icon={VERDICT_ICONS[verdict]}
+          title={VERDICT_TITLES[verdict]}
+          text={verdictText(patterns)}
+        />
+      </View>
+      {range && logged >= MIN_LOGGED ? (
+        <Text variant="caption" className="text-center">
+          {format.range(range)}
+        </Text>
+      ) : (
+        <ProgressBar label={`${logged} of ${MIN_LOGGED} days logged`} value={logged / MIN_LOGGED} />
+      )}
+      {verdict === 'early' && range?.to !== today && (
+        <Button
+          label="Log today"
+          onPress={() => navigate('Tabs', { screen: 'Today' }, { pop: true })}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
+import type { Finding } from '@/domain/patterns/patterns';
+import { PATTERNS_CAVEAT } from '@/domain/patterns/wording';
+import { FindingBrief } from '@/features/patterns/FindingBrief';
+
+export function FindingsCard({ findings }: { findings: readonly Finding[] }) {
+  const { navigate } = useNavigation();
+  if (findings.length === 0) {
+    return (
+      <Card
+        title="Patterns"
+        caption="None shows in this period alone. See up to a year of your diary."
+        onPress={() => navigate('Patterns')}
+      />
+    );
+  }
+
+  return (
+    <Card title="Patterns" caption="Within this period" className="gap-4">
+      {findings.map((finding) => (
+        <FindingBrief key={finding.factor} finding={finding} />
+      ))}
+      <Text variant="caption">{PATTERNS_CAVEAT}</Text>
+    </Card>
+  );
+}
