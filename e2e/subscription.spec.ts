@@ -128,6 +128,7 @@ test('a link straight to any paid screen meets the gate', async ({ app, page }) 
     LONG_REPORT,
     '/compare',
     '/timelapse',
+    '/cycle-analysis',
     '/visit-summary',
     `/pdf/${week}`,
     `/ai-summary/${week}`,

@@ -1,6 +1,11 @@
 import type { DayRange } from '@/domain/day';
 import type { Angle } from '@/domain/photo';
-import { findPhotoEnds, listPhotoMonths, listPhotos } from '@/storage/queries/photo-days';
+import {
+  countPhotos,
+  findPhotoEnds,
+  listPhotoMonths,
+  listPhotos,
+} from '@/storage/queries/photo-days';
 import { useDiaryQuery } from './query';
 
 export function usePhotos(range: DayRange, angle: Angle) {
@@ -24,5 +29,13 @@ export function usePhotoMonths(angle: Angle) {
     key: ['photo-months', angle],
     reads: ['entries'],
     load: ({ diary }) => diary.read((db) => listPhotoMonths(db, angle)),
+  });
+}
+
+export function usePhotoCounts() {
+  return useDiaryQuery({
+    key: ['photo-counts'],
+    reads: ['entries'],
+    load: ({ diary }) => diary.read(countPhotos),
   });
 }

@@ -2,6 +2,7 @@ import SearchIcon from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { IconButton } from '@/components/IconButton';
 import { Loaded } from '@/components/Loaded';
+import { CycleButton } from '@/features/cycle/CycleButton';
 import { Page } from '@/layouts/Page.layout';
 import { useMatches } from '@/stores/calendar.store';
 import { CalendarViews } from './components/CalendarViews';
@@ -21,11 +22,14 @@ export function CalendarScreen() {
       title="Calendar"
       scroll={false}
       actions={
-        <IconButton
-          icon={search ? X : SearchIcon}
-          label={search ? 'Close search' : 'Search'}
-          onPress={search ? close : start}
-        />
+        <>
+          <CycleButton />
+          <IconButton
+            icon={search ? X : SearchIcon}
+            label={search ? 'Close search' : 'Search'}
+            onPress={search ? close : start}
+          />
+        </>
       }
     >
       {search && <SearchBar search={search} onChange={change} />}

@@ -1,7 +1,49 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+import { Loaded } from '@/components/Loaded';
+import type { ComparisonChoice } from '@/domain/comparison';
 import type { Day } from '@/domain/day';
+import { AnglePicker } from '@/features/photo/AnglePicker';
+import { MorePhotosNeeded } from '@/features/photo/MorePhotosNeeded';
 import { Page } from '@/layouts/Page.layout';
+import { useComparison } from '@/stores/comparison.store';
+import { Between } from './components/Between';
+import { ComparedDays } from './components/ComparedDays';
 
-export function CompareScreen(_props: StaticScreenProps<{ date?: Day } | undefined>) {
-  return <Page title="Compare">{null}</Page>;
+export function CompareScreen({ route }: StaticScreenProps<{ date?: Day } | undefined>) {
+  const date = route.params?.date;
+  const [choice, setChoice] = useState<ComparisonChoice>({ dates: date ? [date] : [] });
+  const query = useComparison(choice);
+
+  return (
+    <Page
+      title="Compare"
+      actions={
+        <AnglePicker
+          value={query.data?.angle ?? 'front'}
+          onChange={(angle) => setChoice({ ...choice, angle })}
+        />
+      }
+    >
+      <Loaded query={query}>
+        {({ angle, counts, comparison }) =>
+          comparison ? (
+            <>
+              <ComparedDays
+                comparison={comparison}
+                onChoose={(dates) => setChoice({ angle, dates })}
+              />
+              <Between comparison={comparison} />
+            </>
+          ) : (
+            <MorePhotosNeeded
+              have={counts[angle]}
+              needed={2}
+              text={`A comparison takes ${angle} photos from two different days.`}
+            />
+          )
+        }
+      </Loaded>
+    </Page>
+  );
 }

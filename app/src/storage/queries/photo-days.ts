@@ -1,5 +1,18 @@
-import { and, asc, between, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
-import type { DayRange } from '@/domain/day';
+import {
+  and,
+  asc,
+  between,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  lt,
+  ne,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
+import type { Day, DayRange } from '@/domain/day';
 import type { Angle, DatedPhoto } from '@/domain/photo';
 import type { Db } from '../database';
 import { entries, photos } from '../schema';
@@ -35,4 +48,28 @@ export async function listPhotoMonths(db: Db, angle: Angle): Promise<string[]> {
     .crossJoin(photos)
     .where(ofAngle(angle));
   return rows.map(({ month }) => month).sort();
+}
+
+/** The closest day on one side of `date` that has a photo of the angle, other than `except`. */
+export async function findPhotoBeside(
+  db: Db,
+  angle: Angle,
+  side: 'before' | 'after',
+  date: Day,
+  except = date,
+): Promise<Day | null> {
+  const [beyond, outwards] = side === 'before' ? ([lt, desc] as const) : ([gt, asc] as const);
+  const where = and(beyond(entries.date, date), ne(entries.date, except));
+  const [photo] = await datedPhotos(db, angle, where).orderBy(outwards(entries.date)).limit(1);
+  return photo?.date ?? null;
+}
+
+export async function countPhotos(db: Db): Promise<Record<Angle, number>> {
+  const rows = await db
+    .select({ angle: photos.angle, total: count() })
+    .from(photos)
+    .groupBy(photos.angle);
+  const counts = { front: 0, left: 0, right: 0 };
+  for (const { angle, total } of rows) counts[angle] = total;
+  return counts;
 }

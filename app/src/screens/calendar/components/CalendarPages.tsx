@@ -3,8 +3,9 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Card } from '@/components/Card';
 import { Loaded } from '@/components/Loaded';
 import { Swipe } from '@/components/Swipe';
-import { turned, type CalendarPage } from '@/domain/calendar';
+import { rangeOf, turned, type CalendarPage } from '@/domain/calendar';
 import type { Day } from '@/domain/day';
+import { RoutineChanges } from '@/features/routine/RoutineChanges';
 import { usePageDays } from '@/stores/calendar.store';
 import { useWithBackdrop } from '../hooks/useWithBackdrop';
 import { Figures } from './figures/Figures';
@@ -12,7 +13,6 @@ import { Legend } from './grid/Legend';
 import { MonthGrid } from './grid/MonthGrid';
 import { YearGrid } from './grid/YearGrid';
 import { PageBar } from './PageBar';
-import { RoutineChanges } from './RoutineChanges';
 import { NearestMatch } from './search/NearestMatch';
 
 /** On a narrower screen the card runs edge to edge, so that seven days stay 44 points wide. */
@@ -62,7 +62,7 @@ export const CalendarPages = memo(function CalendarPages({
             {!searching && <Legend unit={shown.unit} hasPeriods={cycles.length > 0} />}
           </Card>
           {!searching && summed && <Figures {...summed} />}
-          {!searching && summed && <RoutineChanges products={products} page={summed.page} />}
+          {!searching && summed && <RoutineChanges products={products} {...rangeOf(summed.page)} />}
           <ReadAhead page={turned(shown, -1)} />
           <ReadAhead page={turned(shown, 1)} />
         </>

@@ -9,6 +9,7 @@ import { CycleDial } from '@/features/cycle/CycleDial';
 import { standingOf } from '@/features/cycle/standing';
 import { useToday } from '@/stores/clock';
 import { EndPeriod } from './EndPeriod';
+import { EstimateNote } from './EstimateNote';
 import { Estimates } from './Estimates';
 import { PhaseDates } from './PhaseDates';
 
@@ -27,7 +28,7 @@ export function CurrentCycle({ periods, cycles, onAdd }: CurrentCycleProps) {
 
   return (
     <>
-      <Card className="gap-4">
+      <Card>
         <View className="items-center">
           <CycleDial place={place} size={isShort ? 176 : 216}>
             <Text
@@ -49,6 +50,7 @@ export function CurrentCycle({ periods, cycles, onAdd }: CurrentCycleProps) {
         </View>
         {period && <EndPeriod period={period} />}
         {place.phase && <PhaseDates cycle={place.cycle} current={place.phase} />}
+        <EstimateNote />
       </Card>
       <Estimates cycles={cycles} place={place} onAdd={onAdd} />
     </>

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import { Button } from '@/components/Button';
 import { useToast } from '@/components/toast';
 import { daysBetween } from '@/domain/day';
@@ -18,9 +17,8 @@ export function EndPeriod({ period }: { period: PeriodLog }) {
 
   return (
     <Button
-      label="Period ended today"
+      label="End period today"
       variant="secondary"
-      icon={Check}
       onPress={() =>
         save.mutate({ ...period, endDate: today }, { onSuccess: () => toast('End date saved.') })
       }

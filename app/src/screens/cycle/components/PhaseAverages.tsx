@@ -6,6 +6,7 @@ import { phaseObservation } from '@/domain/cycle-analysis';
 import { counted } from '@/domain/format';
 import type { CycleAnalysis } from '@/services/cycle';
 import { useFormat } from '@/stores/context';
+import { EstimateNote } from './EstimateNote';
 import { PhaseChart } from './PhaseChart';
 
 interface PhaseAveragesProps {
@@ -32,6 +33,7 @@ export function PhaseAverages({
         <Text variant="small">
           {phaseObservation(phases) ?? 'Too few days are logged so far to compare the phases.'}
         </Text>
+        <EstimateNote />
       </Card>
       {gaps.length > 0 && (
         <Notice

@@ -61,8 +61,8 @@ export function PhaseChart({ phases, selected, onSelect }: PhaseChartProps) {
       {width > 0 && (
         <View
           aria-hidden
-          className="pointer-events-none absolute inset-x-0 top-0 overflow-hidden"
-          style={{ height: FIGURE_HEIGHT + height }}
+          className="pointer-events-none absolute top-0 right-0 overflow-hidden"
+          style={{ left: spacing / 2, height: FIGURE_HEIGHT + height }}
         >
           <BarChart
             data={phases.map(({ phase, mean }) => ({
@@ -77,7 +77,7 @@ export function PhaseChart({ phases, selected, onSelect }: PhaseChartProps) {
             barWidth={BAR_WIDTH}
             barBorderRadius={12}
             spacing={spacing}
-            initialSpacing={spacing / 2}
+            initialSpacing={0}
             endSpacing={0}
             yAxisLabelWidth={0}
             yAxisThickness={0}

@@ -9,8 +9,8 @@ export function PhaseDates({ cycle, current }: { cycle: Cycle; current: Phase })
   const format = useFormat();
   const colourOf = usePhaseColours();
   return (
-    <View>
-      <Text variant="overline" className="px-3 pb-1">
+    <View className="-mx-2">
+      <Text variant="overline" className="px-2 pb-1">
         Estimated phases
       </Text>
       {phaseSpans(cycle).map(({ phase, from, to }) => (
@@ -18,7 +18,7 @@ export function PhaseDates({ cycle, current }: { cycle: Cycle; current: Phase })
           key={phase}
           accessible
           testID={`span-${phase}`}
-          className={`flex-row items-center gap-2.5 rounded-xl px-3 py-2 ${phase === current ? 'bg-surface-secondary' : ''}`}
+          className={`flex-row items-center gap-2 rounded-xl px-2 py-2 ${phase === current ? 'bg-surface-secondary' : ''}`}
         >
           <View className="size-2.5 rounded-full" style={{ backgroundColor: colourOf(phase) }} />
           <View className="flex-1 flex-row flex-wrap justify-between gap-x-2">

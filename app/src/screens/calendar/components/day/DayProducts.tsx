@@ -6,7 +6,7 @@ import { Text } from '@/components/Text';
 import { routineChanges } from '@/domain/calendar';
 import type { LoggedDay } from '@/domain/entry';
 import type { Product } from '@/domain/product';
-import { CHANGES } from '../RoutineChanges';
+import { CHANGES } from '@/features/routine/RoutineChanges';
 
 /** The products that the entry lists, and any that were started or stopped that day. */
 export function DayProducts({ day, products }: { day: LoggedDay; products: readonly Product[] }) {

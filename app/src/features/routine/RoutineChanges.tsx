@@ -3,8 +3,10 @@ import CirclePlay from 'lucide-react-native/icons/circle-play';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { memo } from 'react';
 import { ListRow, ListSection } from '@/components/List';
-import { rangeOf, routineChanges, type CalendarPage } from '@/domain/calendar';
+import { routineChanges } from '@/domain/calendar';
+import type { DayRange } from '@/domain/day';
 import type { Product } from '@/domain/product';
+import { dayText } from '@/domain/report/wording';
 import { useFormat } from '@/stores/context';
 
 export const CHANGES = {
@@ -12,19 +14,18 @@ export const CHANGES = {
   stopped: { word: 'Stopped', icon: CircleStop, tone: 'muted' },
 } as const;
 
-interface RoutineChangesProps {
+interface RoutineChangesProps extends DayRange {
   products: readonly Product[];
-  page: CalendarPage;
 }
 
-/** Names the products behind the grid's marks, also on days without an entry. */
+/** The products started or stopped in the range, also on days without an entry. */
 export const RoutineChanges = memo(function RoutineChanges({
   products,
-  page,
+  ...range
 }: RoutineChangesProps) {
   const navigation = useNavigation();
   const format = useFormat();
-  const changes = routineChanges(products, rangeOf(page));
+  const changes = routineChanges(products, range);
   if (changes.length === 0) return null;
 
   return (
@@ -36,7 +37,7 @@ export const RoutineChanges = memo(function RoutineChanges({
             key={product.id + change}
             {...look}
             title={product.name}
-            description={`${word} ${format.day(date, 'short')}`}
+            description={`${word} ${dayText(date, range, format)}`}
             onPress={() => navigation.navigate('Product', { productId: product.id })}
           />
         );

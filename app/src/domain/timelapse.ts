@@ -1,0 +1,111 @@
+import { daysBetween, type Day } from './day';
+import type { PhotoSize } from './photo';
+
+export const FEWEST_FRAMES = 3;
+export const FRAME_MS = 250;
+export const FRAMES_AHEAD = 3;
+
+/** A photo that is in memory, or on its way there. */
+export interface Frame {
+  index: number;
+  size: PhotoSize;
+  ready: boolean;
+}
+
+export interface Playback {
+  count: number;
+  mode: 'paused' | 'playing' | 'scrubbing';
+  /** The photo that is wanted. */
+  position: number;
+  /** Stays in view until the wanted photo is ready, so that the picture never blinks. */
+  shown: Frame | null;
+  /** All that is held decrypted, `shown` included. */
+  frames: Frame[];
+}
+
+export type PlaybackEvent =
+  | { type: 'play' | 'pause' | 'tick' }
+  | { type: 'step'; by: number }
+  | { type: 'scrub'; to: number }
+  /** The photo has loaded, or has failed and shows why. */
+  | { type: 'ready'; index: number; size: PhotoSize };
+
+/** The frame to show next, then those to have ready. */
+function wanted({ count, mode, position, frames }: Playback): Frame[] {
+  const frame = (index: number, size: PhotoSize) =>
+    frames.find((held) => held.index === index && held.size === size) ?? {
+      index,
+      size,
+      ready: false,
+    };
+  if (mode === 'scrubbing') {
+    // One thumbnail is read at a time, so that a quick finger leaves no queue behind it.
+    const underWay = frames.find(({ size, ready }) => size === 'thumbnail' && !ready);
+    const full = frame(position, 'full');
+    return [full.ready ? full : (underWay ?? frame(position, 'thumbnail'))];
+  }
+  const length = Math.min(1 + FRAMES_AHEAD, count - position);
+  return Array.from({ length }, (_, ahead) => frame(position + ahead, 'full'));
+}
+
+function settled(state: Playback): Playback {
+  const frames = wanted(state);
+  const shown = frames[0]?.ready ? frames[0] : state.shown;
+  return {
+    ...state,
+    shown,
+    frames: shown && !frames.includes(shown) ? [shown, ...frames] : frames,
+  };
+}
+
+export function startPlayback(count: number): Playback {
+  return settled({ count, mode: 'paused', position: 0, shown: null, frames: [] });
+}
+
+function changeOf(state: Playback, event: PlaybackEvent): Partial<Playback> {
+  const { mode, position, shown } = state;
+  const last = state.count - 1;
+  switch (event.type) {
+    case 'play':
+      return { mode: 'playing', position: position === last ? 0 : position };
+    case 'pause':
+      return { mode: 'paused' };
+    case 'tick':
+      if (mode !== 'playing' || shown?.index !== position) return {};
+      return position === last ? { mode: 'paused' } : { position: position + 1 };
+    case 'step':
+      return { mode: 'paused', position: Math.max(0, Math.min(last, position + event.by)) };
+    case 'scrub':
+      return { mode: 'scrubbing', position: event.to };
+    case 'ready': {
+      const arrived = { index: event.index, size: event.size, ready: true };
+      const frames = state.frames.map((frame) =>
+        !frame.ready && frame.index === event.index && frame.size === event.size ? arrived : frame,
+      );
+      const isPassing = mode === 'scrubbing' && frames.includes(arrived);
+      return { frames, shown: isPassing ? arrived : shown };
+    }
+  }
+}
+
+export function advance(state: Playback, event: PlaybackEvent): Playback {
+  return settled({ ...state, ...changeOf(state, event) });
+}
+
+const CATCH_UP_MS = 100;
+
+/**
+ * When the frame that appeared at `now` gives way. It counts from when that frame was `due`, so the
+ * time that drawing takes doesn't add up. After a pause or a stall it counts from now.
+ */
+export function nextDue(due: number, now: number): number {
+  return (Math.abs(now - due) <= CATCH_UP_MS ? due : now) + FRAME_MS;
+}
+
+/** The index of the photo closest to `day`. */
+export function nearestIndex(photos: readonly { date: Day }[], day: Day): number {
+  const index = photos.findIndex(({ date }) => date >= day);
+  const [before, after] = [photos[index - 1], photos[index]];
+  if (!after) return photos.length - 1;
+  return before && daysBetween(before.date, day) < daysBetween(day, after.date) ? index - 1 : index;
+}

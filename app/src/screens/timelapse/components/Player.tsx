@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+import { Card } from '@/components/Card';
+import { PhotoFrame } from '@/components/PhotoFrame';
+import type { DatedPhoto } from '@/domain/photo';
+import { usePlayback } from '../hooks/usePlayback';
+import { FrameCaption } from './FrameCaption';
+import { FrameLayer } from './FrameLayer';
+import { Scrubber } from './Scrubber';
+import { Transport } from './Transport';
+
+export function Player({ photos }: { photos: readonly DatedPhoto[] }) {
+  const [{ mode, position, shown, frames }, send] = usePlayback(photos.length);
+  const inView = shown && photos[shown.index];
+
+  return (
+    <>
+      <View testID="stage" className="min-h-56 grow">
+        <PhotoFrame>
+          {frames.map((frame) => {
+            const photo = photos[frame.index];
+            return (
+              photo && (
+                <FrameLayer
+                  key={`${frame.index} ${frame.size}`}
+                  photo={photo}
+                  index={frame.index}
+                  size={frame.size}
+                  isShown={frame === shown}
+                  send={send}
+                />
+              )
+            );
+          })}
+          {inView && <FrameCaption date={inView.date} score={inView.score} />}
+        </PhotoFrame>
+      </View>
+      <Card className="gap-1 py-3">
+        <Scrubber photos={photos} position={position} send={send} />
+        <Transport
+          isPlaying={mode === 'playing'}
+          atStart={position === 0}
+          atEnd={position === photos.length - 1}
+          send={send}
+        />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ComparisonChoice } from '@/domain/comparison';
+import { findNearestPhotoDay, loadComparison, type NearestPhoto } from '@/services/comparison';
+import { useDiaryQuery } from './query';
+
+export function useComparison(choice: ComparisonChoice) {
+  return useDiaryQuery({
+    key: ['comparison', choice],
+    reads: ['entries', 'products'],
+    load: (session) => loadComparison(session, choice),
+    keepPrevious: true,
+    gcTime: 0,
+  });
+}
+
+export function useNearestPhotoDay(wanted: NearestPhoto) {
+  return useDiaryQuery({
+    key: ['nearest-photo-day', wanted],
+    reads: ['entries'],
+    load: (session) => findNearestPhotoDay(session, wanted),
+  });
+}
