@@ -2,15 +2,20 @@ import type { DayRange } from '@/domain/day';
 import { findNarrative, makePdf, type PdfOrder } from '@/services/pdf';
 import { useDiaryQuery } from './query';
 
-/** The last PDF stays while another is made. It matches the order only when nothing is fetching. */
+/**
+ * The last PDF stays in `query` while another is made. It may hold what has just been switched
+ * off, so only `ready` may be shared or saved.
+ */
 export function usePdf(order: PdfOrder) {
-  return useDiaryQuery({
+  const query = useDiaryQuery({
     key: ['pdf', order],
     reads: ['entries', 'products', 'periods'],
     load: (session) => makePdf(session, order),
     keepPrevious: true,
     gcTime: 0,
   });
+  const isCurrent = query.isSuccess && !query.isFetching && !query.isPlaceholderData;
+  return { query, ready: isCurrent ? query.data : null };
 }
 
 export function useNarrativeFor(range: DayRange) {

@@ -13,20 +13,20 @@ import { conditionSection, cycleSection, productSection, scoreSection } from './
 export function pagesOf(contents: PdfContents, paper: Paper, format: Format): Block[][] {
   const { report, narrative } = contents;
   const room = roomOn(paper);
-  const first = firstPage(contents, room, format);
+  const [first = [], overflow] = firstPage(contents, room, format);
   const inShort = observationSection(report, format);
   const details = [
     scoreSection(report, format),
     productSection(report, format),
     conditionSection(report),
     cycleSection(report),
-    noteSection(report, format),
     ...(narrative ? [narrativeSection(narrative, format)] : []),
+    noteSection(report, format),
   ];
   const fuller = [...first, ...unbroken(inShort)];
-  return heightOf(fuller) <= room
+  return !overflow && heightOf(fuller) <= room
     ? [fuller, ...paginate(details, room)]
-    : [first, ...paginate([inShort, ...details], room)];
+    : [first, ...paginate([inShort, ...details], room, overflow)];
 }
 
 /**

@@ -9,12 +9,13 @@ import { meanText } from '../score';
 import { block, columns, heightOf, textBlock, type Block } from './blocks';
 import type { PdfContents, PrintedPhoto } from './contents';
 import { markup } from './markup';
-import { unbroken, type Section } from './pages';
+import { paginate, unbroken, type Section } from './pages';
 import { COLUMN } from './paper';
 import { BODY, INK, SMALL } from './styles';
 import { LANE_HEIGHT, markRows, productRow, scoreChart } from './timeline';
 
-const PHOTO_GAP = 10;
+/** A third of the page, and a gap. */
+const PHOTO_STEP = (COLUMN + 10) / 3;
 
 /** The parts that give way, so that the page always holds everything. */
 interface Sizes {
@@ -66,18 +67,23 @@ function figures(report: PeriodReport): Block {
 function timeline(report: PeriodReport, sizes: Sizes, format: Format): Section {
   const { shown, more } = fitLanes(lanesOf(report.courses), sizes.laneRows);
   const rest = textBlock(`and ${more} more, listed under Products`, COLUMN, 'small');
+  const marks = shown
+    .filter(({ medical }) => medical)
+    .flatMap(({ courses }) => courses.filter(({ started }) => started).map(({ from }) => from));
   const key = [
     SCALE_TEXT,
     ...(shown.length > 0
-      ? ['A product’s bar runs from its start to its stop. Medication and treatments are in bold.']
+      ? [
+          'A product’s bar runs from its start to its stop. Medication and treatments are in bold, and a dashed line marks their start.',
+        ]
       : []),
   ];
   return {
     title: shown.length > 0 ? 'Daily score, products and tags' : 'Daily score and tags',
     aside: 'Taller is more intense. Gaps are days not logged.',
     rows: [
-      scoreChart(report, sizes.chart, format),
-      ...shown.map((lane) => productRow(report.range, lane)),
+      scoreChart(report, { height: sizes.chart, marks }, format),
+      ...shown.map((lane) => productRow(report.range, lane, format)),
       ...(more > 0 ? [block(LANE_HEIGHT, rest)] : []),
       block(5),
       ...markRows(report),
@@ -96,10 +102,7 @@ function photoSection(photos: readonly PrintedPhoto[], height: number, format: F
         ? markup`<small class="photo panel" style="${size};padding:8pt">This photo can’t be opened.</small>`
         : markup`<img class="photo" style="${size}" alt="${title}" src="${uri}">`;
     const caption = markup`<p class="strong">${title}</p><small class="lines">${format.day(date)} · score ${score}</small>`;
-    return [
-      Math.max(width, 110) + PHOTO_GAP,
-      block(height + 5 + BODY.line + SMALL.line, [picture, caption]),
-    ];
+    return [PHOTO_STEP, block(height + 5 + BODY.line + SMALL.line, [picture, caption])];
   });
   const [first] = photos;
   return {
@@ -120,19 +123,21 @@ function questionSection(questions: readonly string[]): Section {
   return { title: 'My questions for this visit', rows };
 }
 
-/** The page that stands alone: period, figures, chart, courses, photos and questions. */
+/**
+ * The page that stands alone: period, figures, chart, courses, photos and questions. Questions that
+ * even the tightest layout can't hold start a second page.
+ */
 export function firstPage(
   { report, photos, questions }: PdfContents,
   room: number,
   format: Format,
-): Block[] {
+): Block[][] {
   const top = [masthead(report, format), figures(report)];
-  const asked = unbroken(questionSection(questions));
+  const asked = questionSection(questions);
   const laidOut = (sizes: Sizes) => [
     ...top,
     ...unbroken(timeline(report, sizes, format)),
     ...unbroken(photoSection(photos, sizes.photo, format)),
-    ...asked,
   ];
 
   const sizes = { ...TIGHTEST };
@@ -141,7 +146,7 @@ export function firstPage(
     chart: Infinity,
     photo: photos.length > 0 ? Infinity : 0,
   };
-  let spare = room - heightOf(laidOut(sizes));
+  let spare = room - heightOf([...laidOut(sizes), ...unbroken(asked)]);
   for (const [part, units, points] of GROWTH) {
     const added = Math.max(
       0,
@@ -150,5 +155,5 @@ export function firstPage(
     sizes[part] += added;
     spare -= added * points;
   }
-  return laidOut(sizes);
+  return paginate([asked], room, laidOut(sizes));
 }

@@ -1,3 +1,5 @@
+export const LINE_BREAK = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
+
 /** A flag, or a character with its accents, skin tones and joined emoji. */
 const CLUSTER =
   /[\u{1f1e6}-\u{1f1ff}]{2}|.(?:[\p{M}\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]|\u200d.)*/gu;
@@ -27,6 +29,8 @@ function emsOf(text: string): number {
   );
 }
 
+export const widthOf = (text: string, fontSize: number) => emsOf(text) * fontSize;
+
 function wrapParagraph(paragraph: string, room: number): string[] {
   const lines: string[] = [];
   let line = '';
@@ -55,14 +59,14 @@ function wrapParagraph(paragraph: string, room: number): string[] {
 export function wrap(text: string, width: number, fontSize: number): string[] {
   return text
     .replaceAll('\t', ' ')
-    .split(/\r\n|[\n\v\f\r\u0085\u2028\u2029]/)
+    .split(LINE_BREAK)
     .flatMap((paragraph) => wrapParagraph(paragraph, width / fontSize));
 }
 
 /** One line, with "…" where it had to be cut. */
 export function shorten(text: string, width: number, fontSize: number): string {
   const line = text.replace(/\s+/g, ' ');
-  if (emsOf(line) * fontSize <= width) return line;
+  if (widthOf(line, fontSize) <= width) return line;
   let room = width / fontSize - emsOf('…');
   const kept = clustersOf(line).filter((cluster) => (room -= emsOf(cluster)) >= 0);
   return `${kept.join('').trimEnd()}…`;

@@ -82,12 +82,21 @@ export function narrativeSection(narrative: SavedReport, format: Format): Sectio
     textBlock('Written by AI, which can make mistakes.', COLUMN - 20, 'strong'),
     textBlock(origin, COLUMN - 20, 'small'),
   );
+  const rows: Block[] = [];
+  let isUnderHeading = false;
+  for (const { text, ...look } of passagesOf(narrative.summaryText)) {
+    const [start = block(0), ...rest] = paragraph(text, look);
+    // A heading stays on the page of the text that it introduces.
+    const kept = isUnderHeading && !look.isHeading ? rows.splice(-1) : [];
+    rows.push(stack(...kept, start), ...rest);
+    isUnderHeading = look.isHeading;
+  }
   return {
     title: 'AI summary',
     lead: block(
       notice.height + 20,
       markup`<div class="panel" style="padding:7pt 10pt">${notice}</div>`,
     ),
-    rows: passagesOf(narrative.summaryText).flatMap(({ text, ...look }) => paragraph(text, look)),
+    rows,
   };
 }

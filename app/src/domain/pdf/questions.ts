@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { characterCount } from '../text';
+import { LINE_BREAK } from './lines';
 
 /** What page one has room for. */
 export const QUESTION_LIMITS = { count: 5, characters: 400 };
@@ -7,7 +8,7 @@ export const QUESTION_LIMITS = { count: 5, characters: 400 };
 /** One question a line. */
 export function questionsOf(text: string): string[] {
   return text
-    .split('\n')
+    .split(LINE_BREAK)
     .map((line) => line.trim())
     .filter((line) => line !== '');
 }

@@ -5,7 +5,7 @@ export const INK = {
   text: '#10231f',
   muted: '#52605c',
   accent: '#0b7261',
-  soft: '#9db3ad',
+  soft: '#b3c6c0',
   rule: '#d3dbd8',
   wash: '#f0f5f3',
 };

@@ -100,6 +100,7 @@ export function scoreSection({ range, days, length }: PeriodReport, format: Form
   );
   return {
     title: 'Day by day',
+    whole: true,
     aside: 'A dot is a day not logged.',
     lead: drawing(
       BADGE + 1.5,
@@ -119,6 +120,7 @@ export function conditionSection({ conditions }: PeriodReport): Section {
   ];
   return {
     title: 'Sleep and weather',
+    whole: true,
     ...table({ Measure: 199, Average: 152, 'Based on': 164 }, rows),
   };
 }
@@ -131,6 +133,7 @@ export function cycleSection({ cycle }: PeriodReport): Section {
   ]);
   return {
     title: 'Cycle',
+    whole: true,
     aside: 'Phases are estimated from period dates, not measured.',
     ...table({ Phase: 199, 'Average score': 152, 'Based on': 164 }, rows),
   };

@@ -1,13 +1,13 @@
 import { dayOnAxis, scoreBars, spanOnAxis } from '../chart';
-import { daysIn, rangeLength, type DayRange } from '../day';
+import { daysIn, rangeLength, type Day, type DayRange } from '../day';
 import { TAG_NAMES } from '../entry';
 import { counted, type Format } from '../format';
-import type { Lane } from '../report/lanes';
+import { laneDatesText, type Lane } from '../report/lanes';
 import type { PeriodReport } from '../report/report';
 import { SCORE_SCALE, SCORES } from '../score';
 import { BADGE, drawing, scoreBadge, type Block } from './blocks';
-import { shorten } from './lines';
-import { markup } from './markup';
+import { shorten, widthOf } from './lines';
+import { markup, type Markup } from './markup';
 import { COLUMN } from './paper';
 import { INK, SMALL } from './styles';
 
@@ -15,6 +15,7 @@ import { INK, SMALL } from './styles';
 const NAMES = 122;
 const AXIS = COLUMN - NAMES;
 const NAME_END = NAMES - 8;
+const TINY = 7;
 export const LANE_HEIGHT = 12;
 
 /** The first of each month in a long period, and evenly spaced days in a short one. */
@@ -38,7 +39,7 @@ const dayCount = (count: number, y: number) =>
 /** The bars, with the scale and each score's count as their axis. `height` is that of a 5. */
 export function scoreChart(
   { range, days, spread }: PeriodReport,
-  height: number,
+  { height, marks }: { height: number; marks: readonly Day[] },
   format: Format,
 ): Block {
   const top = BADGE / 2;
@@ -50,15 +51,20 @@ export function scoreChart(
   // The outline keeps the palest bars visible on a black and white printer.
   const outline = AXIS / rangeLength(range) < 3 ? 0 : 0.25;
   const bars = scoreBars(range, days, { width: AXIS, height }).map(
-    ({ score, path }) => markup`<path d="${path}" fill="${SCORE_SCALE[score].fill}"/>`,
+    ({ score, path }) =>
+      markup`<path d="${path}" fill="${SCORE_SCALE[score].fill}" stroke-width="${score === 1 ? outline : 0}"/>`,
   );
   const ticks = ticksOf(range, format).map(
     ({ x, label, year }) =>
-      markup`<path d="M${x} ${base}v3" stroke="${INK.muted}" stroke-width="0.5"/><text x="${x}" y="${base + 11}" text-anchor="middle">${label}</text><text x="${x}" y="${base + 19.5}" text-anchor="middle" font-size="7" fill="${INK.muted}">${year}</text>`,
+      markup`<path d="M${x} ${base}v3" stroke="${INK.muted}" stroke-width="0.5"/><text x="${x}" y="${base + 11}" text-anchor="middle">${label}</text><text x="${x}" y="${base + 19.5}" text-anchor="middle" font-size="${TINY}" fill="${INK.muted}">${year}</text>`,
+  );
+  const stems = marks.map(
+    (day) =>
+      markup`<path d="M${NAMES + spanOnAxis(range, { from: day, to: day }).start * AXIS} 0V${base}" stroke="${INK.accent}" stroke-width="0.7" stroke-dasharray="2 2"/>`,
   );
   return drawing(
     base + 24,
-    markup`${levels}<g transform="translate(${NAMES} ${top})" stroke="${INK.muted}" stroke-width="${outline}">${bars}</g><path d="M${NAMES} ${base}H${COLUMN}" stroke="${INK.muted}" stroke-width="0.6"/>${ticks}`,
+    markup`${levels}${stems}<g transform="translate(${NAMES} ${top})" stroke="${INK.muted}">${bars}</g><path d="M${NAMES} ${base}H${COLUMN}" stroke="${INK.muted}" stroke-width="0.6"/>${ticks}`,
   );
 }
 
@@ -67,27 +73,44 @@ interface Row {
   spans: readonly DayRange[];
   fill: string;
   strong?: boolean;
-  count?: number;
+  /** Drawn over the bars. */
+  remark: Markup;
 }
 
-function axisRow(range: DayRange, { name, spans, fill, strong, count }: Row): Block {
+function axisRow(range: DayRange, { name, spans, fill, strong, remark }: Row): Block {
   const bar = (span: DayRange, colour: string) => {
     const { start, size } = spanOnAxis(range, span);
     const inset = Math.min(0.5, (size * AXIS) / 8);
-    return markup`<rect x="${NAMES + start * AXIS + inset}" y="2.5" width="${size * AXIS - 2 * inset}" height="7" rx="1.5" fill="${colour}"/>`;
+    return markup`<rect x="${NAMES + start * AXIS + inset}" y="1.5" width="${size * AXIS - 2 * inset}" height="9" rx="2" fill="${colour}"/>`;
   };
   return drawing(
     LANE_HEIGHT,
-    markup`<text y="8.9" font-weight="${strong ? 700 : 400}">${shorten(name, NAME_END, SMALL.size)}</text>${count !== undefined && dayCount(count, 8.9)}${bar(range, INK.wash)}${spans.map((span) => bar(span, fill))}`,
+    markup`<text y="8.9" font-weight="${strong ? 700 : 400}">${shorten(name, NAME_END, SMALL.size)}</text>${bar(range, INK.wash)}${spans.map((span) => bar(span, fill))}${remark}`,
   );
 }
 
-export function productRow(range: DayRange, { product, courses, medical }: Lane): Block {
+/** A single course's dates: on its bar if they fit, or else beside it. */
+function datesOn(range: DayRange, lane: Lane, format: Format): Markup {
+  const [course, another] = lane.courses;
+  if (!course || another) return markup``;
+  const text = laneDatesText(lane, range, format);
+  const needed = widthOf(text, TINY) + 6;
+  const { start, size } = spanOnAxis(range, course);
+  const [left, right] = [NAMES + start * AXIS, NAMES + (start + size) * AXIS];
+  const label = (x: number, anchor: string, ink = INK.text) =>
+    markup`<text x="${x}" y="8.5" font-size="${TINY}" text-anchor="${anchor}" fill="${ink}">${text}</text>`;
+
+  if (needed <= right - left) return label(left + 4, 'start', lane.medical ? '#fff' : INK.text);
+  return needed <= COLUMN - right ? label(right + 3, 'start') : label(left - 3, 'end');
+}
+
+export function productRow(range: DayRange, lane: Lane, format: Format): Block {
   return axisRow(range, {
-    name: product.name,
-    spans: courses,
-    fill: medical ? INK.accent : INK.soft,
-    strong: medical,
+    name: lane.product.name,
+    spans: lane.courses,
+    fill: lane.medical ? INK.accent : INK.soft,
+    strong: lane.medical,
+    remark: datesOn(range, lane, format),
   });
 }
 
@@ -104,5 +127,7 @@ export function markRows({ range, days, tags, cycle }: PeriodReport): Block[] {
     const count = cycle.periods.reduce((sum, period) => sum + rangeLength(period), 0);
     rows.push({ name: 'Menstrual period', count, spans: cycle.periods });
   }
-  return rows.map((row) => axisRow(range, { ...row, fill: INK.muted }));
+  return rows.map(({ count, ...row }) =>
+    axisRow(range, { ...row, fill: INK.muted, remark: dayCount(count, 8.9) }),
+  );
 }

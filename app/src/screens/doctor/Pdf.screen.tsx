@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import type { DayRange } from '@/domain/day';
+import { counted } from '@/domain/format';
 import { rangeSchema, REPORT_DAYS } from '@/domain/report/range';
 import { RangeSheet } from '@/features/range/Range.sheet';
 import { Page } from '@/layouts/Page.layout';
@@ -23,7 +24,9 @@ export function PdfScreen({ route }: StaticScreenProps<DayRange>) {
   const [choosingDates, setChoosingDates] = useState(false);
   const options = usePdfOrder(route.params);
   const { range } = options.order;
-  const query = usePdf(options.order);
+  const { query, ready } = usePdf(options.order);
+  const progress = query.isFetching ? 'Making the PDF…' : '';
+  const status = ready ? `${counted(ready.pageCount, 'page')} · ${ready.paper.name}` : progress;
   const obstacle =
     allowedRange.safeParse(range).error?.issues[0]?.message ??
     (query.data === null && !query.isFetching ? 'No days were logged in these dates.' : null);
@@ -41,12 +44,12 @@ export function PdfScreen({ route }: StaticScreenProps<DayRange>) {
         subtitle={useFormat().range(range)}
         actions={<IconButton icon={CalendarRange} label="Change dates" onPress={chooseDates} />}
         scroll={obstacle !== null}
-        footer={obstacle === null && <PdfActions query={query} />}
+        footer={obstacle === null && <PdfActions made={ready} />}
       >
         {obstacle === null ? (
           <>
             <PdfStage query={query} />
-            <PdfOptions {...options} onRange={setRange} />
+            <PdfOptions {...options} status={status} onRange={setRange} />
           </>
         ) : (
           <EmptyState

@@ -6,7 +6,7 @@ import { laneDatesText, type Lane } from '@/domain/report/lanes';
 import { useFormat } from '@/stores/context';
 
 /** At the usual text size. */
-export const LANE_HEIGHT = 23;
+export const LANE_HEIGHT = 24;
 
 interface LaneProps {
   lane: Lane;
@@ -17,17 +17,15 @@ export function LaneRow({ lane, range }: LaneProps) {
   const format = useFormat();
   return (
     <View style={{ minHeight: LANE_HEIGHT }}>
-      <View className="flex-row justify-between gap-2">
+      <View className="flex-row flex-wrap gap-x-2">
         <Text
           variant="caption"
           numberOfLines={1}
-          className={`max-w-[68%] text-foreground ${lane.medical ? 'font-bold' : 'font-medium'}`}
+          className={`min-w-[54%] flex-1 text-foreground ${lane.medical ? 'font-bold' : 'font-medium'}`}
         >
           {lane.product.name}
         </Text>
-        <Text variant="caption" numberOfLines={1} className="flex-1 text-right">
-          {laneDatesText(lane, range, format)}
-        </Text>
+        <Text variant="caption">{laneDatesText(lane, range, format)}</Text>
       </View>
       <LaneBars lane={lane} range={range} />
     </View>
@@ -44,7 +42,7 @@ export function LaneBars({ lane: { courses, medical }, range }: LaneProps) {
           <View
             key={course.product.id}
             testID={`course-${course.from}`}
-            className={`absolute h-full rounded-full ${medical ? 'bg-accent' : 'bg-muted/60'}`}
+            className={`absolute h-full rounded-full ${medical ? 'bg-accent' : 'bg-muted/45'}`}
             style={{ left: `${100 * start}%`, width: `${100 * size}%` }}
           />
         );

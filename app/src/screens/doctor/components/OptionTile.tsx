@@ -19,11 +19,14 @@ export function OptionTile({ title, caption, children, ...press }: OptionTilePro
       role="button"
       aria-label={title}
       accessibilityHint={caption}
-      className="min-h-12 min-w-[48%] max-w-full grow flex-row items-center justify-between gap-1 rounded-2xl bg-surface py-1.5 pr-2 pl-3 shadow-surface active:opacity-70"
+      className="min-h-12 min-w-[48.9%] max-w-full grow flex-row items-center justify-between gap-0.5 rounded-2xl bg-surface py-1.5 pr-1.5 pl-3 shadow-surface active:opacity-70"
       {...press}
     >
       <View className="shrink">
-        <Text variant="small" className={`font-medium ${press.disabled ? 'text-muted' : ''}`}>
+        <Text
+          variant="small"
+          className={`font-semibold text-[0.8125rem] ${press.disabled ? 'text-muted' : ''}`}
+        >
           {title}
         </Text>
         {caption !== undefined && <Text variant="caption">{caption}</Text>}

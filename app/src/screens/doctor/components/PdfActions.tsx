@@ -5,15 +5,13 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { useToast } from '@/components/toast';
-import type { usePdf } from '@/stores/pdf.store';
+import type { MadePdf } from '@/services/pdf';
 import { useSaveReport, useSharePdf } from '@/stores/report.store';
 
-export function PdfActions({ query }: { query: ReturnType<typeof usePdf> }) {
+export function PdfActions({ made }: { made: MadePdf | null }) {
   const toast = useToast();
   const share = useSharePdf();
   const save = useSaveReport();
-  // The PDF that is being replaced may hold what has just been switched off.
-  const made = query.isSuccess && !query.isFetching && !query.isPlaceholderData ? query.data : null;
   const isSaved = save.isSuccess && save.variables.pdf === made?.pdf;
 
   return (

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { IconWell } from '@/components/Icon';
+import { Heading, Text } from '@/components/Text';
 import type { DayRange } from '@/domain/day';
 import type { PdfChoices } from '@/domain/pdf/contents';
 import { questionsOf } from '@/domain/pdf/questions';
@@ -12,6 +13,7 @@ import { NarrativeNotice } from './NarrativeNotice';
 import { OptionTile, SwitchTile } from './OptionTile';
 
 interface PdfOptionsProps extends ReturnType<typeof usePdfOrder> {
+  status: string;
   onRange(range: DayRange): void;
 }
 
@@ -20,6 +22,7 @@ export function PdfOptions({
   cycleEnabled,
   lacksNarrative,
   choose,
+  status,
   onRange,
 }: PdfOptionsProps) {
   const [asking, setAsking] = useState(false);
@@ -30,10 +33,18 @@ export function PdfOptions({
   });
 
   return (
-    <>
-      <ScrollView className="max-h-[52%] grow-0" contentContainerClassName="gap-2 px-4 pt-3 pb-1">
+    <View className="max-h-[60%]">
+      <ScrollView contentContainerClassName="gap-2 px-4 pt-2.5 pb-1">
+        <View className="flex-row flex-wrap justify-between gap-x-2 px-1">
+          <Heading variant="caption" className="font-semibold text-foreground">
+            In this PDF
+          </Heading>
+          <Text role="status" variant="caption">
+            {status}
+          </Text>
+        </View>
         <NarrativeNotice order={order} onRange={onRange} />
-        <View role="group" aria-label="In this PDF" className="flex-row flex-wrap gap-1.5">
+        <View className="flex-row flex-wrap gap-1.5">
           <SwitchTile title="Photos" {...switchOf('photos')} />
           <SwitchTile title="Notes" {...switchOf('notes')} />
           {cycleEnabled && <SwitchTile title="Cycle data" {...switchOf('cycle')} />}
@@ -53,6 +64,6 @@ export function PdfOptions({
         </View>
       </ScrollView>
       {asking && <QuestionsSheet saved={order.questions} onClose={() => setAsking(false)} />}
-    </>
+    </View>
   );
 }

@@ -2,14 +2,12 @@ import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Notice } from '@/components/Notice';
 import { usePalette } from '@/components/palette';
-import { Text } from '@/components/Text';
-import { counted } from '@/domain/format';
 import { explain } from '@/domain/problem';
 import { useDevice } from '@/stores/context';
 import type { usePdf } from '@/stores/pdf.store';
 
-/** The pages as they will be shared, and whether they are ready. */
-export function PdfStage({ query }: { query: ReturnType<typeof usePdf> }) {
+/** The pages as they will be shared. */
+export function PdfStage({ query }: Pick<ReturnType<typeof usePdf>, 'query'>) {
   const { PdfPreview } = useDevice().views;
   const { accent } = usePalette();
   const [unshowable, setUnshowable] = useState<Uint8Array>();
@@ -39,21 +37,13 @@ export function PdfStage({ query }: { query: ReturnType<typeof usePdf> }) {
           <PdfPreview pdf={made.pdf} onError={() => setUnshowable(made.pdf)} />
         </View>
       )}
-      <View
-        role="status"
-        className={`pointer-events-none flex-row items-center gap-2 self-center rounded-full border border-border bg-surface px-3 py-1.5 ${made ? 'absolute bottom-3' : ''}`}
-      >
-        {isFetching && <ActivityIndicator aria-hidden size="small" color={accent} />}
-        <Text
-          variant="caption"
-          maxFontSizeMultiplier={1.5}
-          className="font-semibold text-foreground"
-        >
-          {made && !isFetching
-            ? `${counted(made.pageCount, 'page')} · ${made.paper.name}`
-            : 'Making the PDF…'}
-        </Text>
-      </View>
+      {isFetching && (
+        <View className="pointer-events-none absolute inset-0 items-center justify-center">
+          <View className="rounded-full bg-surface p-3 shadow-surface">
+            <ActivityIndicator aria-hidden color={accent} />
+          </View>
+        </View>
+      )}
     </View>
   );
 }

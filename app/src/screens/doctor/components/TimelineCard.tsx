@@ -16,7 +16,7 @@ import { TagCounts } from './TagCounts';
 
 /** What fits on one screen. The chart takes the room of up to three unused rows. */
 const LANE_ROWS = 6;
-const LOWEST_CHART = 80;
+const LOWEST_CHART = 85;
 
 export function TimelineCard({ report }: { report: PeriodReport }) {
   const format = useFormat();
@@ -27,7 +27,7 @@ export function TimelineCard({ report }: { report: PeriodReport }) {
   const unusedRows = Math.max(0, Math.min(3, LANE_ROWS - lanes.length));
 
   return (
-    <Card className="gap-1.5 pt-2 pb-2.5">
+    <Card className="gap-2 pt-2.5 pb-3">
       <Overview items={headlineFigures(report)} />
       <ScoreChart
         range={range}
