@@ -117,6 +117,14 @@ test('a missed day is one tap away, an edit can be abandoned, and tomorrow is re
   await expect(button(page, 'Edit')).toBeVisible();
   expect(await app.stored()).toMatchObject({ days: [{ date: daysAgo(2), score: 5 }], drafts: [] });
 
+  await app.leaveFor(3600);
+  await expect(page.getByRole('heading', { name: 'How is your skin today?' })).toBeVisible();
+  await button(page, /18 January, not logged/).click();
+  await app.leaveFor(30);
+  await expect(page.getByText(/Monday,? 18 January/)).toBeVisible();
+  await openTab(page, 'Today');
+  await expect(page.getByRole('heading', { name: 'How is your skin today?' })).toBeVisible();
+
   await app.open(`/log/${daysAgo(-1)}`);
   await expect(page.getByText('That day hasn’t come yet')).toBeVisible();
   await expect(button(page, 'Save')).toBeHidden();

@@ -44,7 +44,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               aria-selected={active}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={name}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => {
+                const target = state.routes.find((route) => route.name === name)?.key;
+                navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+                navigation.navigate(name);
+              }}
               className="h-16 flex-1 items-center justify-center gap-1 active:opacity-60"
             >
               <Icon

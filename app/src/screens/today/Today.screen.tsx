@@ -10,6 +10,7 @@ import { Nudges } from './components/Nudges';
 import { SaveBar } from './components/SaveBar';
 import { WeekStrip } from './components/WeekStrip';
 import { useEntryForm } from './hooks/useEntryForm';
+import { useReturnToToday } from './hooks/useReturnToToday';
 import { useShownDay } from './hooks/useShownDay';
 
 const WORDMARK = <Wordmark size={28} />;
@@ -22,6 +23,7 @@ export function TodayScreen() {
 
   const day = query.data;
   const logged = day && !day.hasDraft && editing !== day.values.date ? day.saved : null;
+  useReturnToToday(show, logged !== null);
 
   return (
     <Page title={WORDMARK} footer={day && !logged && <SaveBar day={day} entry={entry} />}>
