@@ -27,6 +27,7 @@ const LINKS = [
   'share',
   'subscribe',
   'backup/export',
+  'import',
   'sent',
   'privacy',
 ];

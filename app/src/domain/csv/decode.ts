@@ -1,0 +1,47 @@
+import { getBOMEncoding, legacyHookDecode, TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { Problem } from '../problem';
+
+const SAVE_AS_CSV = 'In the app that made it, save or export it as CSV, then choose that file.';
+
+/** How other kinds of file begin, once decoded. */
+const OTHER_FILES: [RegExp, string][] = [
+  [/^SKINDIRY/, 'This is a Skin Diary backup. Open it with “Import backup” in Settings.'],
+  [
+    /^PK\x03\x04[^]{26}backup\.daylio/,
+    'This is a Daylio backup. In Daylio, export your entries as CSV, then choose that file.',
+  ],
+  [/^(PK\x03\x04|ÐÏ\x11à)/, `This is an Excel, Numbers or zip file. ${SAVE_AS_CSV}`],
+  [/^%PDF/, `This is a PDF. ${SAVE_AS_CSV}`],
+  [
+    /^(ÿØÿ|‰PNG|GIF8[79]a|RIFF[^]{4}WEBP|[^]{4}ftyp)/,
+    'This is a picture. To put it in your diary, use “Add photos” in Settings.',
+  ],
+  [/^\s*(\{\s*["\\]|\[\s*[{["]|<[?!a-z])/i, `This is a document, not a table. ${SAVE_AS_CSV}`],
+];
+
+export interface DecodedFile {
+  text: string;
+  /** The file wasn't Unicode, so letters outside Western Europe's will have come out wrong. */
+  isLegacyText: boolean;
+}
+
+function decode(bytes: Uint8Array): DecodedFile {
+  try {
+    return { text: new TextDecoder('utf-8', { fatal: true }).decode(bytes), isLegacyText: false };
+  } catch {
+    // What Excel writes: UTF-16 with a byte-order mark, or else the Windows code page.
+    return { text: legacyHookDecode(bytes, 'windows-1252'), isLegacyText: !getBOMEncoding(bytes) };
+  }
+}
+
+/** The file's text, or a `Problem` that says what the file is instead. */
+export function decodeFile(bytes: Uint8Array): DecodedFile {
+  const file = decode(bytes);
+  const start = file.text.slice(0, 1000);
+  const [, refusal] = OTHER_FILES.find(([signature]) => signature.test(start)) ?? [];
+  if (refusal) throw new Problem(refusal);
+  const controls = start.match(/[\x00-\x08\x0e-\x1f]/g) ?? [];
+  if (controls.length > start.length / 20)
+    throw new Problem(`This file doesn’t hold readable text. ${SAVE_AS_CSV}`);
+  return file;
+}

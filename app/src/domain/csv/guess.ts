@@ -1,0 +1,50 @@
+import { isBlank } from './cells';
+import { isDate } from './dates';
+import { roleNamed, ROLES, withRole, type Role, type Roles } from './roles';
+import { isScoreLike } from './scores';
+import { cellOf, type Column, type Table } from './table';
+import { isTick } from './tags';
+
+const SAMPLE_SIZE = 100;
+
+/** The first values of a column. */
+export function samplesOf({ rows }: Table, column: Column): string[] {
+  const samples: string[] = [];
+  for (const row of rows) {
+    const cell = cellOf(row, column);
+    if (cell !== '' && !isBlank(cell) && samples.push(cell.trim()) === SAMPLE_SIZE) break;
+  }
+  return samples;
+}
+
+/** Goes by each column's name, and for the date and the score also by what the column holds. */
+export function guessRoles(table: Table): Roles {
+  const columns = table.columns.map((column) => {
+    const samples = samplesOf(table, column);
+    const share = (test: (cell: string) => boolean) =>
+      samples.filter(test).length / Math.max(1, samples.length);
+    return { ...column, share, named: roleNamed(column.key) };
+  });
+
+  let roles: Roles = new Map();
+  for (const { index, named, share } of columns) {
+    if (!named || named === 'date' || named === 'score') continue;
+    if (named === 'products' && share(isTick) > 0.5) continue;
+    if (ROLES[named].many || ![...roles.values()].includes(named))
+      roles = withRole(roles, index, named);
+  }
+
+  function giveToBest(role: Role, merit: (column: (typeof columns)[number]) => number) {
+    const merits = columns.map((column) => merit(column));
+    const best = columns[merits.indexOf(Math.max(0.5, ...merits))];
+    if (best) roles = withRole(roles, best.index, role);
+  }
+  giveToBest('date', ({ named, share }) => share(isDate) + (named === 'date' ? 0.5 : 0));
+  giveToBest('score', ({ index, key, named, share }) => {
+    if (roles.has(index)) return 0;
+    if (named !== 'score') return share(isScoreLike);
+    if (/\b(mood|level)\b/.test(key)) return 2;
+    return 3 + share(isScoreLike) + (/\b(score|overall|severity|skin)\b/.test(key) ? 0.5 : 0);
+  });
+  return roles;
+}

@@ -1,0 +1,67 @@
+import Papa from 'papaparse';
+import { Problem } from '../problem';
+import { isDate } from './dates';
+
+export const ROW_LIMIT = 100_000;
+
+const SEPARATORS = [',', ';', '\t', '|'];
+const SAMPLE_LENGTH = 20_000;
+
+export interface Row {
+  /** Where it starts in the file, counting from 1. */
+  line: number;
+  cells: string[];
+  /** The last line that a stray quotation mark has drawn into this row. */
+  brokenUntil?: number;
+}
+
+function countLines(text: string): number {
+  let count = 0;
+  for (let at = text.indexOf('\n'); at >= 0; at = text.indexOf('\n', at + 1)) count++;
+  return count;
+}
+
+function split(source: string, delimiter: string): Row[] {
+  // The parser takes a quoted cell for plain text when a space comes before it.
+  const cellStart = new RegExp(`(^|[\n${delimiter}])(?=[ "]) *("[^"]*(?:""[^"]*)*")?`, 'g');
+  const text = source.replace(cellStart, '$1$2');
+  const rows: Row[] = [];
+  let line = 1;
+  let start = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    fastMode: false,
+    step({ data: cells, errors, meta }) {
+      const next = line + countLines(text.slice(start, meta.cursor - 1)) + 1;
+      if (errors.length > 0) rows.push({ line, cells, brokenUntil: next - 1 });
+      else if (cells.some((cell) => cell.trim() !== '')) rows.push({ line, cells });
+      // A spreadsheet can pad a table with up to a million empty rows.
+      if (rows.length > ROW_LIMIT || line > 12 * ROW_LIMIT)
+        throw new Problem('This file has more than 100,000 rows. Split it into smaller files.');
+      line = next;
+      start = meta.cursor;
+    },
+  });
+  return rows;
+}
+
+/** How much the rows look like a diary: dates in cells of their own, then even widths. */
+function tidiness(rows: readonly Row[]): number {
+  const wide = rows.slice(0, 50).filter(({ cells }) => cells.length > 1);
+  const dated = wide.filter(({ cells }) =>
+    cells.some((cell) => !/[;\t|]/.test(cell) && isDate(cell)),
+  );
+  const even = wide.filter(({ cells }, index) => cells.length === wide[index - 1]?.cells.length);
+  return 2 * dated.length + even.length + wide.length / 100;
+}
+
+/** The rows that hold anything, whichever separator and line ends the file uses. */
+export function readRows(source: string): Row[] {
+  const text = source.replace(/\r\n?/g, '\n').replaceAll('\0', '');
+  const [hint, named = ''] = /^"?sep=(.)"?(?=\n)/i.exec(text) ?? [];
+  if (hint && SEPARATORS.includes(named)) return split(text.slice(hint.length), named);
+
+  const fits = SEPARATORS.map((one) => tidiness(split(text.slice(0, SAMPLE_LENGTH), one)));
+  return split(text, SEPARATORS[fits.indexOf(Math.max(...fits))] ?? ',');
+}

@@ -1,0 +1,104 @@
+import { Problem } from '../problem';
+import { keyOf, numberIn } from './cells';
+import { isDate } from './dates';
+import { decodeFile } from './decode';
+import { EXPORT_COLUMNS } from './export';
+import { roleNamed } from './roles';
+import { readRows, type Row } from './rows';
+
+export const BYTE_LIMIT = 20_000_000;
+export const COLUMN_LIMIT = 100;
+
+const HEADER_SEARCH_ROWS = 30;
+
+export interface Column {
+  index: number;
+  /** As the file has it, or "Column C". */
+  name: string;
+  /** The name for matching. Empty when the file gives none. */
+  key: string;
+}
+
+export interface Table {
+  source: 'skin-diary' | 'daylio' | 'spreadsheet';
+  columns: Column[];
+  /** `null` when the file starts straight with its data. */
+  header: Row | null;
+  rows: Row[];
+  isLegacyText: boolean;
+}
+
+export const cellOf = (row: Row, column?: Column) => (column && row.cells[column.index]) ?? '';
+
+const filled = ({ cells }: Row) => cells.map((cell) => cell.trim()).filter(Boolean);
+
+/** The row with the most familiar names or, without one, the last row of words above the dates. */
+function findHeader(rows: readonly Row[]): Row | undefined {
+  const top = rows.slice(0, HEADER_SEARCH_ROWS).filter((row) => filled(row).length > 1);
+  const dated = top.filter((row) => filled(row).some(isDate));
+  const wordy = top.filter((row) => !dated.includes(row));
+  const familiar = wordy.map((row) => {
+    const roles = new Set(filled(row).map((cell) => roleNamed(keyOf(cell))));
+    return roles.has('date') ? roles.size : 0;
+  });
+  const most = Math.max(1, ...familiar);
+  const best = wordy[familiar.indexOf(most)];
+  // Export details above a table can hold a date too, but they are narrower than the table.
+  const widths = top.map((row) => filled(row).length).sort((one, other) => one - other);
+  const width = Math.min(3, widths[Math.floor(widths.length / 2)] ?? 0);
+  const start = dated.find((row) => filled(row).length >= width);
+  if (best || !start) return best ?? top[0];
+  return wordy.findLast(
+    (row) => row.line < start.line && filled(row).every((cell) => numberIn(cell) === null),
+  );
+}
+
+function letterOf(index: number): string {
+  const before = index < 26 ? '' : letterOf(Math.floor(index / 26) - 1);
+  return before + String.fromCharCode(65 + (index % 26));
+}
+
+function usedIndexes(rows: readonly Row[]): number[] {
+  const used = new Set<number>();
+  for (const { cells } of rows) {
+    cells.forEach((cell, index) => {
+      if (cell !== '' && used.add(index).size > COLUMN_LIMIT)
+        throw new Problem(
+          `This file has more than ${COLUMN_LIMIT} columns. It needs a row for each day, not a column.`,
+        );
+    });
+  }
+  return [...used].sort((one, other) => one - other);
+}
+
+function sourceOf(columns: readonly Column[]): Table['source'] {
+  const count = (names: readonly string[]) =>
+    names.filter((name) => columns.some(({ key }) => key === keyOf(name))).length;
+  if (count(['full_date', 'weekday', 'mood', 'activities', 'note_title']) >= 3) return 'daylio';
+  return count(EXPORT_COLUMNS) >= EXPORT_COLUMNS.length - 2 ? 'skin-diary' : 'spreadsheet';
+}
+
+/** A file as columns and rows, or a `Problem` that says why it isn't a table. */
+export function readTable(bytes: Uint8Array): Table {
+  const { text, isLegacyText } = decodeFile(bytes);
+  const all = readRows(text);
+  if (all.length === 0) throw new Problem('This file is empty.');
+  const indexes = usedIndexes(all);
+  if (indexes.length < 2) {
+    throw new Problem(
+      'This file has only one column. It needs a date and a score, with a comma, semicolon or tab between them.',
+    );
+  }
+
+  const header = findHeader(all) ?? null;
+  if (header?.brokenUntil)
+    throw new Problem(`The column names on line ${header.line} have a stray quotation mark.`);
+  const rows = header ? all.slice(all.indexOf(header) + 1) : all;
+  if (rows.length === 0) throw new Problem('This file has column names, but no rows under them.');
+
+  const columns = indexes.map((index) => {
+    const name = header?.cells[index]?.trim() ?? '';
+    return { index, name: name || `Column ${letterOf(index)}`, key: keyOf(name) };
+  });
+  return { source: sourceOf(columns), columns, header, rows, isLegacyText };
+}

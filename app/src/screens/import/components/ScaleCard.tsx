@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+import { Card } from '@/components/Card';
+import { Chip, ChipGroup } from '@/components/Chip';
+import { ListSection } from '@/components/List';
+import { scaleName } from '@/domain/csv/scores';
+import type { StepProps } from '../hooks/useCsvImport';
+import { RadioRow } from './RadioRow';
+
+const DIRECTIONS = [
+  { direction: 'intense', title: 'More intense skin', highest: 5 },
+  { direction: 'calm', title: 'Calmer skin', highest: 1 },
+] as const;
+
+/** Changing the scale or its direction matches every number afresh. */
+export function ScaleCard({ flow: { survey, mapping, answer } }: StepProps) {
+  const { scale: chosen } = mapping;
+  if (!chosen) return null;
+  const words = survey.values.filter(({ number }) => number === null);
+  const scores = new Map(words.map(({ key }) => [key, mapping.scores.get(key) ?? null]));
+
+  return (
+    <Card title="A higher number means">
+      <View role="radiogroup" aria-label="A higher number means">
+        <ListSection nested>
+          {DIRECTIONS.map(({ direction, title, highest }) => (
+            <RadioRow
+              key={direction}
+              title={title}
+              description={`Your ${chosen.max} becomes a ${highest}`}
+              selected={mapping.direction === direction}
+              onPress={() => answer({ direction, scores })}
+            />
+          ))}
+        </ListSection>
+      </View>
+      {survey.scales.length > 1 && (
+        <ChipGroup label="Your scale" role="radiogroup">
+          {survey.scales.map((scale) => (
+            <Chip
+              key={scaleName(scale)}
+              role="radio"
+              label={scaleName(scale)}
+              selected={scaleName(scale) === scaleName(chosen)}
+              onPress={() => answer({ scale, scores })}
+            />
+          ))}
+        </ChipGroup>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Hero } from '@/components/Hero';
+import { useToast } from '@/components/toast';
+import { counted } from '@/domain/format';
+import { Page } from '@/layouts/Page.layout';
+import type { FinishedImport } from '@/services/csv';
+import { useUndoImport } from '@/stores/history.store';
+import { DaysChart } from '../components/DaysChart';
+
+export function DoneStep({ finished, onUndone }: { finished: FinishedImport; onUndone(): void }) {
+  const navigation = useNavigation();
+  const toast = useToast();
+  const undo = useUndoImport();
+
+  function takeBack() {
+    undo.mutate(finished, {
+      onSuccess() {
+        toast('The import was undone.');
+        onUndone();
+      },
+    });
+  }
+
+  const footer = (
+    <>
+      <Button label="Done" disabled={undo.isPending} onPress={navigation.goBack} />
+      <Button label="Undo import" variant="tertiary" busy={undo.isPending} onPress={takeBack} />
+    </>
+  );
+  return (
+    <Page title="Import CSV" footer={footer}>
+      <View className="grow justify-center gap-4">
+        <Hero
+          icon={Check}
+          title={`${counted(finished.days.length, 'day')} imported`}
+          text="Your calendar and reports are up to date."
+        />
+        <DaysChart title="Added to your diary" days={finished.days} />
+      </View>
+    </Page>
+  );
+}
