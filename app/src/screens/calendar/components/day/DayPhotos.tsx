@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Text } from '@/components/Text';
@@ -10,8 +11,15 @@ import { SealedPhoto } from '@/features/photo/SealedPhoto';
 /** Leaves the score in view under a single photo. */
 const MOST_OF_SCREEN = 0.53;
 
+interface DayPhotosProps {
+  date: Day;
+  photos: Photo[];
+  /** Called once the first photo, or its placeholder, is drawn. */
+  onShown(): void;
+}
+
 /** One photo fills the width and two share it. Of three, the sides stack beside the front. */
-export function DayPhotos({ date, photos }: { date: Day; photos: Photo[] }) {
+export const DayPhotos = memo(function DayPhotos({ date, photos, onShown }: DayPhotosProps) {
   const [lead, ...others] = photos;
   if (!lead) return null;
   const stacked = others.length > 1;
@@ -19,7 +27,7 @@ export function DayPhotos({ date, photos }: { date: Day; photos: Photo[] }) {
   return (
     <View className="flex-row gap-1 overflow-hidden rounded-3xl">
       <View className={stacked ? 'flex-2' : 'flex-1'}>
-        <PhotoTile date={date} photo={lead} size="full" />
+        <PhotoTile date={date} photo={lead} size="full" onShown={onShown} />
       </View>
       {others.length > 0 && (
         <View className="flex-1 gap-1">
@@ -35,9 +43,16 @@ export function DayPhotos({ date, photos }: { date: Day; photos: Photo[] }) {
       )}
     </View>
   );
+});
+
+interface PhotoTileProps {
+  date: Day;
+  photo: Photo;
+  size: PhotoSize;
+  onShown?(): void;
 }
 
-function PhotoTile({ date, photo, size }: { date: Day; photo: Photo; size: PhotoSize }) {
+function PhotoTile({ date, photo, size, onShown }: PhotoTileProps) {
   const navigation = useNavigation();
   const { angle, filePath } = photo;
   const maxHeight = useSafeAreaFrame().height * MOST_OF_SCREEN;
@@ -53,6 +68,8 @@ function PhotoTile({ date, photo, size }: { date: Day; photo: Photo; size: Photo
         key={filePath}
         filePath={filePath}
         size={size}
+        onLoad={onShown}
+        onError={onShown}
         label={`${ANGLE_NAMES[angle]} photo`}
         className="pointer-events-none absolute inset-0 aspect-auto rounded-none"
       />

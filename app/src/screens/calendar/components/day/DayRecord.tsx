@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { cycleDayOf } from '@/domain/cycle';
@@ -17,12 +17,14 @@ export const DayRecord = memo(function DayRecord({
   cycles,
 }: Backdrop & { day: LoggedDay }) {
   const { date, note, photos } = day;
-  // The photos start loading before the cards far below them are built.
-  const whole = useDeferredValue(true, photos.length === 0);
+  // The cards under the score wait for the first photo, so that building them can't delay it.
+  const [shown, setShown] = useState(photos.length === 0);
+  const whole = useDeferredValue(shown) || photos.length === 0;
+  const onShown = useCallback(() => setShown(true), []);
 
   return (
     <>
-      <DayPhotos date={date} photos={photos} />
+      <DayPhotos date={date} photos={photos} onShown={onShown} />
       <DayScore day={day} />
       {whole && (
         <>
