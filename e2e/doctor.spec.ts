@@ -1,6 +1,7 @@
 import { DISCLAIMER } from '@/domain/disclaimer';
 import { daysAgo, expect, expectAccessible, test, TODAY } from './support';
 import { LONG_NAME, MANY_PRODUCTS } from './support/doctor';
+import { WEATHER_DIARY } from './support/patterns';
 import { pdfReady, sharedPdf } from './support/pdf';
 import { button, toggle } from './support/steps';
 
@@ -105,6 +106,23 @@ test('20 products still fit one screen, and all are a tap away', async ({ app, p
   await button(page, 'Close').click();
   await button(page, /^Latest/).click();
   await expect(page).toHaveURL(`/day/${daysAgo(1)}/photo/front`);
+});
+
+test('a pattern of the period is on the screen and in the PDF, in the same words', async ({
+  app,
+  page,
+}) => {
+  const entries = WEATHER_DIARY.entries.map((entry, index) => ({
+    ...entry,
+    photos: index < 3 ? ['front'] : [],
+  }));
+  await app.open('/visit-summary', { plan: 'paid', seed: { entries, products: MANY_PRODUCTS } });
+  await expectOneScreen(page);
+  await button(page, /^Pattern: Higher humidity/).click();
+  const sentence = await page.getByText(/your score averaged 1\.0 \(9 days\)/).textContent();
+  await button(page, 'Close').click();
+  await button(page, /PDF$/).click();
+  expect((await sharedPdf(app)).text).toContain(sentence);
 });
 
 test('text comes out as typed, on numbered Letter pages that none of it overruns', async ({

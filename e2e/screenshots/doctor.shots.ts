@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { ROOT } from '../../dev/browser/host/export';
 import { daysAgo, expect, test, TODAY } from '../support';
 import { MANY_PRODUCTS, QUESTIONS } from '../support/doctor';
+import { WEATHER_DIARY } from '../support/patterns';
 import { pdfReady, sharedPdf } from '../support/pdf';
 import { button, toggle } from '../support/steps';
 
@@ -58,6 +59,18 @@ test('visit summary, empty and crowded', async ({ app, page, shoot }) => {
   await app.open('/visit-summary', { seed: { entries, products: MANY_PRODUCTS } });
   await expect(page.getByTestId('visit-summary')).toBeVisible();
   await shoot('visit-summary-crowded');
+});
+
+test('visit summary with a pattern', async ({ app, page, shoot }) => {
+  const entries = WEATHER_DIARY.entries.map((entry, index) => ({
+    ...entry,
+    photos: index < 3 ? ['front'] : [],
+  }));
+  await app.open('/visit-summary', { plan: 'paid', seed: { entries, products: MANY_PRODUCTS } });
+  await expect(page.getByTestId('visit-summary')).toBeVisible();
+  await shoot('visit-summary-pattern');
+  await button(page, /^Pattern/).click();
+  await shoot('visit-patterns');
 });
 
 test('pdf screen', async ({ app, page, shoot, browser }) => {

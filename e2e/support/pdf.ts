@@ -34,7 +34,11 @@ export function readPdf(page: Page, file: Buffer, scale = 0) {
           .join('')
           .replace(/\s+/g, ' '),
         /** Where the text that reaches furthest ends, in points. */
-        rightEdge: Math.max(...runs.map(({ transform, width }) => transform[4] + width)),
+        rightEdge: Math.max(
+          ...runs
+            .filter(({ str }) => str.trim())
+            .map(({ transform, width }) => transform[4] + width),
+        ),
         images: fnArray.filter((step) => step === pdfJs.OPS.paintImageXObject).length,
         links: (await sheet.getAnnotations()).length,
         png: canvas.toDataURL(),

@@ -6,7 +6,7 @@ import { firstPage } from './first-page';
 import { markup } from './markup';
 import { paginate, unbroken } from './pages';
 import { roomOn, type Paper } from './paper';
-import { narrativeSection, noteSection, observationSection } from './prose';
+import { findingSection, narrativeSection, noteSection, observationSection } from './prose';
 import { styles } from './styles';
 import { conditionSection, cycleSection, productSection, scoreSection } from './tables';
 
@@ -16,6 +16,7 @@ export function pagesOf(contents: PdfContents, paper: Paper, format: Format): Bl
   const [first = [], overflow] = firstPage(contents, room, format);
   const inShort = observationSection(report, format);
   const details = [
+    findingSection(report),
     scoreSection(report, format),
     productSection(report, format),
     conditionSection(report),

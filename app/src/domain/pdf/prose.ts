@@ -2,6 +2,7 @@ import { sourcesText } from '../ai-summary/text';
 import { TAG_NAMES } from '../entry';
 import type { Format } from '../format';
 import { passagesOf } from '../narrative';
+import { findingText, PATTERNS_CAVEAT } from '../patterns/wording';
 import type { PeriodReport } from '../report/report';
 import { observationsOf } from '../report/wording';
 import type { SavedReport } from '../saved-report';
@@ -51,13 +52,15 @@ function paragraph(text: string, { marker = '', depth = 0, isHeading = false } =
   );
 }
 
+const bullets = (sentences: readonly string[]) =>
+  sentences.flatMap((text) => paragraph(text, { marker: '•', depth: 1 }));
+
 export function observationSection(report: PeriodReport, format: Format): Section {
-  return {
-    title: 'In short',
-    rows: observationsOf(report, format).flatMap((text) =>
-      paragraph(text, { marker: '•', depth: 1 }),
-    ),
-  };
+  return { title: 'In short', rows: bullets(observationsOf(report, format)) };
+}
+
+export function findingSection({ findings }: PeriodReport): Section {
+  return { title: 'Patterns', aside: PATTERNS_CAVEAT, rows: bullets(findings.map(findingText)) };
 }
 
 export function noteSection(report: PeriodReport, format: Format): Section {

@@ -23,7 +23,7 @@ export function styles({ width, height }: Paper) {
 @page { margin: 0 }
 * { box-sizing: border-box; margin: 0 }
 html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact }
-body { width: ${width}pt; color: ${INK.text}; background: #fff; font: ${BODY.size}pt/${BODY.line}pt 'Helvetica Neue', Roboto, sans-serif; font-variant-ligatures: no-common-ligatures }
+body { width: ${width}pt; color: ${INK.text}; background: #fff; font: ${BODY.size}pt/${BODY.line}pt 'Helvetica Neue', Roboto, Arial, sans-serif; text-rendering: geometricPrecision; font-variant-ligatures: no-common-ligatures }
 svg, img { display: block; flex: none }
 svg { overflow: visible }
 .sheet { position: relative; min-height: ${height - BOTTOM_MARGIN}pt; padding: ${TOP_MARGIN}pt ${(width - COLUMN) / 2}pt ${FOOTER - 6}pt }

@@ -54,17 +54,22 @@ export function scoreChart(
     ({ score, path }) =>
       markup`<path d="${path}" fill="${SCORE_SCALE[score].fill}" stroke-width="${score === 1 ? outline : 0}"/>`,
   );
-  const ticks = ticksOf(range, format).map(
-    ({ x, label, year }) =>
-      markup`<path d="M${x} ${base}v3" stroke="${INK.muted}" stroke-width="0.5"/><text x="${x}" y="${base + 11}" text-anchor="middle">${label}</text><text x="${x}" y="${base + 19.5}" text-anchor="middle" font-size="${TINY}" fill="${INK.muted}">${year}</text>`,
-  );
+  const ticks = ticksOf(range, format).map(({ x, label, year }) => {
+    const middle = Math.min(
+      x,
+      COLUMN - Math.max(widthOf(label, SMALL.size), widthOf(year, TINY)) / 2,
+    );
+    return markup`<path d="M${x} ${base}v3" stroke="${INK.muted}" stroke-width="0.5"/>
+<text x="${middle}" y="${base + 11}" text-anchor="middle">${label}</text>
+<text x="${middle}" y="${base + 19.5}" text-anchor="middle" font-size="${TINY}" fill="${INK.muted}">${year}</text>`;
+  });
   const stems = marks.map(
     (day) =>
-      markup`<path d="M${NAMES + spanOnAxis(range, { from: day, to: day }).start * AXIS} 0V${base}" stroke="${INK.accent}" stroke-width="0.7" stroke-dasharray="2 2"/>`,
+      markup`<path d="M${NAMES + spanOnAxis(range, { from: day, to: day }).start * AXIS} 0V${base}" stroke="${INK.text}" stroke-width="0.7" stroke-dasharray="2 2"/>`,
   );
   return drawing(
     base + 24,
-    markup`${levels}${stems}<g transform="translate(${NAMES} ${top})" stroke="${INK.muted}">${bars}</g><path d="M${NAMES} ${base}H${COLUMN}" stroke="${INK.muted}" stroke-width="0.6"/>${ticks}`,
+    markup`${levels}<g transform="translate(${NAMES} ${top})" stroke="${INK.muted}">${bars}</g>${stems}<path d="M${NAMES} ${base}H${COLUMN}" stroke="${INK.muted}" stroke-width="0.6"/>${ticks}`,
   );
 }
 

@@ -11,6 +11,7 @@ import { headlineFigures } from '@/domain/report/visit';
 import { CHART_CAPTION } from '@/features/report/ReportChart';
 import { useFormat } from '@/stores/context';
 import { CoursesSheet } from '../Courses.sheet';
+import { FindingsRow } from './FindingsRow';
 import { LANE_HEIGHT, LaneRow } from './LaneRow';
 import { TagCounts } from './TagCounts';
 
@@ -21,10 +22,11 @@ const LOWEST_CHART = 85;
 export function TimelineCard({ report }: { report: PeriodReport }) {
   const format = useFormat();
   const [listing, setListing] = useState(false);
-  const { range, days } = report;
+  const { range, days, findings } = report;
   const lanes = lanesOf(report.courses);
-  const { shown, more } = fitLanes(lanes, LANE_ROWS);
-  const unusedRows = Math.max(0, Math.min(3, LANE_ROWS - lanes.length));
+  const rows = findings.length > 0 ? LANE_ROWS - 2 : LANE_ROWS;
+  const { shown, more } = fitLanes(lanes, rows);
+  const unusedRows = Math.max(0, Math.min(3, rows - lanes.length));
 
   return (
     <Card className="gap-2 pt-2.5 pb-3">
@@ -57,6 +59,7 @@ export function TimelineCard({ report }: { report: PeriodReport }) {
         {CHART_CAPTION}
       </Text>
       <TagCounts tags={report.tags} />
+      <FindingsRow findings={findings} />
       {listing && <CoursesSheet report={report} lanes={lanes} onClose={() => setListing(false)} />}
     </Card>
   );
