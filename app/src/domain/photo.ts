@@ -8,6 +8,8 @@ export type Angle = (typeof ANGLES)[number];
 
 export const ANGLE_NAMES: Record<Angle, string> = { front: 'Front', left: 'Left', right: 'Right' };
 
+export const ANGLE_OPTIONS = ANGLES.map((angle) => ({ value: angle, label: ANGLE_NAMES[angle] }));
+
 /** A sealed photo before it belongs to an entry. */
 export const shotSchema = z.object({
   id: z.uuid(),

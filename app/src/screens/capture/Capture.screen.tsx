@@ -9,15 +9,13 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Segmented } from '@/components/Segmented';
 import type { Day } from '@/domain/day';
-import { ANGLE_NAMES, ANGLES, type Angle } from '@/domain/photo';
+import { ANGLE_OPTIONS, ANGLES, type Angle } from '@/domain/photo';
 import { CameraAccess } from '@/features/camera/CameraAccess';
 import { Page } from '@/layouts/Page.layout';
 import { usePaidOpen } from '@/stores/access';
 import { useFormat } from '@/stores/context';
 import { useDayForm } from '@/stores/draft.store';
 import { Camera } from './components/Camera';
-
-const ANGLE_OPTIONS = ANGLES.map((angle) => ({ value: angle, label: ANGLE_NAMES[angle] }));
 
 export function CaptureScreen({ route }: StaticScreenProps<{ date: Day; angle: Angle }>) {
   const { date, angle } = route.params;
