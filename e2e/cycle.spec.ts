@@ -46,7 +46,9 @@ test('acceptance 6: the phase reads “estimated” and matches the formula', as
 
 test('impossible dates are refused, and a period is ended and deleted', async ({ app, page }) => {
   await app.open('/cycle', { seed: started(3) });
-  await button(page, 'Log period').click();
+  await button(page, 'Log an earlier period').click();
+  await expect(dateField(page, 'Start date')).toHaveValue(daysAgo(31));
+  await dateField(page, 'Start date').fill(TODAY);
   const reason = page.getByRole('dialog').getByRole('alert');
   await expect(reason).toContainText('overlaps the period that started on 18 Jan 2027');
   await dateField(page, 'Start date').fill(daysAgo(30));

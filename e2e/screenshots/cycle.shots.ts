@@ -38,7 +38,8 @@ test('cycle with a long gap', async ({ app, page, shoot }) => {
     plan: 'paid',
   });
   await shoot('cycle-gap');
-  await button(page, 'Log period').click();
+  await button(page, 'Log an earlier period').click();
+  await page.getByRole('textbox', { name: 'Start date' }).fill(daysAgo(29));
   await shoot('cycle-overlap');
   await app.open('/cycle-analysis');
   await shoot('cycle-analysis-gap');

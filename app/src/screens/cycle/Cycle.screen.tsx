@@ -4,7 +4,8 @@ import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
-import type { Day } from '@/domain/day';
+import { cycleDayOf, type Cycle } from '@/domain/cycle';
+import { addDays, type Day } from '@/domain/day';
 import type { PeriodFields } from '@/domain/period';
 import { useToday } from '@/stores/clock';
 import { useCycles } from '@/stores/cycle.store';
@@ -14,12 +15,21 @@ import { CyclePage } from './components/CyclePage';
 import { PeriodList } from './components/PeriodList';
 import { PeriodSheet } from './Period.sheet';
 
+/** No period can start during one, so then the offer is the one before the first. */
+function offerFor(cycles: readonly Cycle[], today: Day) {
+  const place = cycleDayOf(cycles, today);
+  return cycles[0] && place?.phase === 'menstrual'
+    ? { label: 'Log an earlier period', start: addDays(cycles[0].start, -place.cycle.length) }
+    : { label: 'Log period', start: today };
+}
+
 export function CycleScreen() {
   const today = useToday();
   const query = useCycles();
   const [editing, setEditing] = useState<PeriodFields | null>(null);
   const add = (startDate: Day) => setEditing({ id: null, startDate, endDate: null });
-  const logPeriod = { label: 'Log period', icon: Plus, onPress: () => add(today) };
+  const { label, start } = offerFor(query.data?.cycles ?? [], today);
+  const logPeriod = { label, icon: Plus, onPress: () => add(start) };
 
   return (
     <CyclePage title="Cycle" footer={!!query.data?.periods.length && <Button {...logPeriod} />}>

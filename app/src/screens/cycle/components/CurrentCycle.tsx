@@ -38,7 +38,7 @@ export function CurrentCycle({ periods, cycles, onAdd }: CurrentCycleProps) {
               Day
             </Text>
             <Text allowFontScaling={false} className="font-bold text-[52px] leading-[58px]">
-              {place.phase ? place.number : '—'}
+              {place.number}
             </Text>
           </CycleDial>
           <Heading variant="section" className="mt-2 text-center">
