@@ -42,7 +42,7 @@ module.exports = {
     {
       displayName: 'unit',
       testEnvironment: 'node',
-      roots: ['app', 'contract', 'dev', 'server'],
+      roots: ['app', 'bench', 'contract', 'dev', 'server'],
       moduleNameMapper: APP_ALIAS,
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '\\.phone\\.test\\.'],

@@ -19,7 +19,7 @@ test('a finding shows on Progress and in full, free and offline', async ({ app, 
   await expectAccessible(page);
 
   await button(page, 'How patterns are found').click();
-  await expect(page.getByText('Flares last for days')).toBeVisible();
+  await expect(page.getByRole('dialog')).toContainText('Flares last for days');
   expect(await app.requests()).toEqual([]);
 });
 

@@ -5,7 +5,7 @@ import type { Exposure } from './factors';
  * so an unknown day is estimated from the known ones on either side, as in a two-state Markov chain.
  */
 export function chancesOf({ present }: Exposure): number[] {
-  const known = present.flatMap((state, at) => (state === undefined ? [] : at));
+  const known = present.map((_, at) => at).filter((at) => present[at] !== undefined);
   const share = known.filter((at) => present[at]).length / known.length;
   const chances = present.map((state) => (state === undefined ? 0 : Number(state) - share));
 

@@ -18,7 +18,7 @@ const groupOf = (scores: readonly Score[]) => ({ ...tally(scores), scores });
 
 export function compare(days: readonly PlacedDay[], { present }: Exposure, lag: Lag): Comparison {
   const where = (state: boolean) =>
-    groupOf(days.filter(({ at }) => present[at - lag] === state).map(({ score }) => score));
+    groupOf(days.filter(({ at }) => present[at - lag] === state).map(({ entry }) => entry.score));
   return { lag, exposed: where(true), others: where(false) };
 }
 

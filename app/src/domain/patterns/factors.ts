@@ -24,7 +24,10 @@ export function isTag(factor: Factor): factor is Tag {
 }
 
 /** A logged day, `at` days after the first one. */
-export type PlacedDay = PatternDay & { at: number };
+export interface PlacedDay {
+  at: number;
+  entry: PatternDay;
+}
 
 export interface Exposure {
   factor: Factor;
@@ -35,17 +38,21 @@ export interface Exposure {
 }
 
 export function exposureOf(factor: Factor, days: readonly PlacedDay[]): Exposure {
-  const present: Exposure['present'] = Array.from({ length: (days.at(-1)?.at ?? -1) + 1 });
+  const present: Exposure['present'] = new Array((days.at(-1)?.at ?? -1) + 1).fill(undefined);
   if (isTag(factor)) {
-    for (const { at, tags } of days) present[at] = tags.includes(factor);
+    for (const { at, entry } of days) present[at] = entry.tags.includes(factor);
     return { factor, median: null, present };
   }
 
   const { field, side } = READINGS[factor];
-  const readings = days.flatMap((day) => day[field] ?? []).sort((a, b) => side * (a - b));
+  const readings = days
+    .map(({ entry }) => entry[field])
+    .filter((reading) => reading !== null)
+    .sort((a, b) => side * (a - b));
   // Of two middle readings, the one that doesn't count: the line drawn is then a real reading.
   const median = readings[Math.floor((readings.length - 1) / 2)] ?? null;
-  for (const { at, [field]: reading } of days) {
+  for (const { at, entry } of days) {
+    const reading = entry[field];
     if (reading !== null && median !== null) present[at] = side * (reading - median) > 0;
   }
   return { factor, median, present };

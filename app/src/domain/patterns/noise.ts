@@ -17,7 +17,7 @@ export function filterOf(times: readonly number[], { carry, scatter }: Noise) {
   let logVolume = 0;
   let previous = -Infinity;
   const steps = times.map((at) => {
-    const fade = carry ** (at - previous);
+    const fade = at - previous === 1 ? carry : carry ** (at - previous);
     const ahead = fade * fade * doubt + (1 - fade * fade) * (1 - scatter);
     const variance = ahead + scatter;
     const gain = ahead / variance;

@@ -41,7 +41,7 @@ export function latestYearOf(entries: readonly PatternDay[]): PlacedDay[] {
   const tooOld = addDays(last.date, -PATTERN_DAYS);
   const kept = sorted.filter(({ date }) => date > tooOld);
   const [first = last] = kept;
-  return kept.map((day) => ({ at: daysBetween(first.date, day.date), ...day }));
+  return kept.map((entry) => ({ at: daysBetween(first.date, entry.date), entry }));
 }
 
 /** `entries` hold each date once, in any order. */
@@ -69,7 +69,7 @@ export function findPatterns(entries: readonly PatternDay[]): Patterns {
   const [first, last] = [days[0], days.at(-1)];
   return {
     verdict: findings.length > 0 ? 'found' : candidates.length > 0 ? 'nothing' : 'early',
-    range: first && last ? { from: first.date, to: last.date } : null,
+    range: first && last ? { from: first.entry.date, to: last.entry.date } : null,
     logged: days.length,
     findings,
     checks: factors.map(({ exposure: { factor, median, present }, shortfall }) => ({

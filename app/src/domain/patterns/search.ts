@@ -6,7 +6,7 @@ import type { Exposure, Factor, PlacedDay } from './factors';
 import { fitScores, testColumn } from './regression';
 
 /** The chance of any false finding in a diary, divided among all that is tested in it. */
-const ERROR_BUDGET = 0.04;
+const ERROR_BUDGET = 0.045;
 
 /** A smaller difference between the plain averages is not worth a sentence. */
 const MIN_GAP = 0.2;
@@ -24,9 +24,21 @@ const STAKES: Record<Factor, { weight: number; higher: number }> = {
   sleep: { weight: 1, higher: 0.9 },
 };
 
+/** A change may pass with the factor, or build up and fade. `linger` is what is left a day later. */
+const SHAPES = [
+  { linger: 0, weight: 3 },
+  { linger: 0.6, weight: 1 },
+];
+
 interface Candidate {
   exposure: Exposure;
   comparison: Comparison;
+}
+
+function columnOf(times: readonly number[], chances: number[], lag: number, linger: number) {
+  let built = 0;
+  const daily = chances.map((chance) => (built = chance + linger * built));
+  return new Float64Array(times.map((at) => (at < lag ? 0 : (daily[at - lag] ?? 0))));
 }
 
 /**
@@ -41,33 +53,35 @@ export function standingOut<One extends Candidate>(
   if (!first || candidates.length === 0) return [];
 
   const times = days.map(({ at }) => at);
-  const scores = new Float64Array(days.map(({ score }) => score));
+  const scores = new Float64Array(days.map(({ entry }) => entry.score));
   const exposures = [...new Set(candidates.map(({ exposure }) => exposure))];
   const chances = new Map(exposures.map((exposure) => [exposure, chancesOf(exposure)]));
-  const weights = candidates.reduce((sum, { exposure }) => sum + STAKES[exposure.factor].weight, 0);
+  const trials = candidates.flatMap((candidate) =>
+    SHAPES.map(({ linger, weight }) => {
+      const { exposure, comparison } = candidate;
+      const stake = STAKES[exposure.factor];
+      const column = columnOf(times, chances.get(exposure) ?? [], comparison.lag, linger);
+      return { candidate, column, weight: weight * stake.weight, higher: stake.higher };
+    }),
+  );
+  const weights = trials.reduce((sum, { weight }) => sum + weight, 0);
 
-  function columnOf({ exposure, comparison: { lag } }: One): Column {
-    const daily = chances.get(exposure);
-    return new Float64Array(times.map((at) => daily?.[at - lag] ?? 0));
-  }
-
-  function search(open: readonly One[], known: readonly Column[]): One[] {
+  function search(open: typeof trials, known: readonly Column[]): One[] {
     if (open.length === 0) return [];
     const fit = fitScores(times, scores, known);
-    const { candidate, sign, adjustedP } = open
-      .map((candidate) => {
-        const { sign, p } = testColumn(fit, columnOf(candidate));
-        const { weight, higher } = STAKES[candidate.exposure.factor];
+    const { candidate, column, sign, adjustedP } = open
+      .map(({ candidate, column, weight, higher }) => {
+        const { sign, p } = testColumn(fit, column);
         const stake = (weight / weights) * (sign > 0 ? higher : 1 - higher);
-        return { candidate, sign, adjustedP: p / stake };
+        return { candidate, column, sign, adjustedP: p / stake };
       })
       .reduce((best, next) => (next.adjustedP < best.adjustedP ? next : best));
     if (adjustedP > ERROR_BUDGET) return [];
 
-    const rest = open.filter(({ exposure }) => exposure !== candidate.exposure);
-    const further = search(rest, [...known, columnOf(candidate)]);
+    const rest = open.filter((trial) => trial.candidate.exposure !== candidate.exposure);
+    const further = search(rest, [...known, column]);
     return sign * gapOf(candidate.comparison) >= MIN_GAP ? [candidate, ...further] : further;
   }
 
-  return search(candidates, baselineOf(first.date, times, scores));
+  return search(trials, baselineOf(first.entry.date, times, scores));
 }

@@ -42,7 +42,7 @@ export function groupText({ mean, logged }: Group): string {
 }
 
 /** "The day after you tagged stress". */
-export function occasionText(finding: Finding): string {
+function occasionText(finding: Finding): string {
   return `${['On days when', 'The day after', 'Two days after'][finding.lag]} ${eventText(finding)}`;
 }
 
@@ -51,11 +51,11 @@ export function findingText(finding: Finding): string {
   return `${occasionText(finding)}, your score averaged ${groupText(exposed)}; otherwise ${groupText(others)}.`;
 }
 
-/** "Scores 0.9 higher the day after". */
+/** "0.9 more intense the day after". */
 export function gapText(finding: Finding): string {
   const gap = gapOf(finding);
   const when = ['the same day', 'the day after', 'two days after'][finding.lag];
-  return `Scores ${meanText(Math.abs(gap))} ${gap > 0 ? 'higher' : 'lower'} ${when}`;
+  return `${meanText(Math.abs(gap))} ${gap > 0 ? 'more intense' : 'calmer'} ${when}`;
 }
 
 /** What a factor's comparison rests on, or what it still lacks. */
@@ -76,11 +76,11 @@ export function checkText(check: FactorCheck): string {
 /** Why there is no finding. */
 export function verdictText({ verdict, logged }: Patterns): string {
   if (verdict === 'nothing') {
-    return `Across ${logged} logged days, nothing that could be compared went with your scores more than chance would explain.`;
+    return `Across ${logged} logged days, no difference in your scores is clear enough to rule out chance.`;
   }
-  if (logged === 0) return `Patterns need at least ${MIN_LOGGED} logged days.`;
   if (logged < MIN_LOGGED) {
-    return `Patterns need at least ${MIN_LOGGED} logged days, so ${MIN_LOGGED - logged} more.`;
+    const wait = counted(MIN_LOGGED - logged, logged === 0 ? 'logged day' : 'more logged day');
+    return `After ${wait}, Skin Diary starts looking for what goes with your scores.`;
   }
   return 'There are enough scores, but too few tags or weather and sleep readings to compare them with.';
 }

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 import { IconWell } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import type { Finding } from '@/domain/patterns/patterns';
-import { findingText, LAG_NAMES } from '@/domain/patterns/wording';
 import { meanText, SCORES } from '@/domain/score';
+import { FindingSentence } from './FindingSentence';
 import { FACTOR_ICONS } from './icons';
 
 /** A finding's sentence, with its two averages as bars. */
@@ -12,10 +12,10 @@ export function FindingBrief({ finding }: { finding: Finding }) {
     <View className="gap-3">
       <View className="flex-row gap-3">
         <IconWell icon={FACTOR_ICONS[finding.factor]} />
-        <Text className="flex-1">{findingText(finding)}</Text>
+        <FindingSentence finding={finding} className="flex-1" />
       </View>
       <View aria-hidden className="gap-1">
-        <MeanBar name={LAG_NAMES[finding.lag]} mean={finding.exposed.mean} fill="bg-accent" />
+        <MeanBar name="Those days" mean={finding.exposed.mean} fill="bg-accent" />
         <MeanBar name="Otherwise" mean={finding.others.mean} fill="bg-separator" />
       </View>
     </View>

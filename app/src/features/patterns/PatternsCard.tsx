@@ -19,7 +19,7 @@ export function PatternsCard() {
   return (
     <Card
       title="Patterns"
-      caption="Your scores beside tags, weather and sleep"
+      caption="In your tags, weather and sleep"
       onPress={() => navigate('Patterns')}
     >
       {patterns && (

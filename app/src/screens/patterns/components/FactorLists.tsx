@@ -18,8 +18,8 @@ export function FactorLists({ patterns: { verdict, findings, checks } }: { patte
     <>
       {compared.length > 0 && (
         <ListSection
-          title={verdict === 'found' ? 'Also compared' : 'Compared'}
-          footnote="None of these stands out by itself so far. A small pattern can take months to show."
+          title="No pattern so far"
+          footnote="That doesn’t rule one out. A small pattern can take months to show."
         >
           {rows(compared)}
         </ListSection>

@@ -4,7 +4,8 @@ import { IconWell } from '@/components/Icon';
 import { ScoreSpread } from '@/components/ScoreSpread';
 import { Heading, Text } from '@/components/Text';
 import type { Finding } from '@/domain/patterns/patterns';
-import { FACTOR_NAMES, findingText, gapText, LAG_NAMES } from '@/domain/patterns/wording';
+import { FACTOR_NAMES, gapText, LAG_NAMES } from '@/domain/patterns/wording';
+import { FindingSentence } from '@/features/patterns/FindingSentence';
 import { FACTOR_ICONS } from '@/features/patterns/icons';
 import { LagChart } from './LagChart';
 
@@ -16,12 +17,12 @@ export function FindingCard({ finding }: { finding: Finding }) {
         <IconWell icon={FACTOR_ICONS[factor]} size={44} />
         <View className="flex-1">
           <Heading>{FACTOR_NAMES[factor]}</Heading>
-          <Text variant="small" className="font-medium text-accent">
+          <Text variant="small" className="text-muted">
             {gapText(finding)}
           </Text>
         </View>
       </View>
-      <Text selectable>{findingText(finding)}</Text>
+      <FindingSentence finding={finding} selectable />
       <LagChart finding={finding} />
       <View className="gap-3 border-t border-border pt-3">
         <ScoreSpread name={LAG_NAMES[lag]} scores={exposed.scores} />

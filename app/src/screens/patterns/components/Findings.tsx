@@ -12,10 +12,10 @@ export function Findings({ patterns: { findings, range, logged } }: { patterns: 
     <>
       <View className="px-2">
         <Heading variant="section">
-          {counted(findings.length, 'thing stands', 'things stand')} out
+          {counted(findings.length, 'pattern stands', 'patterns stand')} out
         </Heading>
-        <Text variant="small" className="text-muted">
-          {range && format.range(range)} · {counted(logged, 'logged day')}
+        <Text variant="caption">
+          {counted(logged, 'logged day')}, {range && format.range(range)}
         </Text>
       </View>
       {findings.map((finding) => (

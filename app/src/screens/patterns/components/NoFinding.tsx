@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
+import { IconWell } from '@/components/Icon';
 import { ProgressBar } from '@/components/ProgressBar';
-import { Text } from '@/components/Text';
+import { Heading, Text } from '@/components/Text';
 import type { Patterns } from '@/domain/patterns/patterns';
 import { MIN_LOGGED } from '@/domain/patterns/readiness';
 import { VERDICT_TITLES, verdictText } from '@/domain/patterns/wording';
@@ -25,12 +25,12 @@ export function NoFinding({ verdict, patterns }: NoFindingProps) {
 
   return (
     <Card className="gap-4">
-      <View className="-mx-4 -mt-5 -mb-8">
-        <EmptyState
-          icon={VERDICT_ICONS[verdict]}
-          title={VERDICT_TITLES[verdict]}
-          text={verdictText(patterns)}
-        />
+      <View className="items-center gap-2 pt-3">
+        <IconWell icon={VERDICT_ICONS[verdict]} size={64} round />
+        <Heading variant="section" className="mt-1 text-center">
+          {VERDICT_TITLES[verdict]}
+        </Heading>
+        <Text className="text-center text-muted">{verdictText(patterns)}</Text>
       </View>
       {range && logged >= MIN_LOGGED ? (
         <Text variant="caption" className="text-center">
