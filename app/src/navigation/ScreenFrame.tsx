@@ -1,17 +1,18 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useDeferredValue, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, type ReactNode } from 'react';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
-import { InViewContext } from '@/stores/query';
+import { catchUp, InViewContext } from '@/stores/query';
 
 /** Around every screen: pauses its reads while it is out of view, and contains its crashes. */
 export function ScreenFrame({ children }: { children: ReactNode }) {
   const navigation = useNavigation();
+  const client = useQueryClient();
   const isPushed = navigation.getState()?.type === 'stack' && navigation.canGoBack();
-  const focused = useIsFocused();
-  // The screen being left is drawn again only after the one being opened has been painted.
-  const wasFocused = useDeferredValue(focused);
+  useEffect(() => navigation.addListener('focus', () => catchUp(client)), [navigation, client]);
+
   return (
-    <InViewContext value={focused || wasFocused}>
+    <InViewContext value={navigation.isFocused}>
       <ErrorBoundary onLeave={isPushed ? () => navigation.goBack() : undefined}>
         {children}
       </ErrorBoundary>

@@ -12,8 +12,8 @@ import type { Session } from '@/services/session';
 import type { Diary, Subject } from '@/storage/diary';
 import { useSession } from './context';
 
-/** False inside a screen that is out of view, whose reads then wait until it returns. */
-export const InViewContext = createContext(true);
+/** Says whether the screen is in view. It is a function, so that a change redraws nothing. */
+export const InViewContext = createContext((): boolean => true);
 
 /** Shows the message of a failed action that has no place of its own for it. */
 const [FailureContext, useReportFailure] = requiredContext<(message: string) => void>('Failure');
@@ -66,8 +66,20 @@ export function optionsOf<Data>(
   });
 }
 
-export function useDiaryQuery<Data>(query: DiaryQuery<Data>) {
-  return useQuery({ ...optionsOf(useSession(), query), subscribed: use(InViewContext) });
+/** On a screen that is out of view, a read that has gone stale waits for `catchUp`. */
+export function useDiaryQuery<Data>({ enabled = true, ...query }: DiaryQuery<Data>) {
+  const isInView = use(InViewContext);
+  return useQuery({
+    ...optionsOf(useSession(), query),
+    enabled: ({ state }) => enabled && (state.data === undefined || isInView()),
+  });
+}
+
+export function catchUp(client: QueryClient): void {
+  void client.refetchQueries(
+    { type: 'active', predicate: ({ state }) => state.isInvalidated },
+    { cancelRefetch: false },
+  );
 }
 
 /**
