@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { SCORE_SCALE, scoreName, SCORES, type Score } from '@/domain/score';
@@ -13,7 +13,7 @@ interface ScoreTilesProps {
 }
 
 /** All five show their colour until one is chosen. With large text they become a list. */
-export const ScoreTiles = memo(function ScoreTiles({ value, onChange }: ScoreTilesProps) {
+export function ScoreTiles({ value, onChange }: ScoreTilesProps) {
   const { width } = useSafeAreaFrame();
   const [stacked, setStacked] = useState(false);
 
@@ -60,4 +60,4 @@ export const ScoreTiles = memo(function ScoreTiles({ value, onChange }: ScoreTil
       })}
     </View>
   );
-});
+}

@@ -4,6 +4,7 @@ import type { Angle } from '@/domain/photo';
 import type { Picture } from '@/ports/images';
 import { changeDraft, discardDraft, draftPhoto, readForm } from '@/services/draft';
 import { listDraftDates } from '@/storage/queries/drafts';
+import { useSession } from './context';
 import { useAction, useDiaryQuery } from './query';
 
 export function useDayForm(date: Day) {
@@ -24,12 +25,11 @@ export function useDraftDates() {
   });
 }
 
+/** Not an action: it runs on every keystroke, and an action redraws its screen twice. */
 export function useKeepDraft() {
-  return useAction(
-    (session, { date, fields }: { date: Day; fields: EntryFields }) =>
-      changeDraft(session, date, (draft) => ({ ...draft, ...fields })),
-    { inlineError: true },
-  );
+  const session = useSession();
+  return (date: Day, fields: EntryFields) =>
+    changeDraft(session, date, (draft) => ({ ...draft, ...fields }));
 }
 
 export function useDiscardDraft() {

@@ -1,15 +1,17 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useLayoutEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useConfirm } from '@/components/ask';
 import type { Day } from '@/domain/day';
-import { entryFieldsSchema, type EntryFields } from '@/domain/draft';
+import { entryFieldsSchema, isSameDraft, type Draft, type EntryFields } from '@/domain/draft';
 import type { DayForm } from '@/services/draft';
 import { useDevice } from '@/stores/context';
 import { useDiscardDraft, useKeepDraft } from '@/stores/draft.store';
 import { useSaveDay } from '@/stores/journal.store';
 
 const BLANK: EntryFields = { score: null, tags: [], productIds: [], note: '' };
+
+const fieldsOf = ({ score, tags, productIds, note }: Draft) => ({ score, tags, productIds, note });
 
 export type EntryForm = ReturnType<typeof useEntryForm>;
 
@@ -20,44 +22,54 @@ export function useEntryForm(day: DayForm | undefined, onClosed: () => void) {
   const keep = useKeepDraft();
   const save = useSaveDay();
   const discard = useDiscardDraft();
+  const [keepError, setKeepError] = useState<unknown>(null);
   const form = useForm({
     resolver: standardSchemaResolver(entryFieldsSchema),
     defaultValues: BLANK,
+    mode: 'onChange',
   });
 
-  // While the form holds changes that its draft doesn't, because a write is under way or has
-  // failed, what is read from the diary must not replace them.
-  const aheadOfDraft = useRef<Day | null>(null);
+  // While the form holds a change that its draft doesn't, because a write is under way or has
+  // failed, what is read from the diary must not replace it.
+  const aheadOfDraft = useRef<{ date: Day }>(null);
   const saving = useRef(false);
   const values = day?.values;
   useLayoutEffect(() => {
-    if (!values || aheadOfDraft.current === values.date) return;
+    if (!values || aheadOfDraft.current?.date === values.date) return;
     aheadOfDraft.current = null;
-    const { score, tags, productIds, note } = values;
-    form.reset({ score, tags, productIds, note }, { keepErrors: true });
+    if (isSameDraft(values, { ...values, ...form.getValues() })) return;
+    form.reset(fieldsOf(values));
     void form.trigger('note');
   }, [form, values]);
 
+  const keepChange = useEffectEvent((fields: EntryFields) => {
+    if (!values) return;
+    const change = { date: values.date };
+    aheadOfDraft.current = change;
+    if (save.error) save.reset();
+    keep(change.date, fields).then(() => {
+      if (aheadOfDraft.current === change) aheadOfDraft.current = null;
+      setKeepError(null);
+    }, setKeepError);
+  });
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: (event) => event.type === 'change' && keepChange(event.values),
+      }),
+    [form],
+  );
+
   function close() {
     aheadOfDraft.current = null;
-    keep.reset();
+    setKeepError(null);
     onClosed();
   }
 
   return {
     control: form.control,
-    error: save.error ?? keep.error,
-    change(fields: Partial<EntryFields>) {
-      if (!values) return;
-      const changed = { ...form.getValues(), ...fields };
-      aheadOfDraft.current = values.date;
-      form.reset(changed, { keepErrors: true });
-      void form.trigger('note');
-      keep.mutate(
-        { date: values.date, fields: changed },
-        { onSuccess: () => (aheadOfDraft.current = null) },
-      );
-    },
+    error: save.error ?? keepError,
     save() {
       if (!values || saving.current) return;
       saving.current = true;
@@ -86,7 +98,14 @@ export function useEntryForm(day: DayForm | undefined, onClosed: () => void) {
           confirm: 'Discard',
           cancel: 'Keep editing',
         }));
-      if (sure) discard.mutate(day.values.date, { onSuccess: close });
+      if (!sure) return;
+      discard.mutate(day.values.date, {
+        onSuccess() {
+          form.reset(fieldsOf(day.untouched));
+          save.reset();
+          close();
+        },
+      });
     },
   };
 }
