@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type { Seed } from '@skin-diary/stand-ins/seed';
 import { daysAgo, expect, expectAccessible, test } from './support';
 import { button } from './support/steps';
-import { pinchOpen } from './support/touch';
+import { pinchOpen, swipe } from './support/touch';
 
 const seed: Seed = {
   products: [
@@ -81,8 +81,12 @@ test('both photos zoom as one, and the divider moves over them', async ({ app, p
   await page.getByRole('radio', { name: 'Slider' }).click();
   const divider = page.getByRole('slider', { name: 'Divider' });
   await divider.hover();
+  await swipe(page.getByTestId('wipe'), 'left');
+  await expect
+    .poll(async () => Number(await divider.getAttribute('aria-valuenow')))
+    .toBeLessThan(25);
   const unpinched = (await after.boundingBox())!;
-  await pinchOpen(divider);
+  await pinchOpen(page.getByTestId('wipe'));
   await expect
     .poll(async () => (await after.boundingBox())?.width)
     .toBeGreaterThan(unpinched.width * 2);

@@ -111,7 +111,7 @@ test('a long gap is pointed out, and the analysis leaves it out', async ({ app, 
 });
 
 test('turning the cycle off hides it everywhere and keeps the periods', async ({ app, page }) => {
-  const traces = /menstrual|follicular|ovulation|luteal|period day|cycle da(y|ta)|"Cycle"/i;
+  const traces = /menstrual|follicular|ovulation|luteal|period day|cycle da(y|ta)|button "Cycle/i;
   const screen = () => page.locator('body').ariaSnapshot();
   const periodDay = page.getByTestId(`day-${daysAgo(9)}`);
   const entries = Array.from({ length: 60 }, (_, age) => ({

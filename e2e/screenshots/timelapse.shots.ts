@@ -2,6 +2,7 @@ import { daysAgo, test } from '../support';
 
 test('timelapse, full', async ({ app, page, shoot }) => {
   await app.open('/timelapse', { demo: 90, plan: 'paid' });
+  await page.getByTestId('frame-caption').waitFor();
   await page.getByRole('slider', { name: 'Timeline' }).click({ position: { x: 70, y: 20 } });
   await shoot('timelapse', { largeText: true });
 });

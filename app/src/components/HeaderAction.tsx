@@ -6,15 +6,17 @@ import { Text } from './Text';
 interface HeaderActionProps {
   icon: LucideIcon;
   label: string;
+  /** What a screen reader says for a shortened label. */
+  spoken?: string;
   onPress(): void;
 }
 
 /** A labelled button beside a page's title. It grows no more than the title does. */
-export function HeaderAction({ icon, label, onPress }: HeaderActionProps) {
+export function HeaderAction({ icon, label, spoken, onPress }: HeaderActionProps) {
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={spoken ?? label}
       onPress={() => onPress()}
       className="h-11 flex-row items-center gap-1.5 rounded-full bg-default px-3.5 active:opacity-60"
     >

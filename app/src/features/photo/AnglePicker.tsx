@@ -18,7 +18,8 @@ export function AnglePicker({ value, onChange }: { value: Angle; onChange(angle:
     <>
       <HeaderAction
         icon={ScanFace}
-        label={`${ANGLE_NAMES[value]} angle`}
+        label={ANGLE_NAMES[value]}
+        spoken={`${ANGLE_NAMES[value]} angle`}
         onPress={() => setOpen(true)}
       />
       {open && (

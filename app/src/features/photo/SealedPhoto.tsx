@@ -14,6 +14,8 @@ interface SealedPhotoProps {
   label: string;
   /** Sets the width or height; the other follows at 3:4. */
   className?: string;
+  /** Keeps every pixel. Otherwise a phone decodes only as many as the frame shows. */
+  zoomable?: boolean;
   onLoad?(): void;
   onError?(): void;
 }
@@ -24,6 +26,7 @@ export function SealedPhoto({
   size,
   label,
   className,
+  zoomable,
   onLoad,
   onError,
 }: SealedPhotoProps) {
@@ -48,6 +51,7 @@ export function SealedPhoto({
           source={{ uri }}
           accessibilityLabel=""
           cachePolicy="none"
+          allowDownscaling={!zoomable}
           onLoad={onLoad}
           onError={onError}
           style={StyleSheet.absoluteFill}

@@ -3,7 +3,9 @@ import CirclePlay from 'lucide-react-native/icons/circle-play';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { memo } from 'react';
 import { ListRow, ListSection } from '@/components/List';
+import { ChartPin } from '@/components/ScoreChart';
 import { routineChanges } from '@/domain/calendar';
+import { markLetter } from '@/domain/chart';
 import type { DayRange } from '@/domain/day';
 import type { Product } from '@/domain/product';
 import { dayText } from '@/domain/report/wording';
@@ -16,11 +18,14 @@ export const CHANGES = {
 
 interface RoutineChangesProps extends DayRange {
   products: readonly Product[];
+  /** Gives each change the letter of its mark on a chart. */
+  lettered?: boolean;
 }
 
 /** The products started or stopped in the range, also on days without an entry. */
 export const RoutineChanges = memo(function RoutineChanges({
   products,
+  lettered,
   ...range
 }: RoutineChangesProps) {
   const navigation = useNavigation();
@@ -30,7 +35,7 @@ export const RoutineChanges = memo(function RoutineChanges({
 
   return (
     <ListSection title="Routine changes">
-      {changes.map(({ date, change, product }) => {
+      {changes.map(({ date, change, product }, index) => {
         const { word, ...look } = CHANGES[change];
         return (
           <ListRow
@@ -38,6 +43,7 @@ export const RoutineChanges = memo(function RoutineChanges({
             {...look}
             title={product.name}
             description={`${word} ${dayText(date, range, format)}`}
+            trailing={lettered && <ChartPin label={markLetter(index)} />}
             onPress={() => navigation.navigate('Product', { productId: product.id })}
           />
         );

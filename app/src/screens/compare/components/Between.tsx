@@ -21,6 +21,7 @@ export function Between(props: { comparison: Comparison }) {
   const { range, days, products, before, after } = comparison;
   const { logged, mean, goodPercent } = tally(days.map(({ score }) => score));
   const basis = `of ${counted(logged, 'day')}`;
+  const marks = routineChanges(products, range).map(({ date }) => date);
   const noted = [before, after].filter(({ note }) => note !== '');
 
   return (
@@ -30,7 +31,7 @@ export function Between(props: { comparison: Comparison }) {
         title={`${counted(daysBetween(range.from, range.to), 'day')} apart`}
         caption={`${format.range(range)}, both days included`}
       >
-        <ScoreChart range={range} days={days} format={format} height={80} />
+        <ScoreChart range={range} days={days} format={format} marks={marks} height={80} />
         <Overview
           items={[
             { label: 'Logged', value: String(logged), caption: `of ${rangeLength(range)} days` },
@@ -39,8 +40,8 @@ export function Between(props: { comparison: Comparison }) {
           ]}
         />
       </Card>
-      {routineChanges(products, range).length > 0 ? (
-        <RoutineChanges products={products} {...range} />
+      {marks.length > 0 ? (
+        <RoutineChanges lettered products={products} {...range} />
       ) : (
         <Card title="Routine changes" caption="No product was started or stopped in this time." />
       )}

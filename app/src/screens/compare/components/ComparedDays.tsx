@@ -43,7 +43,16 @@ export function ComparedDays({ comparison, onChoose }: ComparedDaysProps) {
       {missing.length === 0 && (
         <View className="flex-row items-center gap-2">
           <View className="flex-1">
-            <Segmented label="View" role="radio" options={VIEWS} value={view} onChange={setView} />
+            <Segmented
+              label="View"
+              role="radio"
+              options={VIEWS}
+              value={view}
+              onChange={(next) => {
+                zoom.reset();
+                setView(next);
+              }}
+            />
           </View>
           <IconButton icon={ZoomOut} label="Zoom out" onPress={() => zoom.zoomBy(1 / ZOOM_STEP)} />
           <IconButton icon={ZoomIn} label="Zoom in" onPress={() => zoom.zoomBy(ZOOM_STEP)} />

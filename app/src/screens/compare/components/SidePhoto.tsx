@@ -23,6 +23,7 @@ export function SidePhoto({ comparison, zoom, side }: PhotosProps & { side: Side
       <SealedPhoto
         filePath={photo.filePath}
         size="full"
+        zoomable
         label={`${ANGLE_NAMES[photo.angle]} photo, ${format.day(date)}`}
         className="w-full rounded-none"
       />

@@ -9,12 +9,12 @@ export const FrameCaption = memo(function FrameCaption({ date, score }: ScoredDa
   return (
     <View
       testID="frame-caption"
-      className="absolute bottom-2.5 left-2.5 flex-row items-center rounded-2xl bg-surface p-1.5"
+      className="absolute bottom-[2.5%] flex-row items-center self-center rounded-xl bg-surface p-1"
     >
-      <ScoreBadge score={score} size={30} />
+      <ScoreBadge score={score} size={24} />
       <Text
         maxFontSizeMultiplier={1.3}
-        className="min-w-28 px-1.5 text-center font-semibold text-[15px] leading-[20px] tabular-nums"
+        className="min-w-26 px-1.5 text-center font-semibold text-[15px] leading-[20px] tabular-nums"
       >
         {useFormat().day(date)}
       </Text>

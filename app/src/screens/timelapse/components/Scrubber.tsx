@@ -71,10 +71,12 @@ const Track = memo(function Track({ photos, width, send, ...range }: TrackProps)
   const scrub = ({ x }: { x: number }) =>
     send({ type: 'scrub', to: nearestIndex(photos, dayAt(range, x / width)) });
   const drag = Gesture.Pan()
+    .enabled(width > 0)
     .runOnJS(true)
     .minDistance(0)
     .onBegin(scrub)
     .onUpdate(scrub)
+    .onEnd(scrub)
     .onFinalize(() => send({ type: 'pause' }));
 
   return (

@@ -39,6 +39,7 @@ export function PhotoViewer({ day, photo, onAngle, onClose }: PhotoViewerProps) 
             key={photo.id}
             filePath={photo.filePath}
             size="full"
+            zoomable
             label={name}
             className="w-full rounded-none"
           />
