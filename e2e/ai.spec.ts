@@ -70,7 +70,7 @@ test('a summary sends exactly what its preview shows, and Settings lists it', as
   await expect(page.getByText('1 note, cycle data and 2 photos')).toBeVisible();
   const stats = await page.getByTestId('outgoing-stats').innerText();
   const notes = await page.getByRole('checkbox', { checked: true }).innerText();
-  expect(stats).toContain('Menstrual period days: 11 Jan 2027 to 15 Jan 2027');
+  expect(stats).toContain('Menstrual period days: 11 Jan to 15 Jan');
 
   await button(page, 'Create summary').dblclick({ delay: 60 });
   await expect(page.getByRole('heading', { name: 'Latest photo, 20 Jan 2027' })).toBeVisible();

@@ -1,16 +1,10 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { Text as Span, View } from 'react-native';
-import Markdown, {
-  MarkdownIt,
-  type RenderFunction,
-  type RenderRules,
-} from 'react-native-markdown-display';
+import Markdown, { type RenderFunction, type RenderRules } from 'react-native-markdown-display';
 import { AI_DISCLAIMER } from '@/domain/disclaimer';
+import { NARRATIVE_PARSER } from '@/domain/narrative';
 import { Icon } from './Icon';
 import { Heading, Text } from './Text';
-
-// Starting from no syntax at all leaves links, images and HTML as the characters they are.
-const PARSER = MarkdownIt('zero').enable(['heading', 'list', 'emphasis', 'newline', 'escape']);
 
 const heading: RenderFunction = ({ key }, children) => (
   <Heading key={key} variant="label" className="-mb-1.5 pt-1 font-bold">
@@ -70,7 +64,7 @@ const RULES: RenderRules = {
 export function Narrative({ text }: { text: string }) {
   return (
     <View className="gap-4">
-      <Markdown markdownit={PARSER} rules={RULES}>
+      <Markdown markdownit={NARRATIVE_PARSER} rules={RULES}>
         {text}
       </Markdown>
       <View className="flex-row gap-2 border-t border-border pt-3">

@@ -55,11 +55,12 @@ export async function callApi<Reply>(
   if (!(await device.network.isOnline())) throw new CallFailure('offline');
 
   const id = newId(device.crypto);
-  const token = await diary.write(['disclosures', 'settings'], async (db) => {
+  // No screen shows the token, so the reads that follow the settings need not hear of it.
+  const token = await diary.write(['disclosures'], async (db) => {
     const settings = await readSettings(db);
     admit(settings);
     const installToken = settings.installToken ?? newId(device.crypto);
-    await putSettings(db, { installToken });
+    if (!settings.installToken) await putSettings(db, { installToken });
     await insertDisclosure(db, { id, feature, content, sentAt: new Date().toISOString() });
     return installToken;
   });

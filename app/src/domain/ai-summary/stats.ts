@@ -3,6 +3,7 @@ import { phaseLabel } from '../cycle';
 import { TAG_NAMES } from '../entry';
 import { counted, type Format } from '../format';
 import { listedText } from '../report/courses';
+import { isMedical } from '../report/lanes';
 import type { PeriodReport } from '../report/report';
 import { courseDatesText, dayText, observationsOf, SCALE_TEXT } from '../report/wording';
 import { meanText } from '../score';
@@ -38,9 +39,7 @@ function cycleLines({ cycle, range }: PeriodReport, format: Format): string[] {
 
 /** Medicines and treatments come first, so that they are the last to be left out. */
 function productLines({ courses, range }: PeriodReport, format: Format): string[] {
-  const medical = courses.filter(({ product }) =>
-    ['medication', 'treatment'].includes(product.category),
-  );
+  const medical = courses.filter(({ product }) => isMedical(product));
   return [...new Set([...medical, ...courses])].map(
     (course) =>
       `${course.product.name} (${course.product.category}): ${courseDatesText(course, range, format)}. ${listedText(course)}.`,

@@ -3,9 +3,8 @@ import Camera from 'lucide-react-native/icons/camera';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
-import { useConcealed } from '@/components/concealment';
 import { CameraAccess } from '@/features/camera/CameraAccess';
-import { useDevice } from '@/stores/context';
+import { LiveCamera } from '@/features/camera/LiveCamera';
 import { useOnline } from '@/stores/online';
 import { AiTrouble } from './AiTrouble';
 import { LabelFrame } from './LabelFrame';
@@ -14,10 +13,8 @@ import { useLabelPicture } from './useLabelPicture';
 
 /** From a photo of a label to the name and brand on it, which the caller has the person confirm. */
 export function LabelReader({ onRead }: { onRead(label: LabelReply): void }) {
-  const { Viewfinder } = useDevice().views;
   const { viewfinder, ready, picture, error, take, pick, retake } = useLabelPicture();
   const online = useOnline();
-  const concealed = useConcealed();
 
   if (picture) {
     return <LabelReview picture={picture} online={online} onRead={onRead} onRetake={retake} />;
@@ -25,7 +22,9 @@ export function LabelReader({ onRead }: { onRead(label: LabelReply): void }) {
   return (
     <View className="gap-3">
       <CameraAccess purpose="photograph a product’s label">
-        <LabelFrame>{!concealed && <Viewfinder {...viewfinder} facing="back" />}</LabelFrame>
+        <LabelFrame>
+          <LiveCamera {...viewfinder} facing="back" />
+        </LabelFrame>
       </CameraAccess>
       <AiTrouble online={online} error={error}>
         Show the name and brand. Leave out any sticker with your own details.
