@@ -60,7 +60,7 @@ test('acceptance 12: the last 90 days fit one screen, and their PDF can be share
   expect(course.width).toBeCloseTo(chart.width / 2, 0);
   const shown = squeezed(await summary.textContent());
 
-  await button(page, /PDF$/).click();
+  await button(page, 'Create PDF').click();
   const pdf = await sharedPdf(app);
   await expect(page.getByRole('img', { name: 'Page 1 of 2' })).toBeVisible();
   await expectAccessible(page);
@@ -121,7 +121,7 @@ test('a pattern of the period is on the screen and in the PDF, in the same words
   await button(page, /^Pattern: Higher humidity/).click();
   const sentence = await page.getByText(/your score averaged 1\.0 \(9 days\)/).textContent();
   await button(page, 'Close').click();
-  await button(page, /PDF$/).click();
+  await button(page, 'Create PDF').click();
   expect((await sharedPdf(app)).text).toContain(sentence);
 });
 

@@ -8,11 +8,14 @@ import { SCALE_TEXT } from '../report/wording';
 import { meanText } from '../score';
 import { block, columns, heightOf, textBlock, type Block } from './blocks';
 import type { PdfContents, PrintedPhoto } from './contents';
+import { widthOf } from './lines';
 import { markup } from './markup';
 import { paginate, unbroken, type Section } from './pages';
 import { COLUMN } from './paper';
 import { BODY, INK, SMALL } from './styles';
 import { LANE_HEIGHT, markRows, productRow, scoreChart } from './timeline';
+
+const TITLE = { size: 20, width: 310 };
 
 /** A third of the page, and a gap. */
 const PHOTO_STEP = (COLUMN + 10) / 3;
@@ -37,12 +40,15 @@ const GROWTH: [part: keyof Sizes, units: number, points: number][] = [
 ];
 
 function masthead({ range, length }: PeriodReport, format: Format): Block {
+  const period = format.range(range);
+  // Some languages write dates at twice the length of English.
+  const size = Math.min(TITLE.size, TITLE.width / widthOf(period, 1));
   const { cx, cy, r, fill } = LOGO.spot;
   const logo = markup`<svg viewBox="${LOGO.viewBox}" style="width:13pt;height:13pt;margin-right:5pt"><path d="${LOGO.page}" fill="${INK.accent}"/><path d="${LOGO.face}" fill="none" stroke="#fff" stroke-width="${LOGO.faceStroke}" stroke-linecap="round"/><circle cx="${cx}" cy="${cy}" r="${r}" fill="${fill}"/></svg>`;
   return block(
     52,
     markup`<header class="row" style="justify-content:space-between">
-<div><p class="row strong accent" style="margin-bottom:3pt">${logo}Skin Diary · a self-rated record of ${counted(length, 'day')}</p><h1>${format.range(range)}</h1></div>
+<div><p class="row strong accent" style="margin-bottom:3pt">${logo}Skin Diary · a self-rated record of ${counted(length, 'day')}</p><h1 style="font-size:${size}pt">${period}</h1></div>
 <div style="margin-top:-5pt"><small class="blank">Name</small><small class="blank">Date of birth</small></div>
 </header>`,
   );
@@ -108,7 +114,8 @@ function photoSection(photos: readonly PrintedPhoto[], height: number, format: F
   return {
     title: 'Photos',
     aside:
-      first && `${ANGLE_NAMES[first.angle]} view. Light and colour can differ from day to day.`,
+      first &&
+      `${ANGLE_NAMES[first.angle]} view, chosen from the days with a photo. Light and colour can differ.`,
     rows: first ? [columns(...cells)] : [],
   };
 }

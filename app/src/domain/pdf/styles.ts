@@ -29,7 +29,7 @@ svg { overflow: visible }
 .sheet { position: relative; min-height: ${height - BOTTOM_MARGIN}pt; padding: ${TOP_MARGIN}pt ${(width - COLUMN) / 2}pt ${FOOTER - 6}pt }
 .sheet + .sheet { page-break-before: always }
 footer { position: absolute; bottom: 0; width: ${COLUMN}pt; padding-top: 5pt; border-top: 0.75pt solid ${INK.rule}; color: ${INK.muted}; font-size: 7.5pt; line-height: 10.5pt; white-space: nowrap }
-h1 { font-size: 20pt; line-height: 26pt; white-space: nowrap }
+h1 { line-height: 26pt; white-space: nowrap }
 h2 { font-size: 11.5pt; line-height: 16pt; white-space: nowrap }
 small { color: ${INK.muted}; font-size: ${SMALL.size}pt; line-height: ${SMALL.line}pt; font-weight: 400; display: block }
 .row { display: flex }

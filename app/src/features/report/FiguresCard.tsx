@@ -1,8 +1,7 @@
 import { Card } from '@/components/Card';
 import { Overview } from '@/components/Overview';
-import { counted } from '@/domain/format';
 import type { PeriodReport } from '@/domain/report/report';
-import { meanText, percentText } from '@/domain/score';
+import { headlineFigures } from '@/domain/report/visit';
 import { useFormat } from '@/stores/context';
 import { CHART_CAPTION, ReportChart } from './ReportChart';
 
@@ -18,17 +17,14 @@ interface FiguresCardProps {
 /** The period at a glance: coverage, average, good days and the chart. */
 export function FiguresCard({ report, title, caption, chart = true }: FiguresCardProps) {
   const format = useFormat();
-  const { range, length, logged, mean, good, goodPercent } = report;
 
   return (
-    <Card title={title ?? format.range(range)} caption={caption ?? CHART_CAPTION} className="gap-4">
-      <Overview
-        items={[
-          { value: `${logged}`, label: 'Logged', caption: `of ${counted(length, 'day')}` },
-          { value: meanText(mean), label: 'Average', caption: `of ${counted(logged, 'score')}` },
-          { value: percentText(goodPercent), label: 'Good days', caption: `${good} of ${logged}` },
-        ]}
-      />
+    <Card
+      title={title ?? format.range(report.range)}
+      caption={caption ?? CHART_CAPTION}
+      className="gap-4"
+    >
+      <Overview items={headlineFigures(report)} />
       {chart && <ReportChart report={report} />}
     </Card>
   );

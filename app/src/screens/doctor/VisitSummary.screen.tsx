@@ -26,7 +26,12 @@ export function VisitSummaryScreen() {
       subtitle={`The last ${VISIT_DAYS} days`}
       actions={
         query.data?.logged !== 0 && (
-          <HeaderAction icon={FileText} label="PDF" onPress={() => navigate('Pdf', range)} />
+          <HeaderAction
+            icon={FileText}
+            label="PDF"
+            spoken="Create PDF"
+            onPress={() => navigate('Pdf', range)}
+          />
         )
       }
     >

@@ -16,7 +16,7 @@ interface LaneProps {
 export function LaneRow({ lane, range }: LaneProps) {
   const format = useFormat();
   return (
-    <View style={{ minHeight: LANE_HEIGHT }}>
+    <View className="pb-[0.1875rem]" style={{ minHeight: LANE_HEIGHT }}>
       <View className="flex-row flex-wrap gap-x-2">
         <Text
           variant="caption"

@@ -1,16 +1,13 @@
-import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Notice } from '@/components/Notice';
 import { usePalette } from '@/components/palette';
 import { explain } from '@/domain/problem';
-import { useDevice } from '@/stores/context';
+import { PdfViewer } from '@/features/report/PdfViewer';
 import type { usePdf } from '@/stores/pdf.store';
 
 /** The pages as they will be shared. */
 export function PdfStage({ query }: Pick<ReturnType<typeof usePdf>, 'query'>) {
-  const { PdfPreview } = useDevice().views;
   const { accent } = usePalette();
-  const [unshowable, setUnshowable] = useState<Uint8Array>();
   const { data: made, error, isFetching, refetch } = query;
 
   if (error && !isFetching) {
@@ -26,15 +23,10 @@ export function PdfStage({ query }: Pick<ReturnType<typeof usePdf>, 'query'>) {
     );
   }
   return (
-    <View className="flex-1 justify-center bg-surface-tertiary -mt-6 pt-6">
-      {made && made.pdf === unshowable && (
-        <View className="p-4">
-          <Notice tone="warning" text="This PDF can’t be shown here. You can still share it." />
-        </View>
-      )}
-      {made && made.pdf !== unshowable && (
+    <View className="-mt-6 flex-1 bg-surface-tertiary pt-6">
+      {made && (
         <View className={`flex-1 ${isFetching ? 'opacity-40' : ''}`}>
-          <PdfPreview pdf={made.pdf} onError={() => setUnshowable(made.pdf)} />
+          <PdfViewer pdf={made.pdf} />
         </View>
       )}
       {isFetching && (

@@ -1,12 +1,10 @@
 import Share from 'lucide-react-native/icons/share';
-import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { Loaded } from '@/components/Loaded';
-import { Notice } from '@/components/Notice';
 import type { DayRange } from '@/domain/day';
+import { PdfViewer } from '@/features/report/PdfViewer';
 import type { HeaderProps } from '@/layouts/Header';
 import { Page } from '@/layouts/Page.layout';
-import { useDevice } from '@/stores/context';
 import { useSavedPdf, useSharePdf } from '@/stores/report.store';
 
 interface SavedPdfPageProps extends HeaderProps {
@@ -15,16 +13,14 @@ interface SavedPdfPageProps extends HeaderProps {
 }
 
 export function SavedPdfPage({ range, pdfPath, ...header }: SavedPdfPageProps) {
-  const { PdfPreview } = useDevice().views;
   const query = useSavedPdf(pdfPath);
   const share = useSharePdf();
-  const [failed, setFailed] = useState(false);
   const pdf = query.data;
 
   return (
     <Page
       {...header}
-      scroll={failed}
+      scroll={false}
       footer={
         pdf && (
           <Button
@@ -36,15 +32,7 @@ export function SavedPdfPage({ range, pdfPath, ...header }: SavedPdfPageProps) {
         )
       }
     >
-      <Loaded query={query}>
-        {(bytes) =>
-          failed ? (
-            <Notice tone="warning" text="This PDF can’t be shown here. You can still share it." />
-          ) : (
-            <PdfPreview pdf={bytes} onError={() => setFailed(true)} />
-          )
-        }
-      </Loaded>
+      <Loaded query={query}>{(bytes) => <PdfViewer pdf={bytes} />}</Loaded>
     </Page>
   );
 }
