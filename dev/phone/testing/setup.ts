@@ -19,6 +19,9 @@ jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('@lodev09/react-native-true-sheet', () =>
   jest.requireActual('@lodev09/react-native-true-sheet/mock'),
 );
+jest.mock('@lodev09/react-native-true-sheet/reanimated', () =>
+  jest.requireActual('@lodev09/react-native-true-sheet/reanimated/mock'),
+);
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
