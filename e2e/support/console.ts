@@ -5,8 +5,8 @@ const NOT_OURS = [
   /`useNativeDriver` is not supported/,
   /props\.pointerEvents is deprecated/,
   /"(text)?shadow\*" style props are deprecated/i,
-  // heroui-native's Button reads a `color-mix` colour, which only a phone resolves.
-  /^\[colorKit\./,
+  // An exported development build looks for Metro.
+  /^WebSocket connection to .*\/(hot|message)' failed/,
   /Blocked aria-hidden on an element/,
 ];
 
