@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { twMerge } from 'tailwind-merge';
-import { keptInFrame, scaledAbout, UNZOOMED, type Point } from '@/domain/zoom';
+import { keptInFrame, scaledAbout, UNZOOMED, type Fit, type Point } from '@/domain/zoom';
 import type { Size } from '@/ports/images';
 
 const DOUBLE_TAP_SCALE = 2.5;
@@ -15,7 +15,7 @@ export type Zoom = ReturnType<typeof useZoom>;
  * One magnification. Frames of the same size that share it move together. Give the picture's
  * `aspect` when it doesn't fill its frame.
  */
-export function useZoom(aspect?: number) {
+export function useZoom(aspect?: number, fit?: Fit) {
   const view = useSharedValue(UNZOOMED);
   const frame = useSharedValue<Size>({ width: 0, height: 0 });
 
@@ -26,7 +26,12 @@ export function useZoom(aspect?: number) {
       const focus = touch
         ? { x: touch.x - size.width / 2, y: touch.y - size.height / 2 }
         : UNZOOMED;
-      return keptInFrame(scaledAbout(view.get(), factor, focus), size, aspect);
+      return keptInFrame(scaledAbout(view.get(), factor, focus), size, aspect, fit);
+    };
+    const moveBy = (across: number, down: number) => {
+      'worklet';
+      const { scale, x, y } = view.get();
+      view.set(keptInFrame({ scale, x: x + across, y: y + down }, frame.get(), aspect, fit));
     };
     const createGesture = () =>
       Gesture.Simultaneous(
@@ -37,12 +42,9 @@ export function useZoom(aspect?: number) {
           .averageTouches(true)
           .onTouchesMove(({ numberOfTouches }, pan) => {
             // With nothing to pan, one finger is left to scroll the page.
-            if (numberOfTouches === 1 && view.get().scale === 1) pan.fail();
+            if (numberOfTouches === 1 && view.get().scale === 1 && fit !== 'cover') pan.fail();
           })
-          .onChange(({ changeX, changeY }) => {
-            const { scale, x, y } = view.get();
-            view.set(keptInFrame({ scale, x: x + changeX, y: y + changeY }, frame.get(), aspect));
-          }),
+          .onChange(({ changeX, changeY }) => moveBy(changeX, changeY)),
         Gesture.Tap()
           .numberOfTaps(2)
           .maxDistance(24)
@@ -56,10 +58,11 @@ export function useZoom(aspect?: number) {
       view,
       frame,
       createGesture,
+      moveBy,
       zoomBy: (factor: number) => view.set(withTiming(scaled(factor), GLIDE)),
       reset: () => view.set(UNZOOMED),
     };
-  }, [view, frame, aspect]);
+  }, [view, frame, aspect, fit]);
 }
 
 interface ZoomProps {

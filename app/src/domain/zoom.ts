@@ -22,11 +22,20 @@ export function scaledAbout(view: Magnification, factor: number, focus: Point): 
   };
 }
 
-/** Stops a picture's edges at its frame's. With an `aspect` it is fitted inside; else it fills it. */
-export function keptInFrame(view: Magnification, frame: Size, aspect?: number): Magnification {
+/** Whether an unzoomed picture lies inside its frame or covers it. */
+export type Fit = 'contain' | 'cover';
+
+/** Stops a picture's edges at its frame's. Without an `aspect` it has the frame's shape. */
+export function keptInFrame(
+  view: Magnification,
+  frame: Size,
+  aspect?: number,
+  fit?: Fit,
+): Magnification {
   'worklet';
   const limited = (offset: number, side: number, pictureSide: number) => {
-    const slack = Math.max(0, (Math.min(side, pictureSide) * view.scale - side) / 2);
+    const fitted = fit === 'cover' ? Math.max(side, pictureSide) : Math.min(side, pictureSide);
+    const slack = Math.max(0, (fitted * view.scale - side) / 2);
     return Math.min(slack, Math.max(-slack, offset));
   };
   return {

@@ -45,7 +45,7 @@ export function useDraftLibraryPhoto() {
   return useAction(draftLibraryPhoto, INLINE);
 }
 
-export function useDayStates(dates: readonly Day[], enabled: boolean) {
+export function useDayStates(dates: readonly Day[], enabled = true) {
   return useDiaryQuery({
     key: ['day-states', dates],
     reads: ['entries', 'drafts'],

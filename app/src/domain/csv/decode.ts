@@ -1,7 +1,7 @@
 import { getBOMEncoding, legacyHookDecode, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { Problem } from '../problem';
 
-const SAVE_AS_CSV = 'In the app that made it, save or export it as CSV, then choose that file.';
+const SAVE_AS_CSV = 'Save it as CSV first, then choose that file.';
 
 /** How other kinds of file begin, once decoded. */
 const OTHER_FILES: [RegExp, string][] = [
@@ -21,16 +21,18 @@ const OTHER_FILES: [RegExp, string][] = [
 
 export interface DecodedFile {
   text: string;
-  /** The file wasn't Unicode, so letters outside Western Europe's will have come out wrong. */
-  isLegacyText: boolean;
+  /** From a file that isn't Unicode: a word that is wrong unless it is Western European. */
+  guessedWord: string | null;
 }
 
 function decode(bytes: Uint8Array): DecodedFile {
   try {
-    return { text: new TextDecoder('utf-8', { fatal: true }).decode(bytes), isLegacyText: false };
+    return { text: new TextDecoder('utf-8', { fatal: true }).decode(bytes), guessedWord: null };
   } catch {
     // What Excel writes: UTF-16 with a byte-order mark, or else the Windows code page.
-    return { text: legacyHookDecode(bytes, 'windows-1252'), isLegacyText: !getBOMEncoding(bytes) };
+    const text = legacyHookDecode(bytes, 'windows-1252');
+    const word = getBOMEncoding(bytes) ? null : /\w{0,12}[^\0-~][^\s,;"|]{0,12}/.exec(text);
+    return { text, guessedWord: word?.[0] ?? null };
   }
 }
 

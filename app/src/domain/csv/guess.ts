@@ -27,9 +27,11 @@ export function guessRoles(table: Table): Roles {
   });
 
   let roles: Roles = new Map();
-  for (const { index, named, share } of columns) {
+  for (const { index, key, named, share } of columns) {
     if (!named || named === 'date' || named === 'score') continue;
     if (named === 'products' && share(isTick) > 0.5) continue;
+    // "Sleep" from 1 to 5 is how well, not how long.
+    if (key === 'sleep' && share((cell) => /^([0-5]|\D+)$/.test(cell)) > 0.8) continue;
     if (ROLES[named].many || ![...roles.values()].includes(named))
       roles = withRole(roles, index, named);
   }
@@ -39,7 +41,10 @@ export function guessRoles(table: Table): Roles {
     const best = columns[merits.indexOf(Math.max(0.5, ...merits))];
     if (best) roles = withRole(roles, best.index, role);
   }
-  giveToBest('date', ({ named, share }) => share(isDate) + (named === 'date' ? 0.5 : 0));
+  giveToBest('date', ({ key, named, share }) => {
+    if (named !== 'date') return share(isDate);
+    return share(isDate) + (key === 'full date' ? 0.8 : key === 'timestamp' ? 0.5 : 0.7);
+  });
   giveToBest('score', ({ index, key, named, share }) => {
     if (roles.has(index)) return 0;
     if (named !== 'score') return share(isScoreLike);

@@ -13,7 +13,7 @@ const ENTITIES: Record<string, string> = {
 };
 
 /** Only an editor's own tags are removed, so that "itch <3 today" stays as it was typed. */
-function withoutHtml(note: string): string {
+export function withoutHtml(note: string): string {
   return note
     .replace(/<li\b[^<>]*>/gi, '• ')
     .replace(/<\/?br ?\/?>|<\/(p|div|li)>|<[uo]l>/gi, '\n')

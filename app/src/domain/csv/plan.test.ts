@@ -140,6 +140,15 @@ describe('rows that can’t be taken whole', () => {
     ]);
   });
 
+  test('take the other rows of their day with them, and say so', () => {
+    const { days, issues } = readCsv('date,itch,sleep\n2026-12-01,1,8\n2026-12-01,2,25');
+    expect(days).toEqual([]);
+    expect(issues).toMatchObject([
+      { line: 2, reason: 'It shares its day with line 3.' },
+      { line: 3 },
+    ]);
+  });
+
   test('are imported in part only on request', () => {
     expect(readCsv(file, { takesPartDays: true }).days.slice(1, 3)).toMatchObject([
       { date: '2026-12-06', sleepMinutes: null },

@@ -10,7 +10,7 @@ export const MERGE_RULE = 'Each takes its most intense score, with every tag and
 export type ImportedDay = Pick<SkinEntry, 'date' | 'score' | 'tags' | 'note'> &
   Measures & { products: string[] };
 
-/** What an import would do. Every row of the file is in a new day, a kept day or an issue's day. */
+/** What an import would do. Every row of the file is in a new day, a kept day or `issues`. */
 export interface ImportPlan {
   /** Oldest first. */
   days: ImportedDay[];
@@ -79,9 +79,15 @@ export function planImport(
     }
     const rows = byDay.get(date) ?? [];
     const { day, flaws } = merge(date, rows, mapping);
-    flaws.forEach((flaw) => plan.issues.push(flaw));
-    if (flaws.length > 0) plan.partDays++;
-    if (flaws.length > 0 && !mapping.takesPartDays) continue;
+    flaws.forEach((issue) => plan.issues.push(issue));
+    const [flaw] = flaws;
+    if (flaw) plan.partDays++;
+    if (flaw && !mapping.takesPartDays) {
+      const flawed = new Set(flaws.map(({ line }) => line));
+      const reason = `It shares its day with line ${flaw.line}.`;
+      for (const { line } of rows) if (!flawed.has(line)) plan.issues.push({ line, reason });
+      continue;
+    }
     if (rows.length > 1) plan.merged++;
     plan.days.push(day);
   }

@@ -41,7 +41,7 @@ function shapeFault({ line, cells, brokenUntil }: Row, { header }: Table): strin
   return null;
 }
 
-function dateFault({ cell, readings }: DatedRow): string {
+export function dateFault({ cell, readings }: DatedRow): string {
   if (cell === '') return 'It has no date.';
   if (hasDay(readings)) return `${quoted(cell)} has its day and month the other way round.`;
   if (isDate(`${cell} 2000`)) return `${quoted(cell)} has no year.`;

@@ -1,7 +1,7 @@
 /** What a column can be used for. `many` lets several columns share the role. */
 export const ROLES = {
   date: { name: 'Date', about: 'The day of each row', many: false },
-  score: { name: 'Score', about: 'Numbers or words, matched to 1–5 next', many: false },
+  score: { name: 'Score', about: 'Numbers or words, on any scale', many: false },
   note: { name: 'Note', about: 'Several columns are joined', many: true },
   tags: { name: 'Tags', about: 'A list of activities, or yes and no', many: true },
   products: { name: 'Products', about: 'The names of what you used', many: true },

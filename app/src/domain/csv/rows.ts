@@ -2,7 +2,10 @@ import Papa from 'papaparse';
 import { Problem } from '../problem';
 import { isDate } from './dates';
 
-export const ROW_LIMIT = 100_000;
+const ROW_LIMIT = 100_000;
+const ROW_LENGTH_LIMIT = 100_000;
+/** A spreadsheet can pad a table with a million empty rows. */
+const LINE_LIMIT = 1_100_000;
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 20_000;
@@ -21,10 +24,33 @@ function countLines(text: string): number {
   return count;
 }
 
+const tooManyRows = () =>
+  new Problem('This file has more than 100,000 rows. Split it into smaller files.');
+const tooLong = (line: number) =>
+  new Problem(`Line ${line} has more than 100,000 characters, which is too long for a row.`);
+
+function checkLines(text: string): void {
+  for (let start = 0, line = 1; start < text.length; line++) {
+    const next = text.indexOf('\n', start) + 1 || text.length;
+    if (next - start > ROW_LENGTH_LIMIT) throw tooLong(line);
+    if (line > LINE_LIMIT) throw tooManyRows();
+    start = next;
+  }
+}
+
+/** Mends what people type and the parser misreads: a space before a quoted cell, or text after it. */
+function tidied(text: string, delimiter: string): string {
+  const quotedStart = `("[^"]*(?:""[^"]*){0,1000}")([^\n${delimiter}]*)`;
+  const cell = new RegExp(`(^|[\n${delimiter}])(?=[ "]) *(?:${quotedStart})?`, 'g');
+  return text.replace(cell, (_, before: string, quote: string = '', rest: string = '') =>
+    rest.trim() === '' || quote.includes('\n') || quote.includes(delimiter)
+      ? before + quote + rest
+      : `${before}"${(quote + rest).replaceAll('"', '""')}"`,
+  );
+}
+
 function split(source: string, delimiter: string): Row[] {
-  // The parser takes a quoted cell for plain text when a space comes before it.
-  const cellStart = new RegExp(`(^|[\n${delimiter}])(?=[ "]) *("[^"]*(?:""[^"]*)*")?`, 'g');
-  const text = source.replace(cellStart, '$1$2');
+  const text = tidied(source, delimiter);
   const rows: Row[] = [];
   let line = 1;
   let start = 0;
@@ -35,10 +61,9 @@ function split(source: string, delimiter: string): Row[] {
     step({ data: cells, errors, meta }) {
       const next = line + countLines(text.slice(start, meta.cursor - 1)) + 1;
       if (errors.length > 0) rows.push({ line, cells, brokenUntil: next - 1 });
+      else if (meta.cursor - start > ROW_LENGTH_LIMIT) throw tooLong(line);
       else if (cells.some((cell) => cell.trim() !== '')) rows.push({ line, cells });
-      // A spreadsheet can pad a table with up to a million empty rows.
-      if (rows.length > ROW_LIMIT || line > 12 * ROW_LIMIT)
-        throw new Problem('This file has more than 100,000 rows. Split it into smaller files.');
+      if (rows.length > ROW_LIMIT) throw tooManyRows();
       line = next;
       start = meta.cursor;
     },
@@ -59,6 +84,7 @@ function tidiness(rows: readonly Row[]): number {
 /** The rows that hold anything, whichever separator and line ends the file uses. */
 export function readRows(source: string): Row[] {
   const text = source.replace(/\r\n?/g, '\n').replaceAll('\0', '');
+  checkLines(text);
   const [hint, named = ''] = /^"?sep=(.)"?(?=\n)/i.exec(text) ?? [];
   if (hint && SEPARATORS.includes(named)) return split(text.slice(hint.length), named);
 

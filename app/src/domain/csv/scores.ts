@@ -90,8 +90,9 @@ export function scalesFor(values: readonly ScoreValue[], columnKey: string): Sca
   const scales = [
     { min: Number(from), max: Number(to) },
     { min: Math.min(1, seen.min), max: Number(outOf) },
-    ...fitting,
-    seen,
+    // A wide scale isn't offered for numbers that would all sit at its very start.
+    ...fitting.filter(({ max }) => max <= 10 || seen.max > 10),
+    { min: Math.min(1, seen.min), max: Math.ceil(seen.max) },
     ...COMMON_SCALES.slice(0, 1),
   ].filter(({ min, max }) => min < max);
   return [...new Map(scales.map((scale) => [scaleName(scale), scale])).values()];

@@ -51,8 +51,8 @@ test.each([
 });
 
 test('only a file that isn’t Unicode is marked for a second look', () => {
-  const marks = [CLEAN, utf16(), windows1252].map((file) => readCsv(file).table.isLegacyText);
-  expect(marks).toEqual([false, false, true]);
+  const marks = [CLEAN, utf16(), windows1252].map((file) => readCsv(file).table.guessedWord);
+  expect(marks).toEqual([null, null, 'Café']);
 });
 
 test.each([
@@ -71,6 +71,8 @@ test.each([
   ['no rows', 'date,score\n'],
   ['line 1 have a stray quotation mark', 'date,"score\n2026-12-13,3\n'],
   ['100 columns', `date${',3'.repeat(100)}`],
+  ['Line 2 has more than 100,000 characters', `date,note\n1,${'"'.repeat(100_001)}`],
+  ['Line 2 has more than 100,000 characters', `date,note\n1,"${'a\n'.repeat(50_001)}"`],
   ['100,000 rows', '1,1\n'.repeat(100_001)],
 ])('the refusal says “%s”', (cause, content) => {
   expect(() => readCsv(Buffer.from(content, 'latin1'))).toThrow(cause);
@@ -81,6 +83,7 @@ test.each([
     'Day,Date,Mood,Skin,Sleep quality,Triggers\nSun,13/12/2026,4,2,3,wine',
     [null, 'date', null, 'score', null, 'tags'],
   ],
+  ['Timestamp,Date,Skin,Sleep\n2026-12-14 09:00,2026-12-13,2,4', [null, 'date', 'score', null]],
   ['Päivä;Iho;Muuta\n13.12.2026;4;kuiva', ['date', 'score', null]],
   ['2026-12-13,mild,Dry\n2026-12-14,severe,', ['date', 'score', null]],
   [
@@ -93,6 +96,11 @@ test.each([
   ],
 ])('guesses the columns of %j', (file, roles) => {
   expect(readCsv(file).roles).toEqual(roles);
+});
+
+test('quotation marks typed by hand stay in the note', () => {
+  const { days } = readCsv('date,itch,note\n2026-12-13,1,"Gentle" soap\n2026-12-14,2,A 2" patch');
+  expect(days).toMatchObject([{ note: '"Gentle" soap' }, { note: 'A 2" patch' }]);
 });
 
 test('a file without a header keeps its first row', () => {

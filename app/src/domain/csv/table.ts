@@ -1,7 +1,7 @@
 import { Problem } from '../problem';
 import { keyOf, numberIn } from './cells';
 import { isDate } from './dates';
-import { decodeFile } from './decode';
+import { decodeFile, type DecodedFile } from './decode';
 import { EXPORT_COLUMNS } from './export';
 import { roleNamed } from './roles';
 import { readRows, type Row } from './rows';
@@ -25,7 +25,7 @@ export interface Table {
   /** `null` when the file starts straight with its data. */
   header: Row | null;
   rows: Row[];
-  isLegacyText: boolean;
+  guessedWord: DecodedFile['guessedWord'];
 }
 
 export const cellOf = (row: Row, column?: Column) => (column && row.cells[column.index]) ?? '';
@@ -80,7 +80,7 @@ function sourceOf(columns: readonly Column[]): Table['source'] {
 
 /** A file as columns and rows, or a `Problem` that says why it isn't a table. */
 export function readTable(bytes: Uint8Array): Table {
-  const { text, isLegacyText } = decodeFile(bytes);
+  const { text, guessedWord } = decodeFile(bytes);
   const all = readRows(text);
   if (all.length === 0) throw new Problem('This file is empty.');
   const indexes = usedIndexes(all);
@@ -100,5 +100,5 @@ export function readTable(bytes: Uint8Array): Table {
     const name = header?.cells[index]?.trim() ?? '';
     return { index, name: name || `Column ${letterOf(index)}`, key: keyOf(name) };
   });
-  return { source: sourceOf(columns), columns, header, rows, isLegacyText };
+  return { source: sourceOf(columns), columns, header, rows, guessedWord };
 }

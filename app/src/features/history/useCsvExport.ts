@@ -17,7 +17,7 @@ export function useCsvExport() {
         icon: LockOpen,
         tone: 'warning',
         title: 'This file isn’t encrypted',
-        text: 'Anyone who gets it can read your scores, tags, notes, products, weather and sleep. Photos and cycle dates aren’t in it.',
+        text: 'Anyone who gets it can read your scores, tags, notes, products, weather and sleep. It holds no photos.',
         confirm: 'Export',
       });
       if (agreed)

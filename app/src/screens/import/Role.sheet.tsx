@@ -4,7 +4,7 @@ import { ListSection } from '@/components/List';
 import { Sheet } from '@/components/Sheet';
 import { quoted } from '@/domain/csv/cells';
 import { ROLES, type Role } from '@/domain/csv/roles';
-import { RadioRow } from './components/RadioRow';
+import { ChoiceRow } from './components/ChoiceRow';
 import { ROLE_ICONS } from './components/role-icons';
 
 const CHOICES = Object.keys(ROLES) as Role[];
@@ -22,11 +22,11 @@ export function RoleSheet({ name, value, onPick, onClose }: RoleSheetProps) {
     <Sheet tall title={title} onClose={onClose}>
       <View role="radiogroup" aria-label={title} className="gap-4">
         <ListSection nested>
-          <RadioRow icon={Ban} title="Not used" selected={!value} onPress={() => onPick(null)} />
+          <ChoiceRow icon={Ban} title="Not used" selected={!value} onPress={() => onPick(null)} />
         </ListSection>
         <ListSection nested>
           {CHOICES.map((role) => (
-            <RadioRow
+            <ChoiceRow
               key={role}
               icon={ROLE_ICONS[role]}
               title={ROLES[role].name}

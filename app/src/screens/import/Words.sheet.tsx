@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { Button } from '@/components/Button';
-import { Chip, ChipGroup } from '@/components/Chip';
 import { SearchField } from '@/components/SearchField';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { keyOf } from '@/domain/csv/cells';
-import type { Word } from '@/domain/csv/tags';
+import type { CountedWord } from '@/domain/csv/tags';
 import { TAG_NAMES, type Tag } from '@/domain/entry';
-
-const MOST_SHOWN = 40;
+import { counted } from '@/domain/format';
+import { ChoiceRow } from './components/ChoiceRow';
+import { LongList } from './components/LongList';
 
 interface WordsSheetProps {
   tag: Tag;
-  words: readonly Word[];
+  words: readonly CountedWord[];
   tags: ReadonlyMap<string, Tag | null>;
   onChange(key: string, tag: Tag | null): void;
   onClose(): void;
@@ -23,34 +23,31 @@ export function WordsSheet({ tag, words, tags, onChange, onClose }: WordsSheetPr
   const wanted = keyOf(search);
   const free = words.filter(({ key }) => (tags.get(key) ?? tag) === tag);
   const found = free.filter(({ key }) => key.includes(wanted));
-  const isLong = free.length > MOST_SHOWN;
 
   return (
     <Sheet
-      title={TAG_NAMES[tag]}
-      tall={isLong}
+      title={`Words for ${TAG_NAMES[tag]}`}
+      tall
       onClose={onClose}
       footer={<Button label="Done" onPress={onClose} />}
     >
-      {isLong && <SearchField label="Search words" value={search} onChangeText={setSearch} />}
-      <ChipGroup label="Words in your file that stand for it">
-        {found.slice(0, MOST_SHOWN).map(({ key, label }) => (
-          <Chip
+      <SearchField label="Search words" value={search} onChangeText={setSearch} />
+      <LongList nested items={found} first={30}>
+        {({ key, label, rows }) => (
+          <ChoiceRow
             key={key}
             role="checkbox"
-            label={label}
+            title={label}
+            description={counted(rows, 'row')}
             selected={tags.get(key) === tag}
             onPress={() => onChange(key, tags.get(key) ? null : tag)}
           />
-        ))}
-      </ChipGroup>
+        )}
+      </LongList>
       {found.length === 0 && (
-        <Text className="text-muted">
+        <Text className="py-8 text-center text-muted">
           {search ? 'No word matches.' : 'Every word already stands for another tag.'}
         </Text>
-      )}
-      {found.length > MOST_SHOWN && (
-        <Text variant="caption">Search to find the other {found.length - MOST_SHOWN}.</Text>
       )}
     </Sheet>
   );

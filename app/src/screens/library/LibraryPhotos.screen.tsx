@@ -1,10 +1,12 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { Day } from '@/domain/day';
 import type { Angle } from '@/domain/photo';
-import { Page } from '@/layouts/Page.layout';
+import { OnePhoto } from './components/OnePhoto';
+import { SeveralPhotos } from './components/SeveralPhotos';
 
-export function LibraryPhotosScreen(
-  _props: StaticScreenProps<{ date?: Day; angle?: Angle } | undefined>,
-) {
-  return <Page title="Add photos">{null}</Page>;
+/** Crops one photo into the draft of the day that it is given. Without a day it places several. */
+export function LibraryPhotosScreen({
+  route,
+}: StaticScreenProps<{ date: Day; angle: Angle } | undefined>) {
+  return route.params ? <OnePhoto {...route.params} /> : <SeveralPhotos />;
 }

@@ -5,6 +5,7 @@ import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { samplesOf } from '@/domain/csv/guess';
+import { withoutHtml } from '@/domain/csv/notes';
 import { ROLES, type Role } from '@/domain/csv/roles';
 import type { Column, Table } from '@/domain/csv/table';
 import { ROLE_ICONS } from './role-icons';
@@ -17,10 +18,11 @@ interface ColumnRowProps {
 }
 
 export function ColumnRow({ table, column, role, onPress }: ColumnRowProps) {
-  const samples = useMemo(
-    () => [...new Set(samplesOf(table, column))].slice(0, 5).join(' · ').slice(0, 100),
-    [table, column],
-  );
+  const samples = useMemo(() => {
+    const cells = [...new Set(samplesOf(table, column))].slice(0, 5);
+    const shown = table.source === 'daylio' ? cells.map(withoutHtml) : cells;
+    return shown.join(' · ').slice(0, 100).replace(/\s+/g, ' ');
+  }, [table, column]);
   const use = role ? ROLES[role].name : 'Not used';
   return (
     <Pressable

@@ -1,15 +1,11 @@
 import { Button } from '@/components/Button';
-import { Text } from '@/components/Text';
+import { FooterNote } from './FooterNote';
 
 /** `missing` says what the step still needs. */
 export function Continue({ missing, onPress }: { missing?: string; onPress(): void }) {
   return (
     <>
-      {missing !== undefined && (
-        <Text role="status" variant="caption" className="text-center">
-          {missing}
-        </Text>
-      )}
+      {missing !== undefined && <FooterNote text={missing} />}
       <Button label="Continue" disabled={missing !== undefined} onPress={onPress} />
     </>
   );

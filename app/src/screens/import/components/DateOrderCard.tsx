@@ -5,7 +5,7 @@ import { quoted } from '@/domain/csv/cells';
 import { DATE_ORDERS, type DateOrder } from '@/domain/csv/dates';
 import { useFormat } from '@/stores/context';
 import type { StepProps } from '../hooks/useCsvImport';
-import { RadioRow } from './RadioRow';
+import { ChoiceRow } from './ChoiceRow';
 
 const ORDER_NAMES: Record<DateOrder, string> = {
   dmy: 'Day first',
@@ -31,7 +31,7 @@ export function DateOrderCard({ flow: { survey, mapping, answer } }: StepProps) 
       <View role="radiogroup" aria-label="Order of day and month">
         <ListSection nested>
           {DATE_ORDERS.filter((order) => order !== 'ymd' || readings.ymd).map((order) => (
-            <RadioRow
+            <ChoiceRow
               key={order}
               title={ORDER_NAMES[order]}
               description={readings[order] ? format.day(readings[order]) : 'No such day'}

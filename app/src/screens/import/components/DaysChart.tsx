@@ -5,7 +5,7 @@ import { lastDays, rangeLength } from '@/domain/day';
 import type { ScoredDay } from '@/domain/score';
 import { useFormat } from '@/stores/context';
 
-const FEWEST_DAYS = 14;
+const FEWEST_DAYS = 7;
 const MOST_DAYS = 180;
 
 /** `days` are oldest first. */

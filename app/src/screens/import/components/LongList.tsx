@@ -8,6 +8,7 @@ const MORE = 50;
 interface LongListProps<Item> {
   title?: string;
   footnote?: string;
+  nested?: boolean;
   items: readonly Item[];
   /** How many show at first. */
   first: number;
@@ -29,7 +30,7 @@ export function LongList<Item>({ items, first, children, ...section }: LongListP
           className="min-h-12 items-center justify-center border-t border-border px-4 py-2 active:bg-default"
         >
           <Text variant="small" className="text-center font-semibold text-accent">
-            {left > MORE ? `Show ${MORE} of ${left} more` : `Show ${left} more`}
+            {left > MORE ? `Show ${MORE} more of ${left}` : `Show ${left} more`}
           </Text>
         </Pressable>
       )}

@@ -4,7 +4,7 @@ import { Chip, ChipGroup } from '@/components/Chip';
 import { ListSection } from '@/components/List';
 import { scaleName } from '@/domain/csv/scores';
 import type { StepProps } from '../hooks/useCsvImport';
-import { RadioRow } from './RadioRow';
+import { ChoiceRow } from './ChoiceRow';
 
 const DIRECTIONS = [
   { direction: 'intense', title: 'More intense skin', highest: 5 },
@@ -15,6 +15,9 @@ const DIRECTIONS = [
 export function ScaleCard({ flow: { survey, mapping, answer } }: StepProps) {
   const { scale: chosen } = mapping;
   if (!chosen) return null;
+  const scales = [...survey.scales].sort(
+    (one, other) => one.max - other.max || one.min - other.min,
+  );
   const words = survey.values.filter(({ number }) => number === null);
   const scores = new Map(words.map(({ key }) => [key, mapping.scores.get(key) ?? null]));
 
@@ -23,23 +26,25 @@ export function ScaleCard({ flow: { survey, mapping, answer } }: StepProps) {
       <View role="radiogroup" aria-label="A higher number means">
         <ListSection nested>
           {DIRECTIONS.map(({ direction, title, highest }) => (
-            <RadioRow
+            <ChoiceRow
               key={direction}
               title={title}
-              description={`Your ${chosen.max} becomes a ${highest}`}
+              description={`Your ${chosen.max} becomes ${highest}`}
               selected={mapping.direction === direction}
               onPress={() => answer({ direction, scores })}
             />
           ))}
         </ListSection>
       </View>
-      {survey.scales.length > 1 && (
+      {scales.length > 1 && (
         <ChipGroup label="Your scale" role="radiogroup">
-          {survey.scales.map((scale) => (
+          {scales.map((scale) => (
             <Chip
               key={scaleName(scale)}
               role="radio"
-              label={scaleName(scale)}
+              label={`${scale.min}–${scale.max}`}
+              spoken={scaleName(scale)}
+              className="grow"
               selected={scaleName(scale) === scaleName(chosen)}
               onPress={() => answer({ scale, scores })}
             />

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { ListSection } from '@/components/List';
+import { hasDay } from '@/domain/csv/dates';
+import { dateFault } from '@/domain/csv/read-row';
 import type { Column, Table } from '@/domain/csv/table';
 import { counted } from '@/domain/format';
 import { ColumnRow } from '../components/ColumnRow';
@@ -17,6 +19,9 @@ const SOURCE_NAMES: Record<Table['source'], string> = {
 
 function missingFrom({ survey, mapping }: StepProps['flow']) {
   if (survey.columnsFor('date').length === 0) return 'Choose the column that holds the date.';
+  const [first] = survey.rows;
+  if (first && !survey.rows.some(({ readings }) => hasDay(readings)))
+    return `Line ${first.row.line}: ${dateFault(first)} Choose another column, or save the file with full dates.`;
   if (survey.columnsFor('score').length === 0) return 'Choose the column that holds the score.';
   if (!mapping.order) return 'Choose how the dates are written.';
 }

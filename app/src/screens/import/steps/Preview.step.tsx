@@ -7,6 +7,7 @@ import { counted } from '@/domain/format';
 import { useToday } from '@/stores/clock';
 import { useTakenDays } from '@/stores/history.store';
 import { DaysChart } from '../components/DaysChart';
+import { FooterNote } from '../components/FooterNote';
 import { IssueList } from '../components/IssueList';
 import { LongList } from '../components/LongList';
 import { PlannedDayRow } from '../components/PlannedDayRow';
@@ -23,9 +24,16 @@ export function PreviewStep({ flow }: StepProps) {
     [survey, mapping, taken.data, today],
   );
   const days = plan?.days ?? [];
+  const issues = plan?.issues.length ?? 0;
+  const { guessedWord } = survey.table;
   const footer = (
     <>
       <ErrorNotice error={write.error} />
+      {issues > 0 && (
+        <FooterNote
+          text={`${counted(issues, 'row')} will be left out${mapping.takesPartDays ? ' or shortened' : ''}.`}
+        />
+      )}
       <Button
         label={days.length > 0 ? `Import ${counted(days.length, 'day')}` : 'Import'}
         disabled={days.length === 0}
@@ -48,8 +56,10 @@ export function PreviewStep({ flow }: StepProps) {
             {days.length === 0 && (
               <Notice tone="warning" text="This file has no new days to add." />
             )}
-            {survey.table.isLegacyText && (
-              <Notice text="This file was read as Western European text. If letters look wrong below, save it as “CSV UTF-8” and choose it again." />
+            {guessedWord !== null && (
+              <Notice
+                text={`Does “${guessedWord}” look right? If not, save the file as CSV UTF-8 and choose it again.`}
+              />
             )}
             <DaysChart title={counted(days.length, 'new day')} days={days} />
             <PlanNotes flow={flow} plan={loaded} />

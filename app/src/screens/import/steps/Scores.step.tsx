@@ -1,6 +1,7 @@
 import { Notice } from '@/components/Notice';
 import { counted } from '@/domain/format';
 import { Continue } from '../components/Continue';
+import { FooterNote } from '../components/FooterNote';
 import { LongList } from '../components/LongList';
 import { ScaleCard } from '../components/ScaleCard';
 import { StepPage } from '../components/StepPage';
@@ -17,10 +18,7 @@ export function ScoresStep({ flow }: StepProps) {
   const footer = (
     <>
       {!needsDirection && unmatched > 0 && (
-        <Notice
-          tone="warning"
-          text={`${counted(unmatched, 'row')} without a score will be left out.`}
-        />
+        <FooterNote text={`${counted(unmatched, 'row')} without a score will be left out.`} />
       )}
       <Continue
         missing={needsDirection ? 'Choose what a higher number means.' : undefined}
@@ -38,10 +36,7 @@ export function ScoresStep({ flow }: StepProps) {
     >
       <ScaleCard flow={flow} />
       {survey.values.length === 0 && (
-        <Notice
-          tone="warning"
-          text="No row has both a date and a score. Continue to see why, or go back and check the columns."
-        />
+        <Notice tone="warning" text="The score column is empty. Go back and check the columns." />
       )}
       <LongList
         title="Values in your file"
