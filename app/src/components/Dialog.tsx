@@ -48,7 +48,8 @@ export function Dialog({
   ));
   return (
     <HeroDialog isOpen onOpenChange={onDismiss} className="absolute">
-      <HeroDialog.Portal unstable_accessibilityContainerViewIsModal>
+      {/* Not marked modal: its content is moved beside it, where VoiceOver then couldn't go. */}
+      <HeroDialog.Portal>
         <HeroDialog.Overlay accessible={false} tabIndex={-1} />
         <HeroDialog.Content
           animation={FADE}
