@@ -1,7 +1,7 @@
 import { BottomSheet, type BottomSheetRef } from 'heroui-native/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useRef, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
 import { useConfirm } from './ask';
 import { concealing, useConcealed } from './concealment';
 import { IconButton } from './IconButton';
@@ -27,6 +27,15 @@ export function Sheet({ title, onClose, tall, unsaved, footer, children }: Sheet
   const confirm = useConfirm();
   const concealed = useConcealed();
 
+  // Unmounting alone leaves iOS showing a frozen picture of the sheet, with the app stuck behind it.
+  const isDismissed = useRef(false);
+  useLayoutEffect(() => {
+    const presented = sheet.current;
+    return () => {
+      if (Platform.OS === 'ios' && !isDismissed.current) presented?.dismiss().catch(() => {});
+    };
+  }, []);
+
   async function close() {
     const leave =
       !unsaved ||
@@ -48,7 +57,10 @@ export function Sheet({ title, onClose, tall, unsaved, footer, children }: Sheet
       cornerRadius={32}
       dismissible={!unsaved && !concealed}
       onDismissAttempt={concealed ? undefined : close}
-      onDidDismiss={() => onClose()}
+      onDidDismiss={() => {
+        isDismissed.current = true;
+        onClose();
+      }}
       scrollableRef={scroller}
       accessibilityOptions={{ paneTitle: concealed ? '' : title }}
       style={tall ? { flex: 1 } : { flexShrink: 1 }}

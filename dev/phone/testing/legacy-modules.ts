@@ -5,6 +5,7 @@ const settings = async () => ({ authorizationStatus: 1, android: { alarm: 1 }, i
 
 /** The native halves that libraries look up in `NativeModules`. */
 export const legacyModules = {
+  TrueSheetModule: { dismissByRef: jest.fn(async () => {}) },
   NotifeeApiModule: {
     ANDROID_API_LEVEL: 35,
     addListener() {},
