@@ -16,9 +16,9 @@ const MIN_GAP = 0.2;
  * Tags get more, since the person chose to note them. Fixed in advance, so Bonferroni's bound holds.
  */
 const STAKES: Record<Factor, { weight: number; higher: number }> = {
-  stress: { weight: 3, higher: 0.9 },
-  poor_sleep: { weight: 3, higher: 0.9 },
-  new_product: { weight: 3, higher: 0.8 },
+  stress: { weight: 4, higher: 0.95 },
+  poor_sleep: { weight: 4, higher: 0.95 },
+  new_product: { weight: 4, higher: 0.85 },
   humidity: { weight: 1, higher: 0.5 },
   uv: { weight: 1, higher: 0.5 },
   sleep: { weight: 1, higher: 0.9 },
@@ -26,7 +26,7 @@ const STAKES: Record<Factor, { weight: number; higher: number }> = {
 
 /** A change may pass with the factor, or build up and fade. `linger` is what is left a day later. */
 const SHAPES = [
-  { linger: 0, weight: 3 },
+  { linger: 0, weight: 4 },
   { linger: 0.6, weight: 1 },
 ];
 

@@ -51,11 +51,10 @@ export function findingText(finding: Finding): string {
   return `${occasionText(finding)}, your score averaged ${groupText(exposed)}; otherwise ${groupText(others)}.`;
 }
 
-/** "0.9 more intense the day after". */
+/** "Higher scores the day after". */
 export function gapText(finding: Finding): string {
-  const gap = gapOf(finding);
   const when = ['the same day', 'the day after', 'two days after'][finding.lag];
-  return `${meanText(Math.abs(gap))} ${gap > 0 ? 'more intense' : 'calmer'} ${when}`;
+  return `${gapOf(finding) > 0 ? 'Higher' : 'Lower'} scores ${when}`;
 }
 
 /** What a factor's comparison rests on, or what it still lacks. */

@@ -18,8 +18,8 @@ export function FactorLists({ patterns: { verdict, findings, checks } }: { patte
     <>
       {compared.length > 0 && (
         <ListSection
-          title="No pattern so far"
-          footnote="That doesn’t rule one out. A small pattern can take months to show."
+          title={verdict === 'found' ? 'No pattern of their own so far' : 'No pattern so far'}
+          footnote="A small pattern can take months to show."
         >
           {rows(compared)}
         </ListSection>
