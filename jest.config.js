@@ -6,7 +6,7 @@ const APP_ALIAS = { '^@/(.*)$': '<rootDir>/app/src/$1' };
 const NEED_BABEL = [
   '@?expo',
   '@?react-native',
-  '@exodus',
+  '@borewit',
   '@kingstinct',
   '@lodev09',
   '@react-navigation',
@@ -47,7 +47,7 @@ module.exports = {
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '\\.phone\\.test\\.'],
       transform: { [SCRIPTS]: ['babel-jest', { presets: ['babel-preset-expo'] }] },
-      transformIgnorePatterns: ['/node_modules/(?!uuid/|@exodus/)'],
+      transformIgnorePatterns: ['/node_modules/(?!uuid/|@borewit/)'],
     },
     phoneProject('ios'),
     phoneProject('android'),

@@ -6,8 +6,12 @@ import { BYTE_LIMIT, readTable, type Table } from '@/domain/csv/table';
 import { dayOf } from '@/domain/day';
 import { Problem } from '@/domain/problem';
 import { newId } from '@/storage/ids';
-import { insertEntries } from '@/storage/queries/entries';
-import { deleteEntriesMadeAt, listEntries, listTakenDays } from '@/storage/queries/history';
+import {
+  deleteEntriesMadeAt,
+  insertImported,
+  listEntries,
+  listTakenDays,
+} from '@/storage/queries/history';
 import { listProducts, putProduct, removeProducts } from '@/storage/queries/products';
 import type { Session } from './session';
 import type { SharedFile } from './share';
@@ -68,7 +72,7 @@ export function importDays(
       updatedAt: at,
     }));
     for (const product of matcher.added) await putProduct(db, product);
-    await insertEntries(db, entries);
+    await insertImported(db, entries);
     return { days, at };
   });
 }

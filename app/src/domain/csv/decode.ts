@@ -1,4 +1,4 @@
-import { getBOMEncoding, legacyHookDecode, TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { textDecode } from '@borewit/text-codec';
 import { Problem } from '../problem';
 
 const SAVE_AS_CSV = 'Save it as CSV first, then choose that file.';
@@ -30,20 +30,22 @@ function decode(bytes: Uint8Array): DecodedFile {
     return { text: new TextDecoder('utf-8', { fatal: true }).decode(bytes), guessedWord: null };
   } catch {
     // What Excel writes: UTF-16 with a byte-order mark, or else the Windows code page.
-    const text = legacyHookDecode(bytes, 'windows-1252');
-    const word = getBOMEncoding(bytes) ? null : /\w{0,12}[^\0-~][^\s,;"|]{0,12}/.exec(text);
-    return { text, guessedWord: word?.[0] ?? null };
+    if (bytes[0] === 0xff && bytes[1] === 0xfe)
+      return { text: textDecode(bytes, 'utf-16le'), guessedWord: null };
+    if (bytes[0] === 0xfe && bytes[1] === 0xff)
+      return decode(bytes.map((_, at) => bytes[at ^ 1] ?? 0));
+    const text = textDecode(bytes, 'windows-1252');
+    return { text, guessedWord: /\w{0,12}[^\0-~][^\s,;"|]{0,12}/.exec(text)?.[0] ?? null };
   }
 }
 
 /** The file's text, or a `Problem` that says what the file is instead. */
 export function decodeFile(bytes: Uint8Array): DecodedFile {
-  const file = decode(bytes);
-  const start = file.text.slice(0, 1000);
+  const start = decode(bytes.subarray(0, 1000)).text;
   const [, refusal] = OTHER_FILES.find(([signature]) => signature.test(start)) ?? [];
   if (refusal) throw new Problem(refusal);
   const controls = start.match(/[\x00-\x08\x0e-\x1f]/g) ?? [];
   if (controls.length > start.length / 20)
     throw new Problem(`This file doesn’t hold readable text. ${SAVE_AS_CSV}`);
-  return file;
+  return decode(bytes);
 }

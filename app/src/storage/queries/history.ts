@@ -1,6 +1,7 @@
-import { and, asc, eq } from 'drizzle-orm';
+import { and, asc, eq, sql } from 'drizzle-orm';
 import type { Day } from '@/domain/day';
 import type { SkinEntry } from '@/domain/entry';
+import { folded } from '@/domain/text';
 import type { Db } from '../database';
 import { entries } from '../schema';
 import { listDraftDates } from './drafts';
@@ -15,6 +16,20 @@ export function listEntries(db: Db): Promise<SkinEntry[]> {
 export async function listTakenDays(db: Db): Promise<Set<Day>> {
   const logged = await db.select({ date: entries.date }).from(entries);
   return new Set([...logged.map(({ date }) => date), ...(await listDraftDates(db))]);
+}
+
+const IMPORTED_COLUMNS = [...Object.keys(entryColumns), entries.foldedNote.name];
+const ROWS_PER_STATEMENT = 1000;
+
+/** The rows travel as one JSON value, since binding each cell takes most of an import's time. */
+export async function insertImported(db: Db, rows: readonly SkinEntry[]): Promise<void> {
+  const names = sql.raw(IMPORTED_COLUMNS.join(', '));
+  const cells = sql.raw(IMPORTED_COLUMNS.map((name) => `value ->> '${name}'`).join(', '));
+  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+    const batch = rows.slice(start, start + ROWS_PER_STATEMENT);
+    const json = JSON.stringify(batch.map((row) => ({ ...row, foldedNote: folded(row.note) })));
+    await db.run(sql`INSERT INTO ${entries} (${names}) SELECT ${cells} FROM json_each(${json})`);
+  }
 }
 
 /** Deletes the entries that were made at that instant and haven't been saved since. */
