@@ -8,14 +8,14 @@ import { useScheduleSync } from '@/features/reminders/useScheduleSync';
 import { useEntitlementSync } from '@/features/subscription/useEntitlementSync';
 import { SessionContext } from '@/stores/context';
 import { createQueryClient, FailureContext } from '@/stores/query';
-import { createSettingsStore, SettingsContext } from '@/stores/settings.store';
+import { SettingsContext, settingsStoreOf } from '@/stores/settings.store';
 import type { OpenDiary } from '@/stores/vault.store';
 
 /** Holds all state that comes from one diary, so that none of it outlives that diary. */
 export function DiaryProvider({ opened, children }: { opened: OpenDiary; children: ReactNode }) {
   const { session } = opened;
   const [client] = useState(() => createQueryClient(session.diary));
-  const [settings] = useState(() => createSettingsStore(session.diary, opened.settings));
+  const settings = settingsStoreOf(session.diary, opened.settings);
   const toast = useToast();
   const reportFailure = useCallback((message: string) => toast(message, 'failed'), [toast]);
 

@@ -6,9 +6,18 @@ import type { Diary } from '@/storage/diary';
 import { readSettings } from '@/storage/queries/settings';
 import { useAction } from './query';
 
-/** Mirrors the stored settings, so that screens read them without waiting. */
-export function createSettingsStore(diary: Diary, initial: Settings) {
+const stores = new WeakMap<Diary, StoreApi<Settings>>();
+
+/**
+ * Mirrors the stored settings, so that screens read them without waiting. It lasts as long as its
+ * diary: Android can rebuild the screens hours after `initial` was read.
+ */
+export function settingsStoreOf(diary: Diary, initial: Settings): StoreApi<Settings> {
+  const existing = stores.get(diary);
+  if (existing) return existing;
+
   const store = createStore(() => initial);
+  stores.set(diary, store);
   diary.onChange(async (changed) => {
     if (changed.includes('settings')) store.setState(await diary.read(readSettings));
   });

@@ -11,13 +11,20 @@ jest.setTimeout(240_000);
 
 export const storagePorts = { crypto, files, keychain, sql };
 
-/** Runs the production entry and shows what it registers. Once per test file. */
+/**
+ * Runs the production entry and shows what it registers. Once per test file. Returns a function
+ * that shows it in a new window, with the same JavaScript still running.
+ */
 export function launch() {
   const register = jest.spyOn(AppRegistry, 'registerComponent');
   jest.requireActual('../../../app/index');
   const [, getRoot] = register.mock.calls.find(([name]) => name === 'main');
   const Root = getRoot();
   render(<Root />);
+  return () => {
+    screen.unmount();
+    render(<Root />);
+  };
 }
 
 export const find = (role, name) => screen.findByRole(role, { name }, { timeout: 10_000 });
