@@ -12,7 +12,10 @@ export function useCapture() {
   const [picture, setPicture] = useState<Picture | null>(null);
   const [error, setError] = useState<Problem | null>(null);
 
-  useEffect(() => () => void (picture && images.discard(picture)), [images, picture]);
+  const inUse = useRef<Promise<unknown>>(Promise.resolve());
+  useEffect(() => {
+    if (picture) return () => void inUse.current.then(() => images.discard(picture));
+  }, [images, picture]);
 
   return {
     /** Spread these on the `LiveCamera`, and unmount it while there is a picture. */
@@ -42,6 +45,10 @@ export function useCapture() {
         setReady(true);
         setError(new Problem('The photo couldn’t be taken. Please try again.'));
       }
+    },
+    /** Keeps the picture's file until `work` has ended, even if the screen is left first. */
+    holdFor(work: Promise<unknown>) {
+      inUse.current = Promise.allSettled([inUse.current, work]);
     },
     retake() {
       setReady(false);

@@ -26,18 +26,19 @@ interface CameraProps {
 export function Camera({ date, angle, next, onKept }: CameraProps) {
   const facing = useSettings((settings) => settings.cameraFacing);
   const updateSettings = useUpdateSettings();
-  const { viewfinder, ready, picture, error, take, retake } = useCapture();
+  const { viewfinder, ready, picture, error, take, holdFor, retake } = useCapture();
   const timer = useSelfTimer(take);
   const draft = useDraftPhoto(date, angle);
 
   function keep(then?: Angle) {
     if (!picture) return;
-    draft.mutate(picture, {
+    const sealing = draft.mutateAsync(picture, {
       onSuccess() {
         if (then) retake();
         onKept(then);
       },
     });
+    holdFor(sealing);
   }
 
   return (
