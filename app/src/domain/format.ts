@@ -16,6 +16,9 @@ const DAY_STYLES = {
   weekdayShort: { weekday: 'short' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+/** The diary counts in these months, whichever calendar the locale prefers. */
+const calendar = 'gregory';
+
 export type DayStyle = keyof typeof DAY_STYLES;
 export type Format = ReturnType<typeof createFormat>;
 
@@ -25,7 +28,7 @@ export function createFormat(locale: string) {
   // Days and times of day carry no zone, so they are read and written as UTC.
   const zoneless = (name: string, options: Intl.DateTimeFormatOptions, iso: string) => {
     const formatter =
-      cache.get(name) ?? new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+      cache.get(name) ?? new Intl.DateTimeFormat(locale, { ...options, calendar, timeZone: 'UTC' });
     cache.set(name, formatter);
     return formatter.format(new Date(iso));
   };
@@ -41,7 +44,7 @@ export function createFormat(locale: string) {
     /** `time` is "HH:mm". */
     time: (time: string) => zoneless('time', { timeStyle: 'short' }, `2000-01-01T${time}:00Z`),
     instant: (iso: string) =>
-      new Date(iso).toLocaleString(locale, { dateStyle: 'medium', timeStyle: 'short' }),
+      new Date(iso).toLocaleString(locale, { calendar, dateStyle: 'medium', timeStyle: 'short' }),
   };
 }
 
