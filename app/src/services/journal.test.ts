@@ -34,6 +34,12 @@ describe('saving a day', () => {
     expect(all).toMatchObject([{ date: TODAY, ...FIELDS }]);
   });
 
+  test('a pasted NUL doesn’t cut a note short', async () => {
+    const session = await openTestSession();
+    await saveDay(session, TODAY, { ...FIELDS, note: 'Sore\0 after swimming' }, NOW);
+    expect((await day(session)).note).toBe('Sore\ufffd after swimming');
+  });
+
   test('an edit keeps the entry’s identity, weather and sleep', async () => {
     const entry = { date: '2027-01-02', score: 1, humidityPct: 61, uvIndex: 0, sleepMinutes: 425 };
     const session = await openTestSession({ seed: { entries: [entry] } });

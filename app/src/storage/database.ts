@@ -1,5 +1,5 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
-import type { SqlConnection } from '@/ports/sql';
+import type { SqlConnection, SqlValue } from '@/ports/sql';
 import { createQueue } from './queue';
 import { transaction } from './transaction';
 
@@ -13,6 +13,10 @@ export interface Database {
   close(): Promise<void>;
 }
 
+/** SQLite's bindings end a text at its first NUL, and would drop the rest without a word. */
+const storable = (value: SqlValue) =>
+  typeof value === 'string' ? value.replaceAll('\0', '\ufffd') : value;
+
 /**
  * Lends the connection for as long as `work` runs. When one branch of a `Promise.all` fails, the
  * others would otherwise go on writing after the rollback.
@@ -21,7 +25,7 @@ async function lend<T>(connection: SqlConnection, work: Work<T>): Promise<T> {
   let hasEnded = false;
   const db = drizzle(async (statement, params, method) => {
     if (hasEnded) throw new Error('This statement came after its work had ended');
-    const rows = await connection.run(statement, params);
+    const rows = await connection.run(statement, params.map(storable));
     return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
   });
   try {
