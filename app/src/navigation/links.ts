@@ -1,9 +1,12 @@
+import { pageOf, YEAR_LIMITS } from '@/domain/calendar';
 import { dayOf, daySchema, type Day } from '@/domain/day';
 import { shotSchema, type Angle } from '@/domain/photo';
 
-/** A link can hold anything. What isn't a day opens today. */
+/** A link can hold anything. What isn't a day in the calendar opens today. */
 export function parseDay(text: string): Day {
-  return daySchema.safeParse(text).data ?? dayOf(new Date());
+  const day = daySchema.safeParse(text).data;
+  const year = day ? pageOf(day).year : 0;
+  return year >= YEAR_LIMITS.first && year <= YEAR_LIMITS.last ? text : dayOf(new Date());
 }
 
 export function parseAngle(text: string): Angle {
