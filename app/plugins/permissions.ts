@@ -8,7 +8,7 @@ export const USAGE = {
   // App Store Connect asks for this from any app whose HealthKit library is able to write.
   healthUpdate: 'Skin Diary never writes to Apple Health.',
   location:
-    'Skin Diary sends your position, rounded to about 10 km, to its server to look up the day’s ' +
+    'Skin Diary sends your position, rounded to about 11 km, to its server to look up the day’s ' +
     'humidity and UV.',
   photos: 'Skin Diary adds the photos that you pick to your diary. It sees no others.',
 };
