@@ -93,7 +93,7 @@ test('both photos zoom as one, and the divider moves over them', async ({ app, p
 
   await divider.hover();
   await page.mouse.down();
-  await page.mouse.move(0, 400, { steps: 12 });
+  await page.mouse.move(0, (await divider.boundingBox())!.y + 32, { steps: 30 });
   await page.mouse.up();
   await expect(divider).toHaveAttribute('aria-valuenow', '0');
   await divider.press('ArrowRight');

@@ -43,7 +43,7 @@ test('it scrubs, steps, and pauses when the app is left', async ({ app, page }) 
   await page.mouse.down();
   await page.mouse.move(x + width / 2, y + 20, { steps: 6 });
   await expect(inView(page)).toHaveAccessibleName('Front photo, 21 Dec 2026');
-  await page.mouse.move(0, y + 20, { steps: 3 });
+  await page.mouse.move(0, y + 20, { steps: 20 });
   await page.mouse.up();
   await button(page, 'Next photo').click();
   await timeline(page).press('ArrowRight');

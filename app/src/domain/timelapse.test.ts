@@ -50,6 +50,14 @@ test('scrubbing reads one thumbnail at a time, then the full photo where it stop
   expect(held(state)).toEqual(['40 full', '41 full', '42 full', '43 full']);
 });
 
+test('a photo that is dropped and asked for again gets a new view', () => {
+  const start = loaded(startPlayback(9));
+  const tapped = after(start, scrub(0), PAUSE);
+  expect(tapped.frames[0]).toBe(start.frames[0]);
+  expect(tapped.frames[1]).toMatchObject({ index: 1, ready: false });
+  expect(tapped.frames[1]?.key).not.toBe(start.frames[1]?.key);
+});
+
 test('whatever happens, at most five photos are held and a loaded one is in view', () => {
   const index = fc.nat(11);
   const event = fc.oneof(

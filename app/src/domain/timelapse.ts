@@ -10,10 +10,14 @@ export interface Frame {
   index: number;
   size: PhotoSize;
   ready: boolean;
+  /** New each time the photo is asked for, so that its view loads it and reports it again. */
+  key: string;
 }
 
 export interface Playback {
   count: number;
+  /** How many events there have been. */
+  turn: number;
   mode: 'paused' | 'playing' | 'scrubbing';
   /** The photo that is wanted. */
   position: number;
@@ -31,12 +35,13 @@ export type PlaybackEvent =
   | { type: 'ready'; index: number; size: PhotoSize };
 
 /** The frame to show next, then those to have ready. */
-function wanted({ count, mode, position, frames }: Playback): Frame[] {
+function wanted({ count, turn, mode, position, frames }: Playback): Frame[] {
   const frame = (index: number, size: PhotoSize) =>
     frames.find((held) => held.index === index && held.size === size) ?? {
       index,
       size,
       ready: false,
+      key: `${turn} ${index}`,
     };
   if (mode === 'scrubbing') {
     // One thumbnail is read at a time, so that a quick finger leaves no queue behind it.
@@ -59,7 +64,7 @@ function settled(state: Playback): Playback {
 }
 
 export function startPlayback(count: number): Playback {
-  return settled({ count, mode: 'paused', position: 0, shown: null, frames: [] });
+  return settled({ count, turn: 0, mode: 'paused', position: 0, shown: null, frames: [] });
 }
 
 function changeOf(state: Playback, event: PlaybackEvent): Partial<Playback> {
@@ -78,18 +83,19 @@ function changeOf(state: Playback, event: PlaybackEvent): Partial<Playback> {
     case 'scrub':
       return { mode: 'scrubbing', position: event.to };
     case 'ready': {
-      const arrived = { index: event.index, size: event.size, ready: true };
-      const frames = state.frames.map((frame) =>
-        !frame.ready && frame.index === event.index && frame.size === event.size ? arrived : frame,
+      const awaited = state.frames.find(
+        ({ index, size, ready }) => !ready && index === event.index && size === event.size,
       );
-      const isPassing = mode === 'scrubbing' && frames.includes(arrived);
-      return { frames, shown: isPassing ? arrived : shown };
+      if (!awaited) return {};
+      const arrived = { ...awaited, ready: true };
+      const frames = state.frames.map((frame) => (frame === awaited ? arrived : frame));
+      return { frames, shown: mode === 'scrubbing' ? arrived : shown };
     }
   }
 }
 
 export function advance(state: Playback, event: PlaybackEvent): Playback {
-  return settled({ ...state, ...changeOf(state, event) });
+  return settled({ ...state, ...changeOf(state, event), turn: state.turn + 1 });
 }
 
 const CATCH_UP_MS = 100;

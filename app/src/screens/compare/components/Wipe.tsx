@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Icon } from '@/components/Icon';
-import { ZoomFrame } from '@/components/Zoomable';
 import { useDivider } from '../hooks/useDivider';
 import { SidePhoto, type PhotosProps } from './SidePhoto';
 
@@ -26,16 +25,19 @@ export function Wipe(props: PhotosProps) {
   return (
     <View className="select-none">
       <GestureDetector gesture={drags.onPhoto}>
-        <View testID="wipe" collapsable={false}>
-          <ZoomFrame zoom={props.zoom} className="aspect-3/4 w-full rounded-2xl">
-            <SidePhoto side="after" {...props} />
-            <Animated.View testID="wipe-window" style={[styles.window, opening]}>
-              <Animated.View style={[styles.window, heldStill]}>
-                <SidePhoto side="before" {...props} />
-              </Animated.View>
+        <View
+          testID="wipe"
+          collapsable={false}
+          className="aspect-3/4 w-full overflow-hidden rounded-2xl"
+          onLayout={({ nativeEvent }) => frame.set(nativeEvent.layout)}
+        >
+          <SidePhoto side="after" {...props} />
+          <Animated.View testID="wipe-window" style={[styles.window, opening]}>
+            <Animated.View style={[styles.window, heldStill]}>
+              <SidePhoto side="before" {...props} />
             </Animated.View>
-            <Animated.View style={[styles.line, atDivider]} />
-          </ZoomFrame>
+          </Animated.View>
+          <Animated.View style={[styles.line, atDivider]} />
         </View>
       </GestureDetector>
       <GestureDetector gesture={drags.onKnob}>

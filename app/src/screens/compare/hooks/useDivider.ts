@@ -8,7 +8,7 @@ import type { Zoom } from '@/components/Zoomable';
 const STEP = 10;
 
 /** The slider's divider. Its knob always moves it, and so does a drag on an unzoomed photo. */
-export function useDivider({ frame, view }: Zoom) {
+export function useDivider({ frame, view, createGesture }: Zoom) {
   const percent = useSharedValue(50);
   const [resting, setResting] = useState(50);
 
@@ -22,15 +22,18 @@ export function useDivider({ frame, view }: Zoom) {
         .onEnd(() => scheduleOnRN(setResting, Math.round(percent.get())));
     return {
       onKnob: createDrag().activeOffsetX([-2, 2]),
-      onPhoto: createDrag()
-        .activeOffsetX([-10, 10])
-        .failOffsetY([-16, 16])
-        .onTouchesMove((_, pan) => {
-          'worklet';
-          if (view.get().scale > 1) pan.fail();
-        }),
+      onPhoto: Gesture.Simultaneous(
+        createGesture(),
+        createDrag()
+          .activeOffsetX([-10, 10])
+          .failOffsetY([-16, 16])
+          .onTouchesMove((_, pan) => {
+            'worklet';
+            if (view.get().scale > 1) pan.fail();
+          }),
+      ),
     };
-  }, [frame, view, percent]);
+  }, [frame, view, createGesture, percent]);
 
   return {
     drags,

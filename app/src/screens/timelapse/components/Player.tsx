@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { PhotoFrame } from '@/components/PhotoFrame';
@@ -10,22 +11,24 @@ import { Transport } from './Transport';
 
 export function Player({ photos }: { photos: readonly DatedPhoto[] }) {
   const [{ mode, position, shown, frames }, send] = usePlayback(photos.length);
+  // The beat only swaps two layers. Adding the next one and dropping the last can follow it.
+  const layers = useDeferredValue(frames);
   const inView = shown && photos[shown.index];
 
   return (
     <>
       <View testID="stage" className="min-h-56 grow">
         <PhotoFrame>
-          {frames.map((frame) => {
+          {layers.map((frame) => {
             const photo = photos[frame.index];
             return (
               photo && (
                 <FrameLayer
-                  key={`${frame.index} ${frame.size}`}
+                  key={frame.key}
                   photo={photo}
                   index={frame.index}
                   size={frame.size}
-                  isShown={frame === shown}
+                  isShown={frame.index === shown?.index && frame.size === shown.size}
                   send={send}
                 />
               )

@@ -76,7 +76,6 @@ const Track = memo(function Track({ photos, width, send, ...range }: TrackProps)
     .minDistance(0)
     .onBegin(scrub)
     .onUpdate(scrub)
-    .onEnd(scrub)
     .onFinalize(() => send({ type: 'pause' }));
 
   return (
