@@ -1,5 +1,6 @@
 import { daysAgo, expect, test } from '../support';
 import { cameraFile, csvFile, daylioExport } from '../support/history';
+import { settle } from '../support/settle';
 import { button, scoreTile } from '../support/steps';
 
 const SPREADSHEET = `Eczema diary
@@ -35,6 +36,7 @@ test('daylio', async ({ app, page, shoot }) => {
   await shoot('csv-moods', { largeText: true });
   await button(page, 'Continue').click();
   await button(page, 'Choose words for Stress').click();
+  await settle(page);
   await page.getByRole('checkbox', { name: 'deadline' }).click();
   await shoot('csv-words');
   await button(page, 'Done').click();
