@@ -6,7 +6,7 @@ import type { Exposure, Factor, PlacedDay } from './factors';
 import { fitScores, testColumn } from './regression';
 
 /** The chance of any false finding in a diary, divided among all that is tested in it. */
-const ERROR_BUDGET = 0.045;
+const ERROR_BUDGET = 0.04;
 
 /** A smaller difference between the plain averages is not worth a sentence. */
 const MIN_GAP = 0.2;
