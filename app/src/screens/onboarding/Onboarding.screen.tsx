@@ -1,12 +1,11 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
+import { useBackButton } from '@/lib/useBackButton';
 import { Setup } from './components/Setup';
 import { Welcome } from './components/Welcome';
 
 export function OnboardingScreen() {
   const [welcomed, setWelcomed] = useState(false);
-  return welcomed ? (
-    <Setup onBack={() => setWelcomed(false)} />
-  ) : (
-    <Welcome onDone={() => setWelcomed(true)} />
-  );
+  const back = useCallback(() => setWelcomed(false), []);
+  useBackButton(welcomed, back);
+  return welcomed ? <Setup onBack={back} /> : <Welcome onDone={() => setWelcomed(true)} />;
 }
