@@ -69,7 +69,7 @@ export function useEntryForm(day: DayForm | undefined, onClosed: () => void) {
 
   return {
     control: form.control,
-    error: save.error ?? keepError,
+    error: (save.variables?.date === values?.date ? save.error : null) ?? keepError,
     save() {
       if (!values || saving.current) return;
       saving.current = true;
