@@ -33,7 +33,9 @@ function openSheet() {
 
 beforeEach(() => {
   dismissByRef.mockClear();
-  jest.spyOn(require('react-native'), 'findNodeHandle', 'get').mockReturnValue((view) => view && 7);
+  jest
+    .spyOn(jest.requireActual('react-native'), 'findNodeHandle', 'get')
+    .mockReturnValue((view) => view && 7);
 });
 
 test('a sheet that is unmounted while open is taken off an iPhone’s screen', () => {
