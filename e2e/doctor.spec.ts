@@ -119,10 +119,9 @@ test('a pattern of the period is on the screen and in the PDF, in the same words
   await app.open('/visit-summary', { plan: 'paid', seed: { entries, products: MANY_PRODUCTS } });
   await expectOneScreen(page);
   await button(page, /^Pattern: Higher humidity/).click();
-  const sentence = await page
-    .getByRole('dialog')
-    .getByText(/your score averaged 1\.0 \(9 days\)/)
-    .textContent();
+  const finding = page.getByText(/your score averaged 1\.0 \(9 days\)/).filter({ visible: true });
+  await expect(finding).toHaveCount(1);
+  const sentence = await finding.textContent();
   await button(page, 'Close').click();
   await button(page, 'Create PDF').click();
   expect((await sharedPdf(app)).text).toContain(sentence);
