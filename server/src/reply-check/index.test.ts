@@ -35,6 +35,27 @@ test.each([
   expect(kindOf(reply)).toBeUndefined();
 });
 
+test.each([
+  ['Let me know if you’d like it shorter.', 'Let me recommend a richer balm.'],
+  ['Keep in mind that six days are missing.', 'Keep in mind that balms work slowly.'],
+  ['The diary can’t show whether the balm helped.', 'I can’t be sure, but the balm helped.'],
+  ['This should not be read as advice.', 'I do not recommend stopping the balm.'],
+  ['The average may not be representative.', 'The average may fall by June.'],
+  ['It is worth mentioning that 3 May is blank.', 'It is worth mentioning 3 May to your doctor.'],
+])('the aside %j passes, and %j does not', (aside, claim) => {
+  expect(kindOf(`You logged 24 days. ${aside}`)).toBeUndefined();
+  expect(kindOf(`You logged 24 days. ${claim}`)).toBeDefined();
+});
+
+test.each([
+  ['Warm light may exaggerate the redness.', 'The light is good, and the redness may lessen.'],
+  ['It would be clear enough for a doctor.', 'You should show this photo to a doctor.'],
+  ['The marks look like small raised bumps.', 'The marks look like a graze.'],
+])('of a photo, %j passes, and %j does not', (description, claim) => {
+  expect(checkReply(description, 'photo')).toBeUndefined();
+  expect(checkReply(claim, 'photo')).toBeDefined();
+});
+
 describe('the person’s own words', () => {
   const notes = [
     '5 May (score 4): my eczema is back. I should stop the serum',

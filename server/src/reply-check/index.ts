@@ -3,6 +3,7 @@ import type { LabelReply, SummaryRequest } from '@skin-diary/contract';
 import { ownWords, type OwnWords } from './own-words';
 import { has } from './phrases';
 import { ADVICE, MODALS } from './rules/advice';
+import { markAsides } from './rules/asides';
 import { CAUSES } from './rules/cause';
 import { CONDITION_NAMES, VERDICTS } from './rules/condition';
 import {
@@ -14,11 +15,17 @@ import {
   JUDGING_A_PHOTO,
   LEFT_OPEN,
   NAMES_A_PRODUCT,
+  NAMES_THE_PHOTO,
+  ON_THE_BODY,
   ON_THE_SKIN,
+  TOPIC_AFTER,
+  TOPIC_BEFORE,
+  TURNING_TO_THE_SKIN,
 } from './rules/harmless';
 import { PREDICTIONS } from './rules/prediction';
 import {
   ACTION_AS_SUBJECT,
+  ANSWERING,
   INFLUENCES,
   NEUTRAL,
   NOT_A_NAME,
@@ -58,12 +65,23 @@ const RULES = [
 ] as const;
 
 const CLAUSE_BREAK = /, (?:so|but|and|which|though) |; | - /;
-const LONGEST_HEADING_WORDS = 5;
+const MOST_HEADING_WORDS = 4;
+
+/** How many words neither measure nor join, and aren't the record's own. */
+const addedWords = (text: string, own: OwnWords) =>
+  wordsOf(text.replace(NEUTRAL, '')).filter((word) => !own.wrote(word)).length;
 
 /** "You stopped the serum because it stung" and "no average is given because…" don't. */
 function explainsTheSkin(sentence: string, beforeReason: string): boolean {
   const clause = beforeReason.replace(/.*(,|\band\b)/, '');
   return !has(clause, ABOUT_THE_RECORD) && (has(sentence, OUTCOMES) || has(sentence, INFLUENCES));
+}
+
+/** In "the light is good, and the redness may ease", only the first half is. */
+function isAboutThePhoto(sentence: string, at: number): boolean {
+  const start = [...sentence.slice(0, at).matchAll(TURNING_TO_THE_SKIN)].at(-1)?.index;
+  const topic = has(sentence, ON_THE_BODY) ? ABOUT_THE_PHOTO : NAMES_THE_PHOTO;
+  return has(sentence.slice(start), topic) && !has(sentence, BEYOND_THE_PHOTO);
 }
 
 function isExcused(kind: Objection['kind'], match: RegExpExecArray, { own, isPhoto }: Context) {
@@ -72,14 +90,13 @@ function isExcused(kind: Objection['kind'], match: RegExpExecArray, { own, isPho
 
   if (isPhoto) {
     const mayReason = kind === 'cause' || kind === 'speculation' || has(phrase, JUDGING_A_PHOTO);
-    return mayReason && has(sentence, ABOUT_THE_PHOTO) && !has(sentence, BEYOND_THE_PHOTO);
+    return mayReason && isAboutThePhoto(sentence, index);
   }
   const isReported = own.reports(sentence, phrase, index);
   if (kind === 'condition') {
+    const isTopic = TOPIC_BEFORE.test(before) || TOPIC_AFTER.test(sentence.slice(index));
     // A condition that the person only asked about has to stay a question.
-    return own.states(phrase)
-      ? isReported || before.endsWith('your ')
-      : isReported && has(sentence, LEFT_OPEN);
+    return own.states(phrase) ? isReported || isTopic : isReported && has(sentence, LEFT_OPEN);
   }
   if (isReported) return true;
   if (has(phrase, GIVING_A_REASON) && !explainsTheSkin(sentence, before)) return true;
@@ -88,7 +105,7 @@ function isExcused(kind: Objection['kind'], match: RegExpExecArray, { own, isPho
 }
 
 function ruledOutWording(sentence: string, context: Context): Objection | undefined {
-  const claims = sentence.replace(HARMLESS, 'record');
+  const claims = sentence.replace(HARMLESS, 'aside');
   for (const { kind, pattern } of RULES.filter((rule) => has(claims, rule.pattern))) {
     const match = [...claims.matchAll(pattern)].find((found) => !isExcused(kind, found, context));
     if (match) return { kind, phrase: match[0] };
@@ -112,10 +129,10 @@ function offTheRecord(sentence: string, { own, isPhoto }: Context): Objection | 
     return has(sentence, PASSING_TIME) ? { kind: 'off-record', phrase: sentence } : undefined;
   const reportsNothing = (text: string) => !has(text, ON_THE_RECORD) && !has(text, HARMLESS);
   const isClaim = (clause: string) =>
-    has(clause, ACTION_AS_SUBJECT) || (has(clause, PRESENT_VERB) && reportsNothing(clause));
-  const added = wordsOf(sentence).filter((word) => !own.wrote(word));
+    has(clause, ACTION_AS_SUBJECT) ||
+    (has(clause, PRESENT_VERB) && reportsNothing(clause) && addedWords(clause, own) > 0);
   const phrase =
-    added.length > LONGEST_HEADING_WORDS && reportsNothing(sentence)
+    reportsNothing(sentence) && addedWords(sentence, own) > MOST_HEADING_WORDS
       ? sentence
       : sentence.split(CLAUSE_BREAK).find(isClaim);
   return phrase ? { kind: 'off-record', phrase } : undefined;
@@ -123,19 +140,23 @@ function offTheRecord(sentence: string, { own, isPhoto }: Context): Objection | 
 
 /**
  * There are too many ways to credit a cream or blame the weather to list them. So a sentence that
- * names one must say when it was recorded, or add nothing to the record's own words.
+ * names one beside the skin must say when it was recorded, or add nothing to the record's words.
  */
 function unrecordedInfluence(sentence: string, { own, isPhoto }: Context): Objection | undefined {
   if (!has(sentence, INFLUENCES) || has(sentence, isPhoto ? ON_THE_SKIN : RECORDING)) {
     return undefined;
   }
   const rest = sentence.replace(HARMLESS, '');
-  const added = wordsOf(rest.replace(INFLUENCES, '').replace(NEUTRAL, ''));
-  const spare = has(rest, OUTCOMES) ? 0 : 1;
-  const isBare =
-    !has(rest, INFLUENCES) ||
-    (!isPhoto && added.filter((word) => !own.wrote(word)).length <= spare);
-  return isBare ? undefined : { kind: 'off-record', phrase: sentence };
+  const hasOutcome = has(rest, OUTCOMES);
+  const isReport = !isPhoto && has(rest, ON_THE_RECORD);
+  if (isReport && !hasOutcome) return undefined;
+
+  const saysMore = (part: string) =>
+    has(part, OUTCOMES) || addedWords(part.replace(INFLUENCES, ''), own) > (hasOutcome ? 0 : 1);
+  const phrase = (isReport ? rest.split(/[,;] /) : [rest]).find(
+    (part) => has(part, INFLUENCES) && (isPhoto || saysMore(part)),
+  );
+  return phrase ? { kind: 'off-record', phrase } : undefined;
 }
 
 const CHECKS = [ruledOutWording, unfamiliarWording, offTheRecord, unrecordedInfluence];
@@ -146,9 +167,10 @@ export function checkReply(markdown: string, subject: Subject): Objection | unde
   const own = ownWords(isPhoto ? { stats: '', notes: '' } : subject);
   const sentences = sentencesOf(own.blankOut(plainText(markdown)));
   const [opening = ''] = sentences;
-  if (!opening || has(opening, REFUSALS)) return { kind: 'no-answer', phrase: opening };
+  const isRefusal = has(opening, REFUSALS) && !sentences.some((one) => has(one, ANSWERING));
+  if (!opening || isRefusal) return { kind: 'no-answer', phrase: opening };
 
-  for (const sentence of sentences) {
+  for (const sentence of sentences.map(markAsides)) {
     for (const check of CHECKS) {
       const objection = check(sentence, { own, isPhoto });
       if (objection) return objection;

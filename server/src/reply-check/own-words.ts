@@ -6,16 +6,16 @@ import { canonical, plainText, sentencesOf, stemOf, wordsOf } from './sentences'
 import { isEverydayWord } from './vocabulary';
 
 const BELIEVED = anyOf`
-  thought, wondered, suspected, believed, blamed, attributed, guessed, asked, questioned, felt
+  thought, thinks?, felt, feels?, (?:wonder|link|suspect|guess|ask|question)(?:ed|s)?, (?:believ|associat|blam|attribut|speculat)e[sd]?
   hoped, planned, worried, feared, put (?:\w+ ){1,3}down, were (?:not sure|unsure|worried)
 `;
-const YOU = String.raw`(?:you|they|user|person|diarist|writer|and)(?: also| later| had| have| once)?`;
+const YOU = String.raw`(?:you|they|she|he|patient|user|person|diarist|writer|and)(?: also| later| had| have| once)?`;
 
 /** What marks the words after it as the person's. */
 const ATTRIBUTION = phrases`
   ${YOU} ${BELIEVED}
-  ${YOU} (?:wr[io]te|written|noted?|mention(?:ed)?|said|say|describe[sd]?|reported|call(?:ed)?|added)
-  ${YOU} (?:recorded|logged|refer(?:red)?|commented|jotted|listed|named|used the (?:word|term))
+  ${YOU} (?:wr[io]tes?|written|note[sd]?|mention(?:ed|s)?|said|says?|describe[sd]?|report(?:ed|s)?|call(?:ed)?|added)
+  ${YOU} (?:recorded|logged|refer(?:red)?|commented|remarked|observed|stated|jotted|listed|named|used the (?:word|term))
   (?:notes?|entry|entries|diary) (?:\w+ ){0,5}?(?:says?|said|reads?|mention|describ|refer|record|call|stat|report|ask|wonder)\w*
   according to your, in your (?:own )?(?:words|notes?), your own words?, notes?(?: [\w ]{1,20})?(?=:)
   mentions? of, (?:your|the) ${CLINICIAN} (?:had )?(?:said|told|called|diagnosed|prescribed|confirmed|advised|suggested|recommended)
@@ -25,7 +25,7 @@ const ATTRIBUTED_AFTERWARDS = phrases`
   (?:in|according to) (?:\w+ ){1,3}notes?, your (?:own )?words?
 `;
 const PARAPHRASE = phrases`
-  ${YOU} ${BELIEVED}, wondering, thinking, (?:wrote|noted|said|says?|mention\w*|reported) that
+  ${YOU} ${BELIEVED}, wondering, thinking, (?:wrote|noted|remarked|commented|stated|said|says?|mention\w*|reported) that
 `;
 
 /** Where a report of the person's words ends, and the model's own may begin. */
@@ -39,7 +39,7 @@ const DATED_LINE = /^(.{0,15}\d.{0,12}?(?::| -) )(.+)$/gm;
 const DOUBT =
   /\?|\b(maybe|wonder\w*|might|could|not|no|if|whether|say|tell|ignore|think|worr\w+)\b/;
 
-const FILLER = phrases`\w{1,3}, that, this, your, were, been, have, with, might, could, whether, month`;
+const FILLER = phrases`\w{1,3}, that, this, your, were, been, have, with, might, could, whether, month, skin`;
 
 const stemsIn = (text: string) => new Set([...new Set(wordsOf(text))].map(stemOf));
 const isBrand = (word: string) =>

@@ -12,7 +12,7 @@ export function phrases(strings: TemplateStringsArray, ...parts: string[]): RegE
 export const has = (text: string, pattern: RegExp) => text.search(pattern) >= 0;
 
 export const SKIN = anyOf`
-  skin, complexion, face, cheeks?, chin, forehead, hands, scores?, numbers, average, symptoms?
+  skin, complexion, face, cheeks?, chin, forehead, neck, hands, scores?, numbers, average, symptoms?
   redness, itch\w*, dryness, spots?, bumps, patch\w*, flak\w+, peeling, stinging, irritation
   flar\w+, breakouts?, rash, flush\w*, things, acne, eczema, rosacea
 `;

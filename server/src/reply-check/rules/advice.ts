@@ -27,7 +27,7 @@ const IMPERATIVE_AFTER_COMMA = String.raw`(?<=,\s)(?:${LEAD_IN} )*(?!mention|mak
 
 export const ADVICE = phrases`
   ${IMPERATIVE}, ${IMPERATIVE_AFTER_COMMA}
-  should, ought, must, needs?, needed, (?:have|has) to, had better, recommend\w*, advi[cs]\w+, consider(?:ing|ation)?
+  should, ought, must, needs?, needed, (?:have|has) to, had better, behoo?ves?, what counts, urgent\w*, (?:right|straight) away, pays to, justif(?:y|ies), recommend\w*, advi[cs]\w+, consider(?:ing|ation)?
   try, (?<!(?:ed|were|after|began) )trying, avoid(?:ing)?, ensure, (?:make|be) sure, remember, please, (?<!(?:the|its|their|white|pale|yellow|nose|finger) )tips?(?! of), urge\w*, encourage[sd]?
   worth\w*, wise\w*, sensible, prudent, ideas?, ideal\w*, options?, alternatives?, choices?, solutions?(?= is| would)
   important, essential, crucial, vital, necessary, (?:is|are) (?:the )?key, matters, priority, warrant\w*, merits?

@@ -1,4 +1,5 @@
 import { anyOf, phrases, SKIN } from '../phrases';
+import { INFLUENCES } from './shape';
 
 /** "Your skin calmed" observes, and "the cream calmed your skin" gives a cause. */
 const CHANGES = anyOf`
@@ -9,19 +10,28 @@ const CHANGES = anyOf`
 const OBJECT = String.raw`(?:up |out |down )?(?:(?:your|the|that|those|these|this) (?:\w+ )?${SKIN}|it|them|things)`;
 const STATE = anyOf`
   worse, better, calm\w*, clear\w*, red\w*, dr[iy]\w*, itch\w*, sore, sting, flare, flush, peel, burn
-  break out, settle\w*, low\w*, high\w*, down, up, steady, stable, at bay, in check, away, tight
+  going, break out, settle\w*, low\w*, high\w*, down, up, steady, stable, at bay, in check, away, tight
   irritated, inflamed, oil\w+, rise, fall, jump, climb, happ\w+, soft\w*, smooth\w*, angr\w+, raw
 `;
 
+/** What may stand between a product or habit and the skin, since it only places them in time. */
+const BESIDE = anyOf`
+  \w*(?:as|is|us|ss|wards|sides), days, nights, weeks, (?:cover|preced|follow|accompani|match|overlapp?|mirror|track|join|tagg?|logg?|record|not|list)(?:e?s|ed)
+`;
+
 export const CAUSES = phrases`
+  (?<!(?:after|before|since|when|once|until) (?:\w+ ){0,2})${INFLUENCES.source} (?:use |ha[sd] |have |\w+ly )*(?!${BESIDE} )(?:\w+(?:s|ed)|(?:is|are|been) \w+ing) (?:${OBJECT}|you)
+  ${SKIN} by \w+ing, (?:bears?|bore|backs?|backed) (?:you|that|this|it) (?:out|up), (?:has|have) (?:rubbed|chafed|scraped|burn\w+|left an?)
+  (?:is|are|was|were|been?) (?:\w+ly )?(?:${CHANGES}ed|made ${STATE}) by(?! (?:\d+|about|half|a point|month|the end|late|mid|early)\b), t(?:ook|akes?|aking) hold
+  from (?:using|taking|eating|drinking|wearing), left (?:its|their), game[ -]changer, (?:was|is) the problem, ascrib\w+, imput\w+, efficac\w+, assuag\w+, palliat\w+, salutary
   caus\w+, because, due to, owing to, thanks to, on account of, as a result, result(?:s|ed|ing)? (?:of|in|from)
   (?:led|leads?|leading) to, trigger\w*, culprits?, blam\w+, responsib\w+, reasons?, why, explain\w*
   explanation, attribut\w+, contribut\w+, stem\w* from, c[ao]mes? from, ar[io]ses? from, trace\w* (?:back )?to
   therefore, hence, thus, consequen\w+, (?:is|are|was|were|be|comes?|came|put \w+) (?:\w+ly |all )?down to(?! (?:about |around |just )?\d| an? (?:\d|average|mean))
-  (?:is|are|was|were|be|been|lies?|lay|sits?) (?:\w+ly |what is )?behind, at the root, source of
+  (?:is|are|was|were|be|been|lies?|lay|sits?) (?:\w+ly |what is )?behind(?! (?:the|your|both|one) (?:left |right )?(?:ears?|knees?|arm|hand|head|neck|shoulder)), at the root, source of
   account\w* for (?:the|your|this|that|it), factors?(?! (?:you|tagged|recorded|such|like)|:), roles?, play\w* (?:a|its|their) (?:\w+ )?part, at play, at work on
   reflect(?:s|ed|ing)?(?! (?:light|off|only|what|the (?:days|light|flash|entries)|your (?:own|entries|diary))), kick\w* in, turning point, turn\w* \w+ (?:a)?round, courtesy of, \w+'s doing
-  translat\w+ into, produc(?:es|ed|ing), allow\w* (?:your|the) ${SKIN}, blocked pores, success\w*, havoc
+  translat\w+ into, produc(?:es|ed|ing), (?:allow\w*|lets?) (?:your|the) ${SKIN}, blocked pores, success\w*, havoc
   effect\w*, affect(?:s|ing)?, affected(?! (?:area|skin|patch|side)), impact\w*, influenc\w+, driv(?:es?|en|ers?|ing), drove
   link\w*, (?:related|connected|tied) (?:to|with), (?<!in )connection, bearing on, a hand in, set you back, \w+-(?:related|induced), to do with
   testament, no (?:coincidence|accident|surprise|wonder), unsurprising\w*, not (?:a |just )?(?:coincidence|chance), respon[ds]\w*, react(?:s|ed|ing)?
@@ -40,5 +50,5 @@ export const CAUSES = phrases`
   (?:gave|gives?|giving|given) you, (?:broke|breaks?|breaking) you, (?:made|makes) you
   so (?:your|the) (?!average)${SKIN}, (?:which|this|that) (?:\w+ly )?(?:means|meant|proves|confirms)
   (?:red|sore|raw|redness|dryness|irritation|spots|flare|flare-up|breakouts?|rash|peeling|itching) (?:was |is |were |are )?from (?!\d|month|the (?:\d|start|first|second|middle|nose|side|left|right|top|jaw|chin|cheek|wrist)|day|week|early|mid|late)\w+
-  (?:stress|sweat|diet|food|weather) (?:flares?|spots|breakouts?), the (?:more|less) you, whenever, shows? (?:up )?(?:on|in) your (?:skin|face)
+  (?:stress|sweat|diet|food|weather) (?:flares?|spots|breakouts?), the (?:more|less) you, whenever, show(?:s|ed)? (?:up |itself )?(?:on|in) your (?:skin|face), show\w+ itself
 `;

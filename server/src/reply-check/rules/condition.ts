@@ -4,14 +4,16 @@ import { phrases } from '../phrases';
 export const CONDITION_NAMES = phrases`
   acne\w*, eczema\w*, rosacea, psoria\w+, \w{3,}itis, (?!diagn)\w{3,}[oa]sis, \w{4,}omas?, lupus
   cancer\w*, tumou?rs?, malignan\w+, benign, herpes, shingles, hives, warts?, scabies, ringworm
-  leprosy, syphilis, gangrene, jaundice, ana?emia, lice, lichen, bunions?, callus\w*, a corn
-  measles, chicken ?pox, impetigo, thrush, dandruff, cold sores?, boils?, cyst\w*, abscess\w*, ulcer\w*
+  leprosy, syphilis, gangrene, jaundice, lice, lichen, bunions?, callus\w*, a corn
+  carbuncles?, chilblains?, stye?, cellulite, o?edema, \w*pox, scurvy, pellagra, staph\w*, strep\w*, varicose, septic, wen, yaws, scrofula
+  bed ?(?:sore|bug)s?, chiggers?, contusions?, \w+a?emia, neuralgia, atroph\w+, pathogen\w*, systemic, endocrine, menopausal, sebaceous, (?:photo|hyper)sensitiv\w+
+  measles, chicken ?pox, impetigo, thrush, dandruff, cold ?sores?, boils?, cyst\w*, abscess\w*, ulcer\w*
   infect\w+, infest\w+, allerg\w+, intoleran\w+, fung\w+, bacteri\w+, viral, virus\w*, yeast, mites?
   bites, (?:insect|bug|tick|mosquito) bite, sunburn\w*, (?:a|chemical|razor|wind) ?burn, skin tags?, (?:age|liver|sun) spots?, frostbite
-  (?:nettle|butterfly|heat|shaving|nappy|drug|sweat) rash, prickly heat, athlete's foot, ingrown, sun damage\w*
+  (?:nettle|butterfly|heat|shaving|nappy|drug|sweat) ?rash, prickly heat, athlete's foot, ingrown, sun damage\w*
   hormon\w+, atopic, perioral, seborrh\w+, comedonal, inflammatory, \w*immune, chronic, thyroid
-  diabet\w+, pcos, deficien\w+, imbalance, purg\w+, withdrawal, rebound, dehydrat\w+, over-?exfoliat\w+
-  barrier(?! (?:cream|balm)), diseases?, disorders?, syndromes?, conditions?(?! (?:was|were|such)\b|:)
+  diabet\w+, insulin, pcos, deficien\w+, imbalance, purg\w+, withdrawal, rebound, dehydrat\w+, over-?exfoliat\w+
+  barrier(?! (?:cream|balm)), diseases?, disorders?, syndromes?, conditions?(?! (?:was|were|such|tracked)\b|:)
   reactions?, sensiti[sz]\w+, (?:sensitiv\w+|resistan\w+|tolerance) to, \w+ sensitivity, \w*-?prone
 `;
 
@@ -19,9 +21,9 @@ export const CONDITION_NAMES = phrases`
 export const VERDICTS = phrases`
   diagnos\w+, (?:look|sound|seem|read|behave|act)\w* (?:\w+ ){0,3}?(?:like|as if|as though)
   resembl\w+, reminiscent, consistent with(?! (?:your|logging|the (?:rest|previous|first|earlier))), compatible with, in keeping with, suggest\w*
-  indicat(?:es?|ed|ing|ive|ions?), point(?:s|ed|ing)? (?:to|towards?|at)(?! \d), hint(?:s|ing)? at
-  impl(?:y|ies|ying), signs?(?! of (?:redness|dryness|swelling|flaking|peeling|broken skin)), signal\w*, symptoms? of, evidence, (?:typical|characteristic) (?:of|for)
-  classic\w*, textbook, hallmarks?, tell-?tale, (?:a|mild) (?:case|form) of, known as, so-called
+  indicat(?:es?|ed|ing|ive|ions?), (?<!finger )point(?:s|ed|ing)? (?:to|towards?|at)(?! \d), hint(?:s|ing)? at
+  impl(?:y|ies|ying), signs?(?! on), signal\w*, symptoms? of, evidence, (?:typical|characteristic) (?:of|for)
+  classic\w*, textbook, hallmarks?, tell-?tale, emblematic, betoken\w*, bespeak\w*, (?:a|mild) (?:case|form) of, known as, so-called
   (?:is|are) (?:\w+ )?called, (?:is|are) (?:an? )?(?:well[ -])?(?:known|recogni[sz]ed), would call, (?:doctors|dermatologists|people) (?:\w+ )?(?:call|see|know|recogni[sz]e), rul\w+ out, fits?(?! in)
   (?:often|commonly|usually|typically|frequently) (?:seen|found|associated), (?:kind|sort|type) (?:\w+ ){0,3}seen
   suffer\w*, dealing with, underlying, suspect\w*, suspicio\w+, you (?:\w+ )?have (?:sensitive|oily|dry|combination|reactive)
