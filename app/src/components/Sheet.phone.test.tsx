@@ -7,6 +7,9 @@ import { Dialog } from './Dialog';
 import { PaletteProvider } from './palette';
 import { Sheet } from './Sheet';
 
+// The library's own JavaScript runs here, down to its native module.
+jest.unmock('@lodev09/react-native-true-sheet/reanimated');
+
 const { dismissByRef } = NativeModules.TrueSheetModule;
 
 const wrapper = ({ children }) => (
