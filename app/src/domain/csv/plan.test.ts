@@ -78,6 +78,11 @@ describe('scores', () => {
     expect(scoresOf('rating', [1, 4, 5], { direction: 'calm' })).toEqual([5, 2, 1]);
   });
 
+  test.each(['Itch relief', 'Redness improvement', 'Days since flare', 'Itch (1 = worst)'])(
+    '%s isn’t taken to rise with the symptom',
+    (header) => expect(scoresOf(header, [1, 4, 5])).toEqual([]),
+  );
+
   test('a total doesn’t stretch the scale', () => {
     const { days } = readCsv('date,itch\n2026-12-01,4\n2026-12-02,5\nTotal,9');
     expect(days).toMatchObject([{ score: 4 }, { score: 5 }]);

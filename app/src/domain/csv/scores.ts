@@ -98,10 +98,16 @@ export function scalesFor(values: readonly ScoreValue[], columnKey: string): Sca
   return [...new Map(scales.map((scale) => [scaleName(scale), scale])).values()];
 }
 
-/** Only where the column's name leaves no doubt. A "score" or "rating" can run either way. */
+const SYMPTOM = /^(severity|intensity|itch\w*|redness|pain|flare)$/;
+const NEUTRAL = /^(score|level|rating|scale|overall|daily|skin|acne|eczema|rosacea|out|of|to)$/;
+
+/**
+ * Only where the column's name leaves no doubt. A "score" or "rating" can run either way, and any
+ * other word can turn a symptom round, as in "itch relief".
+ */
 export function guessDirection(columnKey: string): Direction | null {
-  if (/\b(best|good|better|clear|calm|control|free)\b/.test(columnKey)) return null;
-  return /\b(severity|intensity|itch\w*|redness|pain|flare)\b/.test(columnKey) ? 'intense' : null;
+  const words = (columnKey.match(/\p{L}+/gu) ?? []).filter((word) => !NEUTRAL.test(word));
+  return words.length > 0 && words.every((word) => SYMPTOM.test(word)) ? 'intense' : null;
 }
 
 export function suggestScore(
