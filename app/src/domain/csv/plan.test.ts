@@ -83,6 +83,11 @@ describe('scores', () => {
     (header) => expect(scoresOf(header, [1, 4, 5])).toEqual([]),
   );
 
+  test('a spreadsheet with names like those of our export keeps its own scale', () => {
+    const { mapping } = readCsv('Date,Score,Tags,Products,Note,UV index\n2026-12-01,8,,,,1');
+    expect(mapping).toMatchObject({ scale: { min: 1, max: 10 }, direction: null });
+  });
+
   test('a total doesn’t stretch the scale', () => {
     const { days } = readCsv('date,itch\n2026-12-01,4\n2026-12-02,5\nTotal,9');
     expect(days).toMatchObject([{ score: 4 }, { score: 5 }]);

@@ -10,6 +10,7 @@ export const BYTE_LIMIT = 20_000_000;
 export const COLUMN_LIMIT = 100;
 
 const HEADER_SEARCH_ROWS = 30;
+const DAYLIO_KEYS = ['full date', 'weekday', 'mood', 'activities', 'note title'];
 
 export interface Column {
   index: number;
@@ -72,10 +73,13 @@ function usedIndexes(rows: readonly Row[]): number[] {
 }
 
 function sourceOf(columns: readonly Column[]): Table['source'] {
-  const count = (names: readonly string[]) =>
-    names.filter((name) => columns.some(({ key }) => key === keyOf(name))).length;
-  if (count(['full_date', 'weekday', 'mood', 'activities', 'note_title']) >= 3) return 'daylio';
-  return count(EXPORT_COLUMNS) >= EXPORT_COLUMNS.length - 2 ? 'skin-diary' : 'spreadsheet';
+  const daylios = DAYLIO_KEYS.filter((key) => columns.some((column) => column.key === key));
+  if (daylios.length >= 3) return 'daylio';
+  // Only the underscores tell our names from those that anyone would choose.
+  const ours = EXPORT_COLUMNS.filter((our) =>
+    columns.some(({ name }) => name.toLowerCase() === our),
+  );
+  return ours.length >= EXPORT_COLUMNS.length - 2 ? 'skin-diary' : 'spreadsheet';
 }
 
 /** A file as columns and rows, or a `Problem` that says why it isn't a table. */
