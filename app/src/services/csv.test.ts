@@ -119,6 +119,17 @@ test('products are matched by name, and unknown ones stay out of the routine', a
   expect(listed).toEqual([[balm.id], [balm.id, gel.id], [gel.id]]);
 });
 
+test('two products of one name are told apart by their brand', async () => {
+  const gel = { name: 'Gel', startDate: '2026-11-01' };
+  const session = await openTestSession({
+    seed: { products: [{ ...gel, brand: 'Acme', startDate: '2026-10-01' }, gel] },
+  });
+  const { days } = readCsv('date,itch,products\n2026-12-01,1,Gel [Acme] | Gel');
+  await importDays(session, days, NOW);
+  const [branded, plain] = await session.diary.read(listProducts);
+  expect(await entriesOf(session)).toMatchObject([{ productIds: [branded.id, plain.id] }]);
+});
+
 test('a failure at the last of many days writes nothing', async () => {
   const session = await openTestSession();
   const days = Array.from({ length: 1500 }, (_, index) => ({

@@ -33,9 +33,11 @@ export function productChecker(): (label: string) => string | null {
 export function createProductMatcher(known: readonly Product[], newId: () => string, now: string) {
   const added: Product[] = [];
   const fold = remembering(folded);
-  const coursesNamed = remembering((key) =>
-    known.filter((one) => fold(productLabel(one)) === key || fold(one.name) === key),
-  );
+  // A bare name means the product without a brand, if there is one.
+  const coursesNamed = remembering((key) => [
+    ...known.filter((one) => fold(productLabel(one)) === key),
+    ...known.filter((one) => fold(one.name) === key),
+  ]);
 
   function add(label: string, startDate: Day): Product {
     const id = newId();
