@@ -94,6 +94,20 @@ describe('scores', () => {
   });
 });
 
+test('“none”, “no” and “yes” aren’t the names of products', () => {
+  const cells = ['Tablets', 'none', 'Balm', 'No', 'yes', 'Balm'];
+  const rows = cells.map((cell, index) => `2026-12-1${index},1,${cell}`);
+  const { days } = readCsv(['date,itch,Medication', ...rows].join('\n'));
+  expect(days.map(({ products }) => products.join())).toEqual([
+    'Tablets',
+    '',
+    'Balm',
+    '',
+    'Medication',
+    'Balm',
+  ]);
+});
+
 test('a stress level of 1 isn’t a yes', () => {
   const { days } = readCsv('date,itch,Stress\n2026-12-01,1,1\n2026-12-02,2,4');
   expect(days).toMatchObject([

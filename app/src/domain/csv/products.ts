@@ -1,8 +1,10 @@
 import type { Day } from '../day';
 import { NAME_LIMIT, type Product } from '../product';
 import { characterCount, folded } from '../text';
-import { quoted, remembering } from './cells';
-import { productLabel } from './export';
+import { itemsIn, quoted, remembering } from './cells';
+import { exportedProductsIn, productLabel, withoutFormulaGuard } from './export';
+import type { Column, Table } from './table';
+import { isTick, ticked } from './tags';
 
 export const PRODUCT_LIMIT = 500;
 
@@ -12,6 +14,13 @@ function nameAndBrand(label: string): Pick<Product, 'name' | 'brand'> {
   return at > 0 && brand
     ? { name: label.slice(0, at).trim(), brand }
     : { name: label, brand: null };
+}
+
+/** The labels in a cell. A column named after one product holds yes and no instead. */
+export function productsIn(cell: string, column: Column, source: Table['source']): string[] {
+  const text = withoutFormulaGuard(cell);
+  if (source === 'skin-diary') return exportedProductsIn(text);
+  return itemsIn(text).flatMap((item) => (isTick(item) ? ticked(item, column) : item));
 }
 
 /** Says why a label can't be a product. Free text in a products column would make thousands. */

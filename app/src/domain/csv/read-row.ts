@@ -2,12 +2,11 @@ import type { Day } from '../day';
 import type { Tag } from '../entry';
 import { EARLIEST_DATE } from '../product-form';
 import type { Score } from '../score';
-import { isBlank, itemsIn, plain, quoted, remembering } from './cells';
+import { isBlank, plain, quoted, remembering } from './cells';
 import { hasDay, isDate, readTime } from './dates';
-import { exportedProductsIn, withoutFormulaGuard } from './export';
 import { MEASURES, type Measures } from './measures';
 import { noteIn } from './notes';
-import { productChecker } from './products';
+import { productChecker, productsIn } from './products';
 import type { Row } from './rows';
 import { scoreKey } from './scores';
 import type { DatedRow, Mapping, Survey } from './survey';
@@ -59,7 +58,6 @@ export function rowReader(survey: Survey, mapping: Mapping, today: Day) {
     columnsFor(one.role).map((column) => ({ ...one, column })),
   );
   const scoreOf = remembering((cell) => mapping.scores.get(scoreKey(cell)));
-  const productsIn = table.source === 'skin-diary' ? exportedProductsIn : itemsIn;
   const productFault = productChecker();
 
   function detailsOf(row: Row) {
@@ -72,9 +70,7 @@ export function rowReader(survey: Survey, mapping: Mapping, today: Day) {
       if (value !== null && value >= 0 && value <= max) measures[field] = value;
       else flaws.push(`${quoted(cell)} isn’t ${expected}.`);
     }
-    const listed = productColumns.flatMap((one) =>
-      productsIn(withoutFormulaGuard(cellOf(row, one))),
-    );
+    const listed = productColumns.flatMap((one) => productsIn(cellOf(row, one), one, table.source));
     const words = wordsIn(row);
     return {
       measures,

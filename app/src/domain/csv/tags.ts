@@ -20,6 +20,10 @@ export interface Word {
 
 export const isTick = (cell: string) => YES.test(plain(cell)) || NO.test(plain(cell));
 
+/** A yes stands for its column's name, and a no for nothing. */
+export const ticked = (tick: string, column: Column) =>
+  YES.test(plain(tick)) ? [column.name] : [];
+
 export const suggestTag = (key: string) => TAGS.find((tag) => TAG_WORDS[tag].test(key)) ?? null;
 
 function labelReader({ source, rows }: Table, column: Column): (cell: string) => string[] {
@@ -31,7 +35,7 @@ function labelReader({ source, rows }: Table, column: Column): (cell: string) =>
   return (cell) =>
     itemsIn(cell).flatMap((item) => {
       if (!isTick(item) || (hasLevels && /\d/.test(item))) return `${column.name}: ${item}`;
-      return YES.test(plain(item)) ? column.name : [];
+      return ticked(item, column);
     });
 }
 
