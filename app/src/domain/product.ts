@@ -63,6 +63,11 @@ export function isInUse(product: Product): boolean {
   return !product.deletedAt && !product.endDate;
 }
 
+/** A name that an import brought in, deleted from birth. It starts on the first day that lists it. */
+export function isOnlyImported({ createdAt, deletedAt }: Product): boolean {
+  return createdAt === deletedAt;
+}
+
 /** The courses of one product, newest first. */
 export function coursesOf(products: readonly Product[], seriesId: string): Product[] {
   return products

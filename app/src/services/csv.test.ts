@@ -5,12 +5,16 @@ import { productLabel, writeCsv } from '@/domain/csv/export';
 import { readCsv } from '@/domain/csv/testing/read';
 import { addDays } from '@/domain/day';
 import { entrySchema, TAGS } from '@/domain/entry';
+import { createFormat } from '@/domain/format';
+import { productSection } from '@/domain/pdf/tables';
 import { isInUse, productSchema } from '@/domain/product';
+import { summaryText } from '@/domain/report/wording';
 import { listEntries } from '@/storage/queries/history';
 import { listProducts } from '@/storage/queries/products';
 import { createCsv, importDays, pickCsv, undoImport } from './csv';
 import { changeDraft } from './draft';
 import { saveDay } from './journal';
+import { loadReport } from './report';
 
 const NOW = new Date(2027, 0, 21, 9);
 const FIELDS = { score: 5, tags: [], productIds: [], note: 'Mine' };
@@ -128,6 +132,19 @@ test('two products of one name are told apart by their brand', async () => {
   await importDays(session, days, NOW);
   const [branded, plain] = await session.diary.read(listProducts);
   expect(await entriesOf(session)).toMatchObject([{ productIds: [branded.id, plain.id] }]);
+});
+
+test('a report claims no start date for a product that only an import names', async () => {
+  const session = await openTestSession();
+  await importDays(session, THREE_DAYS, NOW);
+  const report = await loadReport(session, { from: '2026-11-20', to: '2026-12-10' });
+  const format = createFormat('en-GB');
+  expect(report.courses).toMatchObject([
+    { started: false },
+    { started: false, from: '2026-12-02' },
+  ]);
+  expect(summaryText(report, format)).toContain('Gel: First listed 2 Dec 2026.');
+  expect(productSection(report, format).rows[1].html).not.toContain('2 Dec');
 });
 
 test('a failure at the last of many days writes nothing', async () => {

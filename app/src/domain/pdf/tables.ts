@@ -1,7 +1,7 @@
 import { phaseLabel } from '../cycle';
 import { daysIn } from '../day';
 import { counted, durationText, type Format } from '../format';
-import { CATEGORY_NAMES } from '../product';
+import { CATEGORY_NAMES, isOnlyImported } from '../product';
 import { listedText } from '../report/courses';
 import { lanesOf } from '../report/lanes';
 import type { Average, PeriodReport } from '../report/report';
@@ -57,7 +57,7 @@ export function productSection({ courses }: PeriodReport, format: Format): Secti
             textBlock(name.replace(/\s+/g, ' '), width, lane.medical ? 'strong' : 'plain'),
             textBlock(shorten(kind, 4 * width, SMALL.size), width, 'small'),
           ),
-        format.day(startDate),
+        isOnlyImported(course.product) ? 'Not recorded' : format.day(startDate),
         endDate === null ? open : format.day(endDate),
         listedText(course),
       ];

@@ -1,7 +1,7 @@
 import { isWithin, type DayRange } from '../day';
 import type { SkinEntry } from '../entry';
 import { counted } from '../format';
-import type { Product } from '../product';
+import { isOnlyImported, type Product } from '../product';
 
 /** The part of a product's course that falls inside the period. */
 export interface Course extends DayRange {
@@ -23,9 +23,10 @@ export function coursesIn(
     const { id, startDate, endDate, deletedAt } = product;
     if (startDate > range.to || (endDate !== null && endDate < range.from)) return [];
 
-    const started = isWithin(startDate, range);
+    const from = startDate > range.from ? startDate : range.from;
+    const started = from === startDate && !isOnlyImported(product);
     const stopped = endDate !== null && isWithin(endDate, range);
-    const span = { from: started ? startDate : range.from, to: stopped ? endDate : range.to };
+    const span = { from, to: stopped ? endDate : range.to };
     const listing = days.filter((day) => isWithin(day.date, span) && day.productIds.includes(id));
 
     // A deleted product is on record only as far as entries list it.

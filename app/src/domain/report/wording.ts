@@ -3,6 +3,7 @@ import { DISCLAIMER } from '../disclaimer';
 import { TAG_NAMES } from '../entry';
 import { counted, type Format } from '../format';
 import { findingText, PATTERNS_CAVEAT } from '../patterns/wording';
+import { isOnlyImported } from '../product';
 import {
   meanChange,
   meanText,
@@ -94,6 +95,7 @@ export function observationsOf(report: PeriodReport, format: Format): string[] {
 
 /** "Started 3 May, stopped 20 May", or "Since 12 Jan 2026" for a course that began earlier. */
 export function courseDatesText(course: Course, range: DayRange, format: Format): string {
+  if (isOnlyImported(course.product)) return `First listed ${format.day(course.product.startDate)}`;
   const start = course.started
     ? `Started ${dayText(course.from, range, format)}`
     : `Since ${format.day(course.product.startDate)}`;

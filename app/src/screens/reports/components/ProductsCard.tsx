@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
+import { isOnlyImported } from '@/domain/product';
 import { listedText, type Course } from '@/domain/report/courses';
 import type { PeriodReport } from '@/domain/report/report';
 import { courseDatesText } from '@/domain/report/wording';
@@ -10,9 +11,12 @@ const hasChanged = ({ started, stopped }: Course) => started || stopped;
 
 export function ProductsCard({ report: { courses, range } }: { report: PeriodReport }) {
   const format = useFormat();
+  const imported = courses.filter(({ product }) => isOnlyImported(product));
+  const steady = courses.filter((course) => !hasChanged(course) && !imported.includes(course));
   const groups = [
     { title: 'Started or stopped', members: courses.filter(hasChanged) },
-    { title: 'Already in the routine', members: courses.filter((course) => !hasChanged(course)) },
+    { title: 'Already in the routine', members: steady },
+    { title: 'From imported days', members: imported },
   ].filter(({ members }) => members.length > 0);
 
   return (
