@@ -12,6 +12,7 @@ export interface CalendarPage {
 }
 
 export const YEAR_LIMITS = { first: 1970, last: 2199 };
+export const FIRST_DAY: Day = `${YEAR_LIMITS.first}-01-01`;
 
 export function pageOf(day: Day, unit: CalendarPage['unit'] = 'month'): CalendarPage {
   return { unit, year: Number(day.slice(0, 4)), month: Number(day.slice(5, 7)) };

@@ -164,6 +164,12 @@ describe('rows that can’t be taken whole', () => {
     ]);
   });
 
+  test('include a day that the calendar can’t turn back to', () => {
+    const { days, issues } = readCsv('date,itch\n1926-12-01,1\n1970-01-01,2');
+    expect(days).toMatchObject([{ date: '1970-01-01' }]);
+    expect(issues).toEqual([{ line: 2, reason: '“1926-12-01” is before 1970.' }]);
+  });
+
   test('take the other rows of their day with them, and say so', () => {
     const { days, issues } = readCsv('date,itch,sleep\n2026-12-01,1,8\n2026-12-01,2,25');
     expect(days).toEqual([]);

@@ -1,6 +1,6 @@
+import { FIRST_DAY, YEAR_LIMITS } from '../calendar';
 import type { Day } from '../day';
 import type { Tag } from '../entry';
-import { EARLIEST_DATE } from '../product-form';
 import type { Score } from '../score';
 import { isBlank, plain, quoted, remembering } from './cells';
 import { hasDay, isDate, readTime } from './dates';
@@ -93,7 +93,7 @@ export function rowReader(survey: Survey, mapping: Mapping, today: Day) {
     const date = mapping.order && readings[mapping.order];
     if (!date) return refuse(dateFault(dated));
     if (date > today) return refuse(`${quoted(cell)} hasn’t come yet.`);
-    if (date < EARLIEST_DATE) return refuse(`${quoted(cell)} is before 1900.`);
+    if (date < FIRST_DAY) return refuse(`${quoted(cell)} is before ${YEAR_LIMITS.first}.`);
 
     const value = cellOf(row, scoreColumn);
     if (isBlank(value)) return refuse('It has no score.');

@@ -8,9 +8,9 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Segmented } from '@/components/Segmented';
+import { FIRST_DAY } from '@/domain/calendar';
 import type { Obstacle } from '@/domain/library';
 import { ANGLE_OPTIONS } from '@/domain/photo';
-import { EARLIEST_DATE } from '@/domain/product-form';
 import { PickerField } from '@/features/picker/PickerField';
 import { usePaidOpen } from '@/stores/access';
 import { useToday } from '@/stores/clock';
@@ -80,7 +80,7 @@ export function PlacementCard({ row, placements, onCrop }: PlacementCardProps) {
               label="Day"
               aside={`${format.day(date, 'weekdayShort')} ${format.day(date)}`}
               value={date}
-              min={EARLIEST_DATE}
+              min={FIRST_DAY}
               max={today}
               onChange={moveTo}
             />
