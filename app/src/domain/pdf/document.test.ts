@@ -9,6 +9,7 @@ import { titledPhotos } from '../report/visit';
 import { heightOf } from './blocks';
 import { pagesOf, pdfDocument } from './document';
 import { paperFor, roomOn } from './paper';
+import { cycleSection } from './tables';
 
 const TODAY = '2027-01-21';
 const format = createFormat('en-GB');
@@ -135,4 +136,15 @@ test('a narrative keeps its headings and lists, and its links and HTML stay char
     { text: 'Calm days', isHeading: false, depth: 1, marker: '3.' },
     { text: 'in May', isHeading: false, depth: 2, marker: '•' },
   ]);
+});
+
+test('the cycle table says how many days a long gap between periods leaves out', () => {
+  const { days, range } = contentsOf({}).report;
+  const periods = [-56, -28, -1, 80].map((offset) => ({
+    startDate: addDays(range.from, offset),
+    endDate: null,
+  }));
+  const report = periodReport(range, { days, earlier: [], products: [], periods });
+  expect(cycleSection(report).aside).toContain('Left out: 3 logged days with no estimate.');
+  expect(cycleSection(contentsOf({}).report).aside).not.toContain('Left out');
 });

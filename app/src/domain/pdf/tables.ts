@@ -131,10 +131,13 @@ export function cycleSection({ cycle }: PeriodReport): Section {
     meanText(mean),
     counted(logged, 'logged day'),
   ]);
+  const leftOut = cycle?.unplaced
+    ? ` Left out: ${counted(cycle.unplaced, 'logged day')} with no estimate.`
+    : '';
   return {
     title: 'Cycle',
     whole: true,
-    aside: 'Phases are estimated from period dates, not measured.',
+    aside: `Phases are estimated from period dates, not measured.${leftOut}`,
     ...table({ Phase: 199, 'Average score': 152, 'Based on': 164 }, rows),
   };
 }

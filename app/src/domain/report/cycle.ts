@@ -12,6 +12,8 @@ export interface CycleFigures {
   periods: DayRange[];
   /** In the order of `PHASES`. */
   phases: PhaseTally[];
+  /** Logged days that are in no phase: before the first period, or in a long gap. */
+  unplaced: number;
 }
 
 /** Leaves out cycles so long that a period may be missing from them. */
@@ -40,5 +42,6 @@ export function cycleFiguresOf(
       from: start < range.from ? range.from : start,
       to: periodEnd > range.to ? range.to : periodEnd,
     }));
-  return periods.length > 0 || phases.some(({ logged }) => logged > 0) ? { periods, phases } : null;
+  const placed = phases.reduce((total, { logged }) => total + logged, 0);
+  return periods.length + placed > 0 ? { periods, phases, unplaced: days.length - placed } : null;
 }
