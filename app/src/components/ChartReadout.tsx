@@ -3,6 +3,7 @@ import { View, type GestureResponderEvent } from 'react-native';
 import { dayAt, dayOnAxis } from '@/domain/chart';
 import type { Day, DayRange } from '@/domain/day';
 import type { Format } from '@/domain/format';
+import { clamp } from '@/domain/numbers';
 import { SCORE_SCALE, type ScoredDay } from '@/domain/score';
 import { Text } from './Text';
 
@@ -39,7 +40,7 @@ export function ChartReadout({ range, days, format, width }: ChartReadoutProps) 
             className="absolute -top-1 items-center rounded-lg bg-accent py-1"
             style={{
               width: BUBBLE,
-              left: Math.max(-8, Math.min(x - BUBBLE / 2, width - BUBBLE + 8)),
+              left: clamp(x - BUBBLE / 2, -8, width - BUBBLE + 8),
             }}
           >
             <Text

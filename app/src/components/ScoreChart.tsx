@@ -20,7 +20,7 @@ interface ScoreChartProps {
   range: DayRange;
   days: readonly ScoredDay[];
   format: Format;
-  /** Days to flag, oldest first. `markLetter` gives the letter of each. */
+  /** Days to flag, oldest first. `letterOf` gives the letter of each. */
   marks?: readonly Day[];
   /** Of the tallest bar. */
   height?: number;

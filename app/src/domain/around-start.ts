@@ -1,11 +1,12 @@
-import { addDays, isWithin, rangeLength, type Day, type DayRange } from './day';
+import { addDays, rangeLength, type Day, type DayRange } from './day';
+import { clamp } from './numbers';
 import type { Product } from './product';
-import { tally, type ScoredDay, type ScoreTally } from './score';
+import { tallyWithin, type ScoredDay, type ScoreTally } from './score';
 
 /** So many weeks before a course began, and as many from then on as it has lasted. */
 export function rangeAroundStart(product: Product, weeks: number, today: Day): DayRange {
   const lasted = rangeLength({ from: product.startDate, to: product.endDate ?? today });
-  const since = Math.max(1, Math.min(7 * weeks, lasted));
+  const since = clamp(lasted, 1, 7 * weeks);
   return {
     from: addDays(product.startDate, -7 * weeks),
     to: addDays(product.startDate, since - 1),
@@ -20,7 +21,7 @@ export interface Side extends ScoreTally {
 /** The scores on each side of the start. The start date itself counts as "since". */
 export function sidesOfStart(range: DayRange, startDate: Day, days: readonly ScoredDay[]) {
   const side = (part: DayRange): Side => ({
-    ...tally(days.filter(({ date }) => isWithin(date, part)).map(({ score }) => score)),
+    ...tallyWithin(part, days),
     length: rangeLength(part),
   });
   return {

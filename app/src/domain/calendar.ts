@@ -1,5 +1,5 @@
 import { cycleDayOf, type Cycle } from './cycle';
-import { addDays, daysBetween, daysIn, isWithin, weekdayOf, type Day, type DayRange } from './day';
+import { addDays, compareDays, daysIn, isWithin, weekdayOf, type Day, type DayRange } from './day';
 import type { Product } from './product';
 import type { Score, ScoredDay } from './score';
 
@@ -73,7 +73,7 @@ export function routineChanges(products: readonly Product[], range: DayRange): R
       return endDate ? [started, { product, date: endDate, change: 'stopped' }] : [started];
     })
     .filter(({ date }) => isWithin(date, range))
-    .sort((one, other) => daysBetween(other.date, one.date));
+    .sort((one, other) => compareDays(one.date, other.date));
 }
 
 export const MARKS = ['photo', 'productStart', 'period'] as const;

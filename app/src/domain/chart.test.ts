@@ -1,4 +1,5 @@
-import { dayAt, markLetter, pinsOf, scoreBars, spanOnAxis } from './chart';
+import { dayAt, pinsOf, scoreBars, spanOnAxis } from './chart';
+import { letterOf } from './text';
 
 const range = { from: '2027-05-01', to: '2027-05-10' };
 
@@ -44,5 +45,5 @@ test('marks that would overlap share a pin', () => {
     { x: 5, label: 'A–C' },
     { x: 75, label: 'D' },
   ]);
-  expect([25, 26, 52].map(markLetter)).toEqual(['Z', 'AA', 'BA']);
+  expect([25, 26, 52].map(letterOf)).toEqual(['Z', 'AA', 'BA']);
 });

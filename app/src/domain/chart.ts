@@ -1,6 +1,8 @@
 import type { Size } from '@/ports/images';
 import { addDays, daysBetween, rangeLength, type Day, type DayRange } from './day';
+import { clamp } from './numbers';
 import { SCORES, type Score, type ScoredDay } from './score';
+import { letterOf } from './text';
 
 /** Where some days lie on the time axis of `range`, as fractions of its width. */
 export function spanOnAxis(range: DayRange, span: DayRange): { start: number; size: number } {
@@ -16,7 +18,7 @@ export function dayOnAxis(range: DayRange, day: Day): number {
 /** The day at that fraction of the width, or the nearest one in the range. */
 export function dayAt(range: DayRange, fraction: number): Day {
   const length = rangeLength(range);
-  return addDays(range.from, Math.max(0, Math.min(length - 1, Math.floor(fraction * length))));
+  return addDays(range.from, clamp(Math.floor(fraction * length), 0, length - 1));
 }
 
 const WIDEST_BAR = 28;
@@ -56,20 +58,17 @@ export function scoreBars(
   }).filter(({ path }) => path !== '');
 }
 
-/** "A", "B" … "Z", "AA". Letters, since a digit over a bar would be read as a score. */
-export function markLetter(index: number): string {
-  const letter = String.fromCharCode(65 + (index % 26));
-  return index < 26 ? letter : markLetter(Math.floor(index / 26) - 1) + letter;
-}
-
-/** The flags over a chart. Marks (oldest first) that lie closer than `spacing` share one: "B–D". */
+/**
+ * The flags over a chart. They have letters, since a digit over a bar would be read as a score.
+ * Marks (oldest first) that lie closer than `spacing` share one: "B–D".
+ */
 export function pinsOf(range: DayRange, marks: readonly Day[], width: number, spacing: number) {
   const pins: { x: number; first: string; last?: string }[] = [];
   marks.forEach((day, index) => {
     const x = dayOnAxis(range, day) * width;
     const before = pins.at(-1);
-    if (before && x - before.x < spacing) before.last = markLetter(index);
-    else pins.push({ x, first: markLetter(index) });
+    if (before && x - before.x < spacing) before.last = letterOf(index);
+    else pins.push({ x, first: letterOf(index) });
   });
   return pins.map(({ x, first, last }) => ({ x, label: last ? `${first}–${last}` : first }));
 }

@@ -1,4 +1,5 @@
-import { addDays, daysBetween, daysIn, type Day, type DayRange } from './day';
+import { addDays, compareDays, daysBetween, daysIn, type Day, type DayRange } from './day';
+import { mean, median } from './numbers';
 import { periodDays, type PeriodLog } from './period';
 
 export const PHASES = ['menstrual', 'follicular', 'ovulation', 'luteal'] as const;
@@ -36,19 +37,9 @@ export interface CycleDay {
   late: boolean;
 }
 
-function median(values: readonly number[]): number {
-  const sorted = [...values].sort((one, other) => one - other);
-  const middle = (sorted.length - 1) / 2;
-  return mean(sorted.slice(Math.floor(middle), Math.ceil(middle) + 1));
-}
-
-function mean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
-
 /** Oldest first. */
 export function cyclesOf(periods: readonly PeriodLog[]): Cycle[] {
-  const sorted = [...periods].sort((one, other) => daysBetween(other.startDate, one.startDate));
+  const sorted = [...periods].sort((one, other) => compareDays(one.startDate, other.startDate));
   const gaps = sorted.flatMap(({ startDate }, index) => {
     const next = sorted[index + 1];
     return next ? daysBetween(startDate, next.startDate) : [];

@@ -12,6 +12,8 @@ export const daySchema = z.iso.date();
 export const instantSchema = z.iso.datetime();
 export const timeSchema = z.iso.time({ precision: -1 });
 
+export const NOT_YET = 'That day hasn’t come yet.';
+
 const MS_PER_DAY = 86_400_000;
 
 /** The day on the phone's wall clock at that moment. */

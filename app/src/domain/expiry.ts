@@ -1,6 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 import { addDays, dayOf, daysBetween, momentOf, type Day } from './day';
 import { counted } from './format';
+import { clamp } from './numbers';
 import type { Product } from './product';
 
 const WARNING_DAYS = 14;
@@ -26,7 +27,7 @@ export function expiryOf({ openedDate, paoMonths }: Pack, today: Day): Expiry | 
     date,
     daysLeft,
     state: daysLeft < 0 ? 'expired' : daysLeft <= WARNING_DAYS ? 'expiring' : 'fresh',
-    elapsed: Math.min(1, Math.max(0, 1 - daysLeft / daysBetween(openedDate, date))),
+    elapsed: clamp(1 - daysLeft / daysBetween(openedDate, date), 0, 1),
   };
 }
 

@@ -1,5 +1,6 @@
 import type { LibraryPicture, Rect, Size } from '@/ports/images';
 import { compareDays, daySchema, momentOf, timeSchema, type Day } from './day';
+import { clamp } from './numbers';
 import { centreCrop, fitPhoto, PHOTO_ASPECT, type Angle } from './photo';
 import type { Score } from './score';
 import type { Magnification } from './zoom';
@@ -28,7 +29,7 @@ export function cropOf(picture: Size, view: Magnification, frameWidth: number): 
   const size = fitPhoto({ width: Math.round(width), height: picture.height });
   const start = (side: number, cropSide: number, shift: number) => {
     const wanted = Math.round((side - cropSide) / 2 - (shift && (shift * width) / frameWidth));
-    return Math.max(0, Math.min(side - cropSide, wanted));
+    return clamp(wanted, 0, side - cropSide);
   };
   return {
     ...size,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { addDays, daySchema, type Day, type DayRange } from './day';
+import { addDays, daySchema, NOT_YET, type Day, type DayRange } from './day';
 import type { Format } from './format';
 
 export const periodSchema = z.object({
@@ -20,7 +20,6 @@ export function periodDays({ startDate, endDate }: Omit<PeriodLog, 'id'>): DayRa
   return { from: startDate, to: endDate ?? addDays(startDate, DEFAULT_PERIOD_DAYS - 1) };
 }
 
-const NOT_YET = 'That day hasn’t come yet.';
 const OPEN_ENDED = ` A period with no end date counts as ${DEFAULT_PERIOD_DAYS} days.`;
 
 /** The rules for a period among those already `logged`, for the form and for saving. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { barcodeDigits, productWithBarcode } from './barcode';
-import type { Day } from './day';
+import { NOT_YET, type Day } from './day';
 import { coursesOf, NAME_LIMIT, productSchema, type Product } from './product';
 import { characterCount } from './text';
 
@@ -58,8 +58,7 @@ export function productFormSchema(products: readonly Product[], today: Day) {
     const saved = products.find((product) => product.id === id);
     for (const field of ['startDate', 'endDate', 'openedDate'] as const) {
       const date = course[field];
-      if (date && date > today && date !== saved?.[field])
-        refuse(field, 'That day hasn’t come yet.');
+      if (date && date > today && date !== saved?.[field]) refuse(field, NOT_YET);
     }
     if (endDate && endDate < startDate) refuse('endDate', 'This is before the start date.');
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { compareDays, daySchema, instantSchema, type Day } from './day';
-import { characterCount, folded } from './text';
+import { characterCount, folded, searchWords } from './text';
 
 export const CATEGORIES = [
   'cleanser',
@@ -89,7 +89,5 @@ export function latestCourses(products: readonly Product[]): Product[] {
 export function matchesSearch({ name, brand }: Product, search: string): boolean {
   if (search === '') return true;
   const text = folded(`${name} ${brand ?? ''}`);
-  return folded(search)
-    .split(/\s+/)
-    .every((word) => text.includes(word));
+  return searchWords(search).every((word) => text.includes(word));
 }

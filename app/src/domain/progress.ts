@@ -1,6 +1,6 @@
-import { addDays, daysIn, isWithin, lastDays, type Day, type DayRange } from './day';
+import { addDays, daysIn, lastDays, type Day, type DayRange } from './day';
 import { rangeBefore } from './report/report';
-import { tally, type Score, type ScoredDay, type ScoreTally } from './score';
+import { tallyWithin, type Score, type ScoredDay, type ScoreTally } from './score';
 
 export const RECENT_DAYS = 28;
 const MONTHS_SHOWN = 6;
@@ -37,15 +37,13 @@ export function progressOf(
 ): Progress {
   const range = lastDays(RECENT_DAYS, today);
   const scores = new Map(days.map(({ date, score }) => [date, score]));
-  const tallyIn = (period: DayRange) =>
-    tally(days.filter(({ date }) => isWithin(date, period)).map(({ score }) => score));
 
   return {
-    ...tallyIn(range),
+    ...tallyWithin(range, days),
     ...totals,
     range,
     strip: daysIn(range).map((date) => ({ date, score: scores.get(date) ?? null })),
-    previous: tallyIn(rangeBefore(range)),
-    months: recentMonths(today).map((month) => ({ ...month, ...tallyIn(month) })),
+    previous: tallyWithin(rangeBefore(range), days),
+    months: recentMonths(today).map((month) => ({ ...month, ...tallyWithin(month, days) })),
   };
 }

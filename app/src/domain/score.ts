@@ -1,5 +1,7 @@
 import { z } from 'zod';
-import type { Day } from './day';
+import { isWithin, type Day, type DayRange } from './day';
+import { counted } from './format';
+import { mean } from './numbers';
 
 export const SCORES = [1, 2, 3, 4, 5] as const;
 export const scoreSchema = z.literal(SCORES, 'Choose a score.');
@@ -37,8 +39,11 @@ export function tally(scores: readonly Score[]): ScoreTally {
   const logged = scores.length;
   const good = scores.filter((score) => score <= 2).length;
   if (logged === 0) return { logged, good, goodPercent: null, mean: null };
-  const total = scores.reduce<number>((sum, score) => sum + score, 0);
-  return { logged, good, goodPercent: Math.round((100 * good) / logged), mean: total / logged };
+  return { logged, good, goodPercent: Math.round((100 * good) / logged), mean: mean(scores) };
+}
+
+export function tallyWithin(range: DayRange, days: readonly ScoredDay[]): ScoreTally {
+  return tally(days.filter(({ date }) => isWithin(date, range)).map(({ score }) => score));
 }
 
 export interface ScoreCount {
@@ -54,6 +59,13 @@ export function spreadOf(scores: readonly Score[]): ScoreCount[] {
 export function meanText(mean: number | null): string {
   // Rounded first, because toFixed alone turns 2.05 into "2.0".
   return mean === null ? '—' : (Math.round(mean * 10) / 10).toFixed(1);
+}
+
+/** "average 2.5 over 12 logged days". */
+export function averageText({ mean, logged }: Pick<ScoreTally, 'mean' | 'logged'>): string {
+  return mean === null
+    ? 'nothing logged'
+    : `average ${meanText(mean)} over ${counted(logged, 'logged day')}`;
 }
 
 /** The difference of two means as they are shown, so that the three figures add up for a reader. */

@@ -1,7 +1,7 @@
 import { daysBetween, isWithin, type Day, type DayRange } from './day';
 import type { LoggedDay, Tag } from './entry';
 import type { Score } from './score';
-import { folded } from './text';
+import { folded, searchWords } from './text';
 
 /** A day matches when it has any of the scores, and every word, tag and product. */
 export interface Search {
@@ -27,11 +27,6 @@ export const NO_FILTERS: Omit<Search, 'text'> = {
   seriesIds: [],
   hasPhoto: false,
 };
-
-/** The words to look for, without case or accents. */
-export function searchWords(text: string): string[] {
-  return [...new Set(folded(text).split(/\s+/))].filter((word) => word !== '');
-}
 
 export function filterCount({ scores, tags, seriesIds, hasPhoto }: Search): number {
   return scores.length + tags.length + seriesIds.length + Number(hasPhoto);

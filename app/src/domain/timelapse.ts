@@ -1,4 +1,5 @@
 import { daysBetween, type Day } from './day';
+import { clamp } from './numbers';
 import type { PhotoSize } from './photo';
 
 export const FEWEST_FRAMES = 3;
@@ -79,7 +80,7 @@ function changeOf(state: Playback, event: PlaybackEvent): Partial<Playback> {
       if (mode !== 'playing' || shown?.index !== position) return {};
       return position === last ? { mode: 'paused' } : { position: position + 1 };
     case 'step':
-      return { mode: 'paused', position: Math.max(0, Math.min(last, position + event.by)) };
+      return { mode: 'paused', position: clamp(position + event.by, 0, last) };
     case 'scrub':
       return { mode: 'scrubbing', position: event.to };
     case 'ready': {

@@ -15,6 +15,9 @@ import type { Session } from './session';
 
 const LOOK_BACK_DAYS = 90;
 
+const dayBeside = async (...where: Parameters<typeof findPhotoBeside>) =>
+  (await findPhotoBeside(...where))?.date ?? null;
+
 /**
  * Fills in the days left open. A day is paired with the latest photo. The latest is paired with the
  * first photo of the 90 days before it, or with the last one before those.
@@ -26,9 +29,8 @@ async function pairFor(db: Db, angle: Angle, [chosen, second]: readonly Day[]) {
   if (second) return [date, second].sort();
   if (date < ends.latest.date) return [date, ends.latest.date];
 
-  const recent = await findPhotoBeside(db, angle, 'after', addDays(date, -LOOK_BACK_DAYS - 1));
-  const earlier =
-    recent && recent < date ? recent : await findPhotoBeside(db, angle, 'before', date);
+  const recent = await dayBeside(db, angle, 'after', addDays(date, -LOOK_BACK_DAYS - 1));
+  const earlier = recent && recent < date ? recent : await dayBeside(db, angle, 'before', date);
   return [earlier, date];
 }
 
@@ -70,8 +72,8 @@ export interface NearestPhoto {
 /** The closest day with a photo of the angle; of two as close, the earlier. */
 export function findNearestPhotoDay({ diary }: Session, { angle, date, except }: NearestPhoto) {
   return diary.read(async (db) => {
-    const before = await findPhotoBeside(db, angle, 'before', date, except);
-    const after = await findPhotoBeside(db, angle, 'after', date, except);
+    const before = await dayBeside(db, angle, 'before', date, except);
+    const after = await dayBeside(db, angle, 'after', date, except);
     if (!before || !after) return before ?? after;
     return daysBetween(before, date) <= daysBetween(date, after) ? before : after;
   });

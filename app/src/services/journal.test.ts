@@ -2,7 +2,8 @@ import { makeJpeg, openTestSession } from '@skin-diary/stand-ins/testing';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { explain } from '@/domain/problem';
-import { findDay, findEarlierPhoto, listDays } from '@/storage/queries/entries';
+import { findDay, listDays } from '@/storage/queries/entries';
+import { findPhotoBeside } from '@/storage/queries/photo-days';
 import { openVault } from '@/storage/vault';
 import { changeDraft, discardDraft, draftPhoto, readForm } from './draft';
 import { deleteDay, saveDay } from './journal';
@@ -151,7 +152,8 @@ describe('photos', () => {
         ],
       },
     });
-    const before = (angle) => diary.read((db) => findEarlierPhoto(db, '2027-01-05', angle));
+    const before = (angle) =>
+      diary.read((db) => findPhotoBeside(db, angle, 'before', '2027-01-05'));
     expect((await before('front')).date).toBe('2027-01-02');
     expect(await before('right')).toBeNull();
   });

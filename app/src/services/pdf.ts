@@ -17,7 +17,7 @@ import { titledPhotos, type TitledPhoto } from '@/domain/report/visit';
 import { summaryText } from '@/domain/report/wording';
 import type { SavedReport } from '@/domain/saved-report';
 import { findReport, listReports } from '@/storage/queries/reports';
-import { photoDataUri } from './photo';
+import { jpegDataUri, photoDataUri } from './photo';
 import { loadReport } from './report';
 import type { NewReport } from './saved-reports';
 import type { Session } from './session';
@@ -48,7 +48,7 @@ async function forPrint(session: Session, photo: TitledPhoto): Promise<PrintedPh
     size: fitPhoto(photo, PRINT.longEdge),
     quality: PRINT.quality,
   });
-  return { ...photo, uri: `data:image/jpeg;base64,${crypto.encode(jpeg, 'base64')}` };
+  return { ...photo, uri: jpegDataUri(crypto, jpeg) };
 }
 
 export function findNarrative({ diary }: Session, range: DayRange): Promise<SavedReport | null> {

@@ -1,4 +1,5 @@
 import { centreCrop, fitPhoto, type Angle, type PhotoSize, type Shot } from '@/domain/photo';
+import type { Crypto } from '@/ports/crypto';
 import type { Picture, Rect } from '@/ports/images';
 import { newId } from '@/storage/ids';
 import { thumbnailOf } from '@/storage/sealed-files';
@@ -44,5 +45,9 @@ export async function photoDataUri(
   size: PhotoSize,
 ): Promise<string> {
   const jpeg = await diary.files.read(size === 'full' ? filePath : thumbnailOf(filePath));
-  return `data:image/jpeg;base64,${device.crypto.encode(jpeg, 'base64')}`;
+  return jpegDataUri(device.crypto, jpeg);
+}
+
+export function jpegDataUri(crypto: Crypto, jpeg: Uint8Array): string {
+  return `data:image/jpeg;base64,${crypto.encode(jpeg, 'base64')}`;
 }

@@ -1,7 +1,7 @@
 import type { Day } from '@/domain/day';
 import type { Angle, PhotoSize } from '@/domain/photo';
 import { photoDataUri } from '@/services/photo';
-import { findEarlierPhoto } from '@/storage/queries/entries';
+import { findPhotoBeside } from '@/storage/queries/photo-days';
 import { useDiaryQuery } from './query';
 
 /** A photo as a data URI. A full-size one leaves memory as soon as nothing shows it. */
@@ -18,7 +18,7 @@ export function useEarlierPhoto(date: Day, angle: Angle) {
   return useDiaryQuery({
     key: ['earlier-photo', date, angle],
     reads: ['entries'],
-    load: ({ diary }) => diary.read((db) => findEarlierPhoto(db, date, angle)),
+    load: ({ diary }) => diary.read((db) => findPhotoBeside(db, angle, 'before', date)),
     gcTime: 0,
   });
 }

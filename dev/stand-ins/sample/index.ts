@@ -1,5 +1,6 @@
 import { addDays, dayOf, daysBetween, type Day } from '@/domain/day';
 import { TAGS } from '@/domain/entry';
+import { clamp } from '@/domain/numbers';
 import { ANGLES, type Angle } from '@/domain/photo';
 import { scoreSchema } from '@/domain/score';
 import type { Seed, SeedEntry } from '../seed';
@@ -34,7 +35,7 @@ function periodStarts(days: number): number[] {
 }
 
 function scoreOn(ago: number, starts: number[], luck: number) {
-  const untreated = Math.min(1, Math.max(0, (ago - TREATMENT_STARTED + 25) / 25));
+  const untreated = clamp((ago - TREATMENT_STARTED + 25) / 25, 0, 1);
   const isBeforePeriod = starts.some((start) => ago >= start && ago <= start + 4);
   const level =
     1.45 +
@@ -45,7 +46,7 @@ function scoreOn(ago: number, starts: number[], luck: number) {
     (sleptPoorly(ago) ? 0.4 : 0) +
     (isBeforePeriod ? 0.5 : 0) +
     1.2 * (luck - 0.5);
-  return scoreSchema.parse(Math.min(5, Math.max(1, Math.round(level))));
+  return scoreSchema.parse(clamp(Math.round(level), 1, 5));
 }
 
 function anglesOn(ago: number, luck: number): Angle[] {

@@ -3,7 +3,7 @@ import type { Day, DayRange } from '../day';
 import type { Format } from '../format';
 import type { DatedPhoto } from '../photo';
 import type { PeriodReport } from '../report/report';
-import type { SavedReport } from '../saved-report';
+import { SOURCES, type SavedReport } from '../saved-report';
 import { chooseNotes, type NoteChoice } from './notes';
 import { statsOf } from './stats';
 
@@ -77,7 +77,7 @@ export function outgoingOf(
       notes: notes.map(({ line }) => line).join('\n'),
     },
     photos,
-    sources: (['notes', 'cycle', 'photos'] as const).filter((source) => used[source]),
+    sources: SOURCES.filter((source) => used[source]),
     notes: noteCounts,
   };
 }

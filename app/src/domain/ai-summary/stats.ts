@@ -6,7 +6,7 @@ import { listedText } from '../report/courses';
 import { isMedical } from '../report/lanes';
 import type { PeriodReport } from '../report/report';
 import { courseDatesText, dayText, observationsOf, SCALE_TEXT } from '../report/wording';
-import { meanText } from '../score';
+import { averageText } from '../score';
 import { fitting, oneLine } from './lines';
 
 const CUT_LINE_BYTES = 50;
@@ -30,10 +30,7 @@ function cycleLines({ cycle, range }: PeriodReport, format: Format): string[] {
     ...(periods.length > 0 ? [`Menstrual period days: ${periods.join('; ')}.`] : []),
     ...cycle.phases
       .filter(({ logged }) => logged > 0)
-      .map(
-        ({ phase, mean, logged }) =>
-          `${phaseLabel(phase)}: average ${meanText(mean)} over ${counted(logged, 'logged day')}.`,
-      ),
+      .map((tally) => `${phaseLabel(tally.phase)}: ${averageText(tally)}.`),
   ];
 }
 

@@ -1,4 +1,5 @@
 import { Problem } from '../problem';
+import { letterOf } from '../text';
 import { keyOf, numberIn } from './cells';
 import { isDate } from './dates';
 import { decodeFile, type DecodedFile } from './decode';
@@ -52,11 +53,6 @@ function findHeader(rows: readonly Row[]): Row | undefined {
   return wordy.findLast(
     (row) => row.line < start.line && filled(row).every((cell) => numberIn(cell) === null),
   );
-}
-
-function letterOf(index: number): string {
-  const before = index < 26 ? '' : letterOf(Math.floor(index / 26) - 1);
-  return before + String.fromCharCode(65 + (index % 26));
 }
 
 function usedIndexes(rows: readonly Row[]): number[] {

@@ -1,3 +1,4 @@
+import { sum } from '../numbers';
 import { baselineOf } from './baseline';
 import { chancesOf } from './chances';
 import type { Column } from './columns';
@@ -64,7 +65,7 @@ export function standingOut<One extends Candidate>(
       return { candidate, column, weight: weight * stake.weight, higher: stake.higher };
     }),
   );
-  const weights = trials.reduce((sum, { weight }) => sum + weight, 0);
+  const weights = sum(trials.map(({ weight }) => weight));
 
   function search(open: typeof trials, known: readonly Column[]): One[] {
     if (open.length === 0) return [];

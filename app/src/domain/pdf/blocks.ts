@@ -1,3 +1,4 @@
+import { sum } from '../numbers';
 import { SCORE_SCALE, type Score } from '../score';
 import { wrap } from './lines';
 import { markup, type Markup } from './markup';
@@ -14,7 +15,7 @@ export function block(height: number, content: Markup | Markup[] = []): Block {
 }
 
 export function heightOf(blocks: readonly Block[]): number {
-  return blocks.reduce((sum, { height }) => sum + height, 0);
+  return sum(blocks.map(({ height }) => height));
 }
 
 export const stack = (...blocks: Block[]) => block(heightOf(blocks), blocks);

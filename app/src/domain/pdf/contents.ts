@@ -1,9 +1,8 @@
 import { rangeLength, type Day, type DayRange } from '../day';
 import type { PeriodReport } from '../report/report';
 import type { TitledPhoto } from '../report/visit';
-import type { SavedReport } from '../saved-report';
+import { datesOf, SOURCES, type SavedReport, type Source } from '../saved-report';
 
-type Source = SavedReport['sources'][number];
 type Dated = Pick<SavedReport, 'fromDate' | 'toDate'>;
 
 export type PdfChoices = Record<Source | 'narrative', boolean>;
@@ -50,12 +49,8 @@ export function sourcesOf({ report, photos, narrative }: PdfContents): Source[] 
     cycle: report.cycle !== null,
     photos: photos.length > 0,
   };
-  return (['notes', 'cycle', 'photos'] as const).filter(
-    (source) => held[source] || narrative?.sources.includes(source),
-  );
+  return SOURCES.filter((source) => held[source] || narrative?.sources.includes(source));
 }
-
-export const datesOf = ({ fromDate, toDate }: Dated): DayRange => ({ from: fromDate, to: toDate });
 
 const liesInside = ({ fromDate, toDate }: Dated, { from, to }: DayRange) =>
   from <= fromDate && toDate <= to;

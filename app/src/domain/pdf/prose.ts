@@ -5,7 +5,7 @@ import { passagesOf } from '../narrative';
 import { findingText, PATTERNS_CAVEAT } from '../patterns/wording';
 import type { PeriodReport } from '../report/report';
 import { observationsOf } from '../report/wording';
-import type { SavedReport } from '../saved-report';
+import { datesOf, type SavedReport } from '../saved-report';
 import {
   BADGE,
   block,
@@ -18,7 +18,7 @@ import {
   textBlock,
   type Block,
 } from './blocks';
-import { datesOf, notedDays } from './contents';
+import { notedDays } from './contents';
 import { wrap } from './lines';
 import { markup } from './markup';
 import type { Section } from './pages';

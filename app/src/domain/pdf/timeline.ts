@@ -2,6 +2,7 @@ import { dayOnAxis, scoreBars, spanOnAxis } from '../chart';
 import { daysIn, rangeLength, type Day, type DayRange } from '../day';
 import { TAG_NAMES } from '../entry';
 import { counted, type Format } from '../format';
+import { sum } from '../numbers';
 import { laneDatesText, type Lane } from '../report/lanes';
 import type { PeriodReport } from '../report/report';
 import { SCORE_SCALE, SCORES } from '../score';
@@ -129,7 +130,7 @@ export function markRows({ range, days, tags, cycle }: PeriodReport): Block[] {
       .map(({ date }) => ({ from: date, to: date })),
   }));
   if (cycle) {
-    const count = cycle.periods.reduce((sum, period) => sum + rangeLength(period), 0);
+    const count = sum(cycle.periods.map(rangeLength));
     rows.push({ name: 'Menstrual period', count, spans: cycle.periods });
   }
   return rows.map(({ count, ...row }) =>

@@ -1,5 +1,6 @@
 import { cycleDayOf, cyclesOf, PHASES, type Cycle, type Phase } from '../cycle';
 import type { DayRange } from '../day';
+import { sum } from '../numbers';
 import type { PeriodLog } from '../period';
 import { tally, type ScoredDay, type ScoreTally } from '../score';
 
@@ -42,6 +43,6 @@ export function cycleFiguresOf(
       from: start < range.from ? range.from : start,
       to: periodEnd > range.to ? range.to : periodEnd,
     }));
-  const placed = phases.reduce((total, { logged }) => total + logged, 0);
+  const placed = sum(phases.map(({ logged }) => logged));
   return periods.length + placed > 0 ? { periods, phases, unplaced: days.length - placed } : null;
 }

@@ -1,5 +1,6 @@
 import { addDays, lastDays, rangeLength, type DayRange } from '../day';
 import { TAGS, type LoggedDay, type Tag } from '../entry';
+import { mean } from '../numbers';
 import { findPatterns, type Finding } from '../patterns/patterns';
 import type { PeriodLog } from '../period';
 import type { Product } from '../product';
@@ -55,8 +56,7 @@ export function rangeBefore(range: DayRange): DayRange {
 
 function averageOf(days: readonly LoggedDay[], condition: Condition): Average | null {
   const values = days.flatMap((day) => day[condition] ?? []);
-  const total = values.reduce((sum, value) => sum + value, 0);
-  return values.length > 0 ? { mean: total / values.length, days: values.length } : null;
+  return values.length > 0 ? { mean: mean(values), days: values.length } : null;
 }
 
 export function periodReport(range: DayRange, records: ReportRecords): PeriodReport {

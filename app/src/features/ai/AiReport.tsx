@@ -3,7 +3,7 @@ import { Loaded } from '@/components/Loaded';
 import { Narrative } from '@/components/Narrative';
 import { endPhotos } from '@/domain/ai-summary/outgoing';
 import { sourcesText } from '@/domain/ai-summary/text';
-import type { SavedReport } from '@/domain/saved-report';
+import { datesOf, type SavedReport } from '@/domain/saved-report';
 import { FiguresCard } from '@/features/report/FiguresCard';
 import { CHART_CAPTION, ReportChart } from '@/features/report/ReportChart';
 import { useFormat } from '@/stores/context';
@@ -12,7 +12,7 @@ import { EndPhotos } from './EndPhotos';
 
 /** A saved narrative under the phone's own figures, against which it can be checked. */
 export function AiReport({ saved }: { saved: SavedReport }) {
-  const query = usePeriodReport({ from: saved.fromDate, to: saved.toDate });
+  const query = usePeriodReport(datesOf(saved));
   const format = useFormat();
   return (
     <Loaded query={query}>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { Chip, ChipGroup } from '@/components/Chip';
 import { Sheet } from '@/components/Sheet';
-import { lastDays, rangeLength, type DayRange } from '@/domain/day';
+import { lastDays, NOT_YET, rangeLength, type DayRange } from '@/domain/day';
 import { counted } from '@/domain/format';
 import { rangeSchema } from '@/domain/report/range';
 import { PickerField } from '@/features/picker/PickerField';
@@ -34,7 +34,7 @@ export function RangeSheet(props: RangeSheetProps) {
   const [range, setRange] = useState(initial);
   const length = rangeLength(range);
   const error = rangeSchema(limit)
-    .refine(({ to }) => to <= today, 'That day hasn’t come yet.')
+    .refine(({ to }) => to <= today, NOT_YET)
     .safeParse(range).error?.issues[0]?.message;
 
   return (

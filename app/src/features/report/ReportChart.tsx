@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { ChartPin, ScoreChart } from '@/components/ScoreChart';
 import { Text } from '@/components/Text';
-import { markLetter } from '@/domain/chart';
 import type { PeriodReport } from '@/domain/report/report';
 import { dayText } from '@/domain/report/wording';
+import { letterOf } from '@/domain/text';
 import { useFormat } from '@/stores/context';
 
 export const CHART_CAPTION = '1 is calm, 5 is very intense. Gaps are days not logged.';
@@ -24,7 +24,7 @@ export function ReportChart({ report: { range, days, courses } }: { report: Peri
         <View className="gap-2">
           {started.map(({ product, from }, index) => (
             <View key={product.id} className="flex-row items-center gap-2">
-              <ChartPin label={markLetter(index)} />
+              <ChartPin label={letterOf(index)} />
               <Text variant="caption" className="flex-1">
                 {product.name}, started {dayText(from, range, format)}
               </Text>

@@ -5,10 +5,10 @@ import { memo } from 'react';
 import { ListRow, ListSection } from '@/components/List';
 import { ChartPin } from '@/components/ScoreChart';
 import { routineChanges } from '@/domain/calendar';
-import { markLetter } from '@/domain/chart';
 import type { DayRange } from '@/domain/day';
 import type { Product } from '@/domain/product';
 import { dayText } from '@/domain/report/wording';
+import { letterOf } from '@/domain/text';
 import { useFormat } from '@/stores/context';
 
 export const CHANGES = {
@@ -43,7 +43,7 @@ export const RoutineChanges = memo(function RoutineChanges({
             {...look}
             title={product.name}
             description={`${word} ${dayText(date, range, format)}`}
-            trailing={lettered && <ChartPin label={markLetter(index)} />}
+            trailing={lettered && <ChartPin label={letterOf(index)} />}
             onPress={() => navigation.navigate('Product', { productId: product.id })}
           />
         );

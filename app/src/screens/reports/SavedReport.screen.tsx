@@ -5,6 +5,7 @@ import { useConfirm } from '@/components/ask';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Loaded } from '@/components/Loaded';
+import { datesOf } from '@/domain/saved-report';
 import { Page } from '@/layouts/Page.layout';
 import { useFormat } from '@/stores/context';
 import { useDeleteReport, useSavedReport } from '@/stores/report.store';
@@ -50,7 +51,7 @@ export function SavedReportScreen({ route }: StaticScreenProps<{ reportId: strin
     );
   }
 
-  const range = { from: report.fromDate, to: report.toDate };
+  const range = datesOf(report);
   const header = {
     title: kindOf(report).name,
     subtitle: format.range(range),

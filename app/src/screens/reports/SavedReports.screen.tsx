@@ -4,6 +4,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { ListRow, ListSection } from '@/components/List';
 import { Loaded } from '@/components/Loaded';
 import { dayOf } from '@/domain/day';
+import { datesOf } from '@/domain/saved-report';
 import { Page } from '@/layouts/Page.layout';
 import { useFormat } from '@/stores/context';
 import { useSavedReports } from '@/stores/report.store';
@@ -34,7 +35,7 @@ export function SavedReportsScreen() {
                 <ListRow
                   key={report.id}
                   icon={kindOf(report).icon}
-                  title={format.range({ from: report.fromDate, to: report.toDate })}
+                  title={format.range(datesOf(report))}
                   description={`${kindOf(report).name}, saved ${format.day(dayOf(new Date(report.createdAt)))}`}
                   onPress={() => navigation.navigate('SavedReport', { reportId: report.id })}
                 />

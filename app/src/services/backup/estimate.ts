@@ -1,3 +1,4 @@
+import { sum } from '@/domain/numbers';
 import type { Diary } from '@/storage/diary';
 import { countContents, listPdfFiles, samplePhotoFiles } from '@/storage/queries/backup';
 import { thumbnailOf } from '@/storage/sealed-files';
@@ -15,7 +16,7 @@ export async function estimateBackupSize(diary: Diary): Promise<number> {
 
   async function total(names: string[]) {
     const sizes = await Promise.all(names.map((name) => diary.files.size(name).catch(() => 0)));
-    return sizes.reduce((sum, size) => sum + size, 0);
+    return sum(sizes);
   }
 
   const perPhoto = (await total([...sample, ...sample.map(thumbnailOf)])) / (sample.length || 1);

@@ -3,7 +3,7 @@ import type { Day } from '@/domain/day';
 import type { Draft } from '@/domain/draft';
 import type { LoggedDay } from '@/domain/entry';
 import type { Shot } from '@/domain/photo';
-import type { SavedReport } from '@/domain/saved-report';
+import { datesOf, type SavedReport } from '@/domain/saved-report';
 import { thumbnailOf, type SealedFiles } from '@/storage/sealed-files';
 import type { Item } from './records';
 
@@ -48,6 +48,6 @@ export async function packReport(sealed: SealedFiles, report: SavedReport): Prom
   return {
     record: { type: 'report', data: { ...report, hasPdf: pdf !== null } },
     files: pdf ? [pdf] : [],
-    leftOut: isLost ? [{ kind: 'pdf', from: report.fromDate, to: report.toDate }] : [],
+    leftOut: isLost ? [{ kind: 'pdf', ...datesOf(report) }] : [],
   };
 }

@@ -65,10 +65,6 @@ export async function insertRows(db: Db, rows: Rows): Promise<void> {
   await insertAll(db, photos, rows.photos);
 }
 
-export async function listLoggedDates(db: Db): Promise<Day[]> {
-  return (await db.select({ date: entries.date }).from(entries)).map(({ date }) => date);
-}
-
 /** The first `size` logged days after `date`. */
 export function listDaysAfter(db: Db, date: Day, size: number): Promise<LoggedDay[]> {
   const page = db.select({ date: entries.date }).from(entries).where(gt(entries.date, date));

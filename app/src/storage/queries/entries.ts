@@ -1,18 +1,7 @@
-import {
-  and,
-  asc,
-  between,
-  desc,
-  eq,
-  getTableColumns,
-  lt,
-  notInArray,
-  type SQL,
-} from 'drizzle-orm';
+import { and, asc, between, eq, getTableColumns, notInArray, type SQL } from 'drizzle-orm';
 import { dayOf, type Day, type DayRange } from '@/domain/day';
 import type { EntryInput } from '@/domain/draft';
 import type { LoggedDay, SkinEntry } from '@/domain/entry';
-import type { Angle, DatedPhoto } from '@/domain/photo';
 import { folded } from '@/domain/text';
 import type { Db } from '../database';
 import { entries, photos } from '../schema';
@@ -49,20 +38,8 @@ export async function findDay(db: Db, date: Day): Promise<LoggedDay | null> {
   return day ?? null;
 }
 
-/** The latest photo of that angle from a day before `date`. */
-export async function findEarlierPhoto(
-  db: Db,
-  date: Day,
-  angle: Angle,
-): Promise<DatedPhoto | null> {
-  const [photo] = await db
-    .select({ ...getTableColumns(photos), date: entries.date, score: entries.score })
-    .from(entries)
-    .crossJoin(photos)
-    .where(and(lt(entries.date, date), eq(photos.entryId, entries.id), eq(photos.angle, angle)))
-    .orderBy(desc(entries.date))
-    .limit(1);
-  return photo ?? null;
+export async function listLoggedDates(db: Db): Promise<Day[]> {
+  return (await db.select({ date: entries.date }).from(entries)).map(({ date }) => date);
 }
 
 /** Writes the form's own columns, so that weather and sleep stay. `id` is used for a new day. */

@@ -5,7 +5,7 @@ import { folded } from '@/domain/text';
 import type { Db } from '../database';
 import { entries } from '../schema';
 import { listDraftDates } from './drafts';
-import { entryColumns } from './entries';
+import { entryColumns, listLoggedDates } from './entries';
 
 /** The whole diary, oldest first. */
 export function listEntries(db: Db): Promise<SkinEntry[]> {
@@ -14,8 +14,7 @@ export function listEntries(db: Db): Promise<SkinEntry[]> {
 
 /** The days that have an entry or a draft. */
 export async function listTakenDays(db: Db): Promise<Set<Day>> {
-  const logged = await db.select({ date: entries.date }).from(entries);
-  return new Set([...logged.map(({ date }) => date), ...(await listDraftDates(db))]);
+  return new Set([...(await listLoggedDates(db)), ...(await listDraftDates(db))]);
 }
 
 const IMPORTED_COLUMNS = [...Object.keys(entryColumns), entries.foldedNote.name];

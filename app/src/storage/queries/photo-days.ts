@@ -50,18 +50,18 @@ export async function listPhotoMonths(db: Db, angle: Angle): Promise<string[]> {
   return rows.map(({ month }) => month).sort();
 }
 
-/** The closest day on one side of `date` that has a photo of the angle, other than `except`. */
+/** The closest photo of the angle on one side of `date`, from a day other than `except`. */
 export async function findPhotoBeside(
   db: Db,
   angle: Angle,
   side: 'before' | 'after',
   date: Day,
   except = date,
-): Promise<Day | null> {
+): Promise<DatedPhoto | null> {
   const [beyond, outwards] = side === 'before' ? ([lt, desc] as const) : ([gt, asc] as const);
   const where = and(beyond(entries.date, date), ne(entries.date, except));
   const [photo] = await datedPhotos(db, angle, where).orderBy(outwards(entries.date)).limit(1);
-  return photo?.date ?? null;
+  return photo ?? null;
 }
 
 export async function countPhotos(db: Db): Promise<Record<Angle, number>> {

@@ -1,6 +1,7 @@
 import { and, desc, inArray, or, sql, type Column } from 'drizzle-orm';
 import type { Day } from '@/domain/day';
-import { searchWords, type Search, type SearchResult } from '@/domain/search';
+import type { Search, SearchResult } from '@/domain/search';
+import { searchWords } from '@/domain/text';
 import type { Db } from '../database';
 import { entries, products } from '../schema';
 import { hasPhoto } from './calendar';

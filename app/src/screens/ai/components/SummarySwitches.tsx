@@ -7,6 +7,7 @@ import { endPhotos, type Outgoing, type SummaryChoices } from '@/domain/ai-summa
 import { counted } from '@/domain/format';
 import type { PeriodReport } from '@/domain/report/report';
 import { dayText } from '@/domain/report/wording';
+import type { Source } from '@/domain/saved-report';
 import { useFormat } from '@/stores/context';
 import { useSettings } from '@/stores/settings.store';
 
@@ -28,7 +29,7 @@ export function SummarySwitches({ report, notes, choices, onChoose }: SummarySwi
   const share = choices.notes && notes.sent < notes.total ? `${notes.sent} of ` : '';
 
   /** A source with nothing to send is off, and says why. */
-  const source = (name: 'notes' | 'cycle' | 'photos', available: boolean, description: string) => ({
+  const source = (name: Source, available: boolean, description: string) => ({
     description: available ? description : NONE,
     disabled: !available,
     value: available && choices[name],

@@ -5,7 +5,7 @@ import { Text } from '@/components/Text';
 import { PHASE_NAMES, phaseLabel, type Phase } from '@/domain/cycle';
 import { counted } from '@/domain/format';
 import type { PhaseTally } from '@/domain/report/cycle';
-import { meanText, SCORES } from '@/domain/score';
+import { averageText, meanText, SCORES } from '@/domain/score';
 import { usePhaseColours } from '@/features/cycle/usePhaseColours';
 
 const POINT_HEIGHT = 36;
@@ -34,7 +34,7 @@ export function PhaseChart({ phases, selected, onSelect }: PhaseChartProps) {
             key={phase}
             role="radio"
             aria-checked={phase === selected}
-            aria-label={`${phaseLabel(phase)}: ${mean === null ? 'nothing logged' : `average ${meanText(mean)} over ${counted(logged, 'logged day')}`}`}
+            aria-label={`${phaseLabel(phase)}: ${averageText({ mean, logged })}`}
             onPress={() => onSelect(phase)}
             className={`flex-1 items-center rounded-2xl pb-2 active:opacity-70 ${phase === selected ? 'bg-surface-secondary' : ''}`}
           >

@@ -1,6 +1,7 @@
 import { Notice } from '@/components/Notice';
 import type { DayRange } from '@/domain/day';
-import { datesOf, narrativeObstacle } from '@/domain/pdf/contents';
+import { narrativeObstacle } from '@/domain/pdf/contents';
+import { datesOf } from '@/domain/saved-report';
 import type { PdfOrder } from '@/services/pdf';
 import { useFormat } from '@/stores/context';
 

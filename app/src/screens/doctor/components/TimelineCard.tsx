@@ -5,6 +5,7 @@ import { Overview } from '@/components/Overview';
 import { ScoreChart } from '@/components/ScoreChart';
 import { Text } from '@/components/Text';
 import { counted } from '@/domain/format';
+import { clamp } from '@/domain/numbers';
 import { fitLanes, lanesOf } from '@/domain/report/lanes';
 import type { PeriodReport } from '@/domain/report/report';
 import { headlineFigures } from '@/domain/report/visit';
@@ -26,7 +27,7 @@ export function TimelineCard({ report }: { report: PeriodReport }) {
   const lanes = lanesOf(report.courses);
   const rows = findings.length > 0 ? LANE_ROWS - 2 : LANE_ROWS;
   const { shown, more } = fitLanes(lanes, rows);
-  const unusedRows = Math.max(0, Math.min(3, rows - lanes.length));
+  const unusedRows = clamp(rows - lanes.length, 0, 3);
 
   return (
     <Card className="gap-2 pt-2.5 pb-3">

@@ -2,6 +2,7 @@ import { Card } from '@/components/Card';
 import { ScoreChart } from '@/components/ScoreChart';
 import { Text } from '@/components/Text';
 import { lastDays, rangeLength } from '@/domain/day';
+import { clamp } from '@/domain/numbers';
 import type { ScoredDay } from '@/domain/score';
 import { useFormat } from '@/stores/context';
 
@@ -14,7 +15,7 @@ export function DaysChart({ title, days }: { title: string; days: readonly Score
   const [from, to] = [days[0]?.date, days.at(-1)?.date];
   if (!from || !to) return null;
   const length = rangeLength({ from, to });
-  const range = lastDays(Math.max(FEWEST_DAYS, Math.min(MOST_DAYS, length)), to);
+  const range = lastDays(clamp(length, FEWEST_DAYS, MOST_DAYS), to);
 
   return (
     <Card title={title} caption={format.range({ from, to })}>

@@ -10,6 +10,7 @@ import { Heading, Text } from '@/components/Text';
 import type { CountedWord } from '@/domain/csv/tags';
 import { TAG_NAMES, type Tag } from '@/domain/entry';
 import { counted } from '@/domain/format';
+import { sum } from '@/domain/numbers';
 
 interface TagCardProps {
   tag: Tag;
@@ -19,7 +20,7 @@ interface TagCardProps {
 }
 
 export function TagCard({ tag, words, onAdd, onRemove }: TagCardProps) {
-  const uses = words.reduce((sum, { rows }) => sum + rows, 0);
+  const uses = sum(words.map(({ rows }) => rows));
   return (
     <Card>
       <View className="flex-row items-center gap-3">

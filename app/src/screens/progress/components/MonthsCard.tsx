@@ -3,7 +3,7 @@ import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { counted } from '@/domain/format';
 import type { Progress } from '@/domain/progress';
-import { meanText } from '@/domain/score';
+import { averageText, meanText } from '@/domain/score';
 import { useFormat } from '@/stores/context';
 
 const POINT_HEIGHT = 18;
@@ -21,7 +21,7 @@ export function MonthsCard({ months }: { months: Progress['months'] }) {
             key={from}
             accessible
             role="img"
-            aria-label={`${format.day(from, 'monthYear')}: ${mean === null ? 'nothing logged' : `average ${meanText(mean)} over ${counted(logged, 'logged day')}`}`}
+            aria-label={`${format.day(from, 'monthYear')}: ${averageText({ mean, logged })}`}
             className="flex-1 items-center"
           >
             <Text maxFontSizeMultiplier={1.3} className="font-bold text-[14px] leading-[20px]">

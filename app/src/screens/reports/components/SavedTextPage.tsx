@@ -6,7 +6,7 @@ import { ListRow, ListSection } from '@/components/List';
 import { Text } from '@/components/Text';
 import { aiShareText } from '@/domain/ai-summary/text';
 import { sectionsOf } from '@/domain/report/wording';
-import type { SavedReport } from '@/domain/saved-report';
+import { datesOf, type SavedReport } from '@/domain/saved-report';
 import { AiReport } from '@/features/ai/AiReport';
 import type { HeaderProps } from '@/layouts/Header';
 import { Page } from '@/layouts/Page.layout';
@@ -19,7 +19,7 @@ export function SavedTextPage({ report, ...header }: HeaderProps & { report: Sav
   const format = useFormat();
   const share = useShareText();
   const isAi = report.kind === 'ai';
-  const range = { from: report.fromDate, to: report.toDate };
+  const range = datesOf(report);
 
   return (
     <Page

@@ -6,11 +6,11 @@ import { ChartPin, ScoreChart } from '@/components/ScoreChart';
 import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
 import { rangeAroundStart, sidesOfStart, type Side } from '@/domain/around-start';
-import { markLetter } from '@/domain/chart';
 import { isWithin, type DayRange } from '@/domain/day';
 import { counted } from '@/domain/format';
 import type { Product } from '@/domain/product';
 import { meanText } from '@/domain/score';
+import { letterOf } from '@/domain/text';
 import { useToday } from '@/stores/clock';
 import { useFormat } from '@/stores/context';
 import { useScoresIn } from '@/stores/routine.store';
@@ -50,7 +50,7 @@ export function AroundStartCard({ product, products }: AroundStartCardProps) {
             <>
               <ScoreChart range={range} days={days} format={format} marks={[product.startDate]} />
               <View className="flex-row items-center gap-2">
-                <ChartPin label={markLetter(0)} />
+                <ChartPin label={letterOf(0)} />
                 <Text variant="small" className="flex-1">
                   Started on {format.day(product.startDate)}
                 </Text>
