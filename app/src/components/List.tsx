@@ -6,6 +6,7 @@ import Animated from 'react-native-reanimated';
 import { twMerge } from 'tailwind-merge';
 import { Icon, IconWell, type WellTone } from './Icon';
 import { Heading, Text } from './Text';
+import { TitledText } from './TitledText';
 
 interface ListSectionProps {
   title?: string;
@@ -57,19 +58,11 @@ function RowBody({ title, description, icon, tone, disabled }: RowProps) {
   return (
     <>
       {icon && <IconWell icon={icon} tone={disabled ? 'muted' : tone} />}
-      <View className="flex-1">
-        <Text
-          variant="label"
-          className={twMerge(tone === 'danger' && 'text-danger', disabled && 'text-muted')}
-        >
-          {title}
-        </Text>
-        {description !== undefined && (
-          <Text variant="small" className="text-muted">
-            {description}
-          </Text>
-        )}
-      </View>
+      <TitledText
+        title={title}
+        text={description}
+        titleClassName={twMerge(tone === 'danger' && 'text-danger', disabled && 'text-muted')}
+      />
     </>
   );
 }

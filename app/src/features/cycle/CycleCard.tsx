@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { IconWell } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { TitledText } from '@/components/TitledText';
 import { cycleDayOf } from '@/domain/cycle';
 import { useToday } from '@/stores/clock';
 import { useCycles } from '@/stores/cycle.store';
@@ -39,12 +40,7 @@ function TodayInCycle() {
           ) : (
             <IconWell icon={Orbit} size={56} round />
           )}
-          <View className="flex-1">
-            <Text variant="label">{title}</Text>
-            <Text variant="small" className="text-muted">
-              {detail}
-            </Text>
-          </View>
+          <TitledText title={title} text={detail} />
         </View>
       )}
     </Card>

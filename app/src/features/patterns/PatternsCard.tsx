@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { IconWell } from '@/components/Icon';
-import { Text } from '@/components/Text';
+import { TitledText } from '@/components/TitledText';
 import type { Patterns } from '@/domain/patterns/patterns';
 import { VERDICT_TITLES, verdictText } from '@/domain/patterns/wording';
 import { useToday } from '@/stores/clock';
@@ -43,12 +43,7 @@ function Headline({ patterns }: { patterns: Patterns }) {
   return (
     <View className="flex-row gap-3">
       <IconWell icon={VERDICT_ICONS[verdict]} />
-      <View className="flex-1">
-        <Text variant="label">{VERDICT_TITLES[verdict]}</Text>
-        <Text variant="small" className="text-muted">
-          {verdictText(patterns)}
-        </Text>
-      </View>
+      <TitledText title={VERDICT_TITLES[verdict]} text={verdictText(patterns)} />
     </View>
   );
 }

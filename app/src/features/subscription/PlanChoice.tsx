@@ -1,8 +1,7 @@
-import Check from 'lucide-react-native/icons/check';
 import { Pressable, View } from 'react-native';
 import { Badge } from '@/components/Badge';
-import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { TickMark } from '@/components/TickMark';
 import { annualSaving, PLAN_WORDS, priceText } from '@/domain/plans';
 import type { Plan, PlanType } from '@/ports/billing';
 
@@ -30,13 +29,7 @@ export function PlanChoice({ plans, selected, onSelect }: PlanChoiceProps) {
             onPress={() => onSelect(plan.type)}
             className={`flex-row items-center gap-3 rounded-3xl border-2 bg-surface px-3.5 py-3 active:opacity-70 ${checked ? 'border-accent' : 'border-border'}`}
           >
-            <View
-              className={`size-5.5 items-center justify-center rounded-full ${checked ? 'bg-accent' : 'border-2 border-separator'}`}
-            >
-              {checked && (
-                <Icon icon={Check} size={14} strokeWidth={3} colour="accent-foreground" />
-              )}
-            </View>
+            <TickMark checked={checked} className="size-5.5 rounded-full" tickSize={14} />
             <View className="flex-1 flex-row flex-wrap items-center justify-between gap-2">
               <View className="max-w-full items-start gap-0.5">
                 <Text className="font-semibold">

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { IconWell } from '@/components/Icon';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { TitledText } from '@/components/TitledText';
 import { PATTERNS_CAVEAT } from '@/domain/patterns/wording';
 
 const POINTS = [
@@ -37,12 +38,7 @@ export function MethodSheet({ onClose }: { onClose(): void }) {
       {POINTS.map(({ icon, title, text }) => (
         <View key={title} className="flex-row gap-3">
           <IconWell icon={icon} />
-          <View className="flex-1">
-            <Text variant="label">{title}</Text>
-            <Text variant="small" className="text-muted">
-              {text}
-            </Text>
-          </View>
+          <TitledText title={title} text={text} />
         </View>
       ))}
       <Text variant="small" className="rounded-2xl bg-surface-secondary p-3">

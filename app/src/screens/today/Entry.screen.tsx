@@ -1,6 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import { EmptyState } from '@/components/EmptyState';
+import { FutureDay } from '@/components/FutureDay';
 import { Loaded } from '@/components/Loaded';
 import type { Day } from '@/domain/day';
 import { Page } from '@/layouts/Page.layout';
@@ -30,12 +29,7 @@ export function EntryScreen({ route }: StaticScreenProps<{ date: Day }>) {
       <Loaded query={query}>
         {(form) =>
           isAhead ? (
-            <EmptyState
-              icon={CalendarClock}
-              title="That day hasn’t come yet"
-              text="You can log today and any day before it."
-              action={{ label: 'Go back', onPress: () => navigation.goBack() }}
-            />
+            <FutureDay onBack={() => navigation.goBack()} />
           ) : (
             <EntryFields day={form} entry={entry} />
           )

@@ -1,7 +1,6 @@
-import Check from 'lucide-react-native/icons/check';
-import { Pressable, View } from 'react-native';
-import { Icon } from '@/components/Icon';
+import { Pressable } from 'react-native';
 import { Text } from '@/components/Text';
+import { TickMark } from '@/components/TickMark';
 
 interface NoteTickProps {
   line: string;
@@ -18,11 +17,7 @@ export function NoteTick({ line, sent, onPress }: NoteTickProps) {
       onPress={() => onPress()}
       className="min-h-11 flex-row gap-3 bg-surface-secondary px-3.5 py-3 active:opacity-70"
     >
-      <View
-        className={`size-5 items-center justify-center rounded-md ${sent ? 'bg-accent' : 'border-2 border-separator'}`}
-      >
-        {sent && <Icon icon={Check} size={14} strokeWidth={3} colour="accent-foreground" />}
-      </View>
+      <TickMark checked={sent} className="size-5 rounded-md" tickSize={14} />
       <Text variant="small" className={sent ? 'flex-1' : 'flex-1 text-muted line-through'}>
         {line}
       </Text>

@@ -1,6 +1,5 @@
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import Share from 'lucide-react-native/icons/share';
-import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Hero } from '@/components/Hero';
 import { ErrorNotice, Notice } from '@/components/Notice';
@@ -27,14 +26,13 @@ export function BackupReady({ backup }: { backup: BackupFile }) {
       {backup.leftOut.length > 0 && (
         <Notice tone="warning" text={leftOutText(backup.leftOut, format)} />
       )}
-      <View className="grow justify-center gap-4">
-        <Hero
-          icon={PackageCheck}
-          title="Your backup is ready"
-          text="Keep it off this phone, in cloud storage or on a computer. Only your password opens it."
-        />
+      <Hero
+        icon={PackageCheck}
+        title="Your backup is ready"
+        text="Keep it off this phone, in cloud storage or on a computer. Only your password opens it."
+      >
         <FileRow file={backup} />
-      </View>
+      </Hero>
     </Page>
   );
 }

@@ -2,7 +2,6 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Hero } from '@/components/Hero';
 import { ListRow, ListSection } from '@/components/List';
@@ -24,12 +23,7 @@ export function ChooseFile({ busy, error, onChoose }: ChooseFileProps) {
   );
   return (
     <Page title="Import backup" footer={footer}>
-      <View className="grow justify-center gap-4">
-        <Hero
-          icon={ArchiveRestore}
-          title="Bring your diary back"
-          text="With every entry and photo."
-        />
+      <Hero icon={ArchiveRestore} title="Bring your diary back" text="With every entry and photo.">
         <ListSection>
           <ListRow
             icon={FolderOpen}
@@ -47,7 +41,7 @@ export function ChooseFile({ busy, error, onChoose }: ChooseFileProps) {
             description="Nothing changes until you confirm"
           />
         </ListSection>
-      </View>
+      </Hero>
     </Page>
   );
 }

@@ -1,5 +1,4 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Hero } from '@/components/Hero';
@@ -31,12 +30,11 @@ export function Working({ on, progress, onCancel }: WorkingProps) {
   const { page, step, ...hero } = WORDING[on];
   return (
     <Page title={page} footer={<Button label="Cancel" variant="tertiary" onPress={onCancel} />}>
-      <View className="grow justify-center gap-4">
-        <Hero icon={ShieldCheck} {...hero} />
+      <Hero icon={ShieldCheck} {...hero}>
         <Card className="p-5">
           <ProgressBar label={step} value={progress} />
         </Card>
-      </View>
+      </Hero>
     </Page>
   );
 }

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
-import Check from 'lucide-react-native/icons/check';
-import { Pressable, View } from 'react-native';
-import { Icon, IconWell } from '@/components/Icon';
-import { Text } from '@/components/Text';
+import { Pressable } from 'react-native';
+import { IconWell } from '@/components/Icon';
+import { TickMark } from '@/components/TickMark';
+import { TitledText } from '@/components/TitledText';
 
 interface ChoiceRowProps {
   title: string;
@@ -31,19 +31,11 @@ export function ChoiceRow({
       className="min-h-14 flex-row items-center gap-3 border-t border-border px-4 py-2 active:bg-default"
     >
       {icon && <IconWell icon={icon} tone={selected ? 'accent' : 'muted'} />}
-      <View className="flex-1">
-        <Text variant="label">{title}</Text>
-        {description !== undefined && (
-          <Text variant="small" className="text-muted">
-            {description}
-          </Text>
-        )}
-      </View>
-      <View
-        className={`size-6 items-center justify-center ${role === 'radio' ? 'rounded-full' : 'rounded-lg'} ${selected ? 'bg-accent' : 'border-2 border-separator'}`}
-      >
-        {selected && <Icon icon={Check} size={16} strokeWidth={3} colour="accent-foreground" />}
-      </View>
+      <TitledText title={title} text={description} />
+      <TickMark
+        checked={selected}
+        className={`size-6 ${role === 'radio' ? 'rounded-full' : 'rounded-lg'}`}
+      />
     </Pressable>
   );
 }

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Hero } from '@/components/Hero';
 import { useToast } from '@/components/toast';
@@ -32,14 +31,13 @@ export function DoneStep({ finished, onUndone }: { finished: FinishedImport; onU
   );
   return (
     <Page title="Import CSV" footer={footer}>
-      <View className="grow justify-center gap-4">
-        <Hero
-          icon={Check}
-          title={`${counted(finished.days.length, 'day')} imported`}
-          text="Your calendar and reports are up to date."
-        />
+      <Hero
+        icon={Check}
+        title={`${counted(finished.days.length, 'day')} imported`}
+        text="Your calendar and reports are up to date."
+      >
         <DaysChart title="Added to your diary" days={finished.days} />
-      </View>
+      </Hero>
     </Page>
   );
 }

@@ -2,7 +2,6 @@ import BookHeart from 'lucide-react-native/icons/book-heart';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Table from 'lucide-react-native/icons/table';
-import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Hero } from '@/components/Hero';
 import { ListRow, ListSection } from '@/components/List';
@@ -25,12 +24,11 @@ export function FileStep({ onPicked }: { onPicked(file: CsvFile): void }) {
   );
   return (
     <Page title="Import CSV" footer={footer}>
-      <View className="grow justify-center gap-4">
-        <Hero
-          icon={FileSpreadsheet}
-          title="Bring your history with you"
-          text="You see a preview first, and days you have already logged stay as they are."
-        />
+      <Hero
+        icon={FileSpreadsheet}
+        title="Bring your history with you"
+        text="You see a preview first, and days you have already logged stay as they are."
+      >
         <ListSection>
           <ListRow
             icon={Table}
@@ -48,7 +46,7 @@ export function FileStep({ onPicked }: { onPicked(file: CsvFile): void }) {
             description="From this phone or another"
           />
         </ListSection>
-      </View>
+      </Hero>
     </Page>
   );
 }

@@ -29,12 +29,11 @@ export function AddedPhotos({
   );
   return (
     <Page title="Add photos" footer={footer}>
-      <View className="grow justify-center gap-4">
-        <Hero
-          icon={Check}
-          title={`${counted(added.length, 'photo')} added`}
-          text="Your diary keeps its own encrypted copies. Your library is unchanged."
-        />
+      <Hero
+        icon={Check}
+        title={`${counted(added.length, 'photo')} added`}
+        text="Your diary keeps its own encrypted copies. Your library is unchanged."
+      >
         <View className="-mx-1 flex-row flex-wrap justify-center">
           {added.map(
             ({ picture, crop, date }) =>
@@ -56,7 +55,7 @@ export function AddedPhotos({
               ),
           )}
         </View>
-      </View>
+      </Hero>
     </Page>
   );
 }

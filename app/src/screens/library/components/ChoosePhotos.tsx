@@ -2,7 +2,6 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Crop from 'lucide-react-native/icons/crop';
 import Images from 'lucide-react-native/icons/images';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Hero } from '@/components/Hero';
 import { ListRow, ListSection } from '@/components/List';
@@ -25,12 +24,11 @@ export function ChoosePhotos({ busy, error, onChoose }: ChoosePhotosProps) {
   );
   return (
     <Page title="Add photos" footer={footer}>
-      <View className="grow justify-center gap-4">
-        <Hero
-          icon={Images}
-          title="Use photos you already have"
-          text={`Choose up to ${PICK_LIMIT} at a time. Skin Diary sees only the ones you pick.`}
-        />
+      <Hero
+        icon={Images}
+        title="Use photos you already have"
+        text={`Choose up to ${PICK_LIMIT} at a time. Skin Diary sees only the ones you pick.`}
+      >
         <ListSection>
           <ListRow
             icon={CalendarDays}
@@ -48,7 +46,7 @@ export function ChoosePhotos({ busy, error, onChoose }: ChoosePhotosProps) {
             description="Encrypted, with the location removed"
           />
         </ListSection>
-      </View>
+      </Hero>
     </Page>
   );
 }

@@ -1,5 +1,4 @@
 import Images from 'lucide-react-native/icons/images';
-import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Hero } from '@/components/Hero';
@@ -23,16 +22,11 @@ export function PlacementList({ placements, unreadable, onCrop }: PlacementListP
   if (progress !== null) {
     return (
       <Page title="Add photos">
-        <View className="grow justify-center gap-4">
-          <Hero
-            icon={Images}
-            title="Adding your photos"
-            text="Keep Skin Diary open until it’s done."
-          />
+        <Hero icon={Images} title="Adding your photos" text="Keep Skin Diary open until it’s done.">
           <Card className="p-5">
             <ProgressBar label="Cropping and encrypting" value={progress} />
           </Card>
-        </View>
+        </Hero>
       </Page>
     );
   }

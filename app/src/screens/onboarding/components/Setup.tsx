@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import Eye from 'lucide-react-native/icons/eye';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
@@ -6,9 +5,11 @@ import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Icon, IconWell } from '@/components/Icon';
+import { IconWell } from '@/components/Icon';
 import { ListSection } from '@/components/List';
 import { Text } from '@/components/Text';
+import { TickMark } from '@/components/TickMark';
+import { TitledText } from '@/components/TitledText';
 import { DISCLAIMER_POINTS } from '@/domain/disclaimer';
 import { SleepRow } from '@/features/conditions/SleepRow';
 import { WeatherRow } from '@/features/conditions/WeatherRow';
@@ -37,11 +38,7 @@ export function Setup({ onBack }: { onBack(): void }) {
         onPress={() => setUnderstood(!understood)}
         className="min-h-11 flex-row items-center gap-3 px-2 active:opacity-70"
       >
-        <View
-          className={`size-6 items-center justify-center rounded-lg ${understood ? 'bg-accent' : 'border-2 border-separator'}`}
-        >
-          {understood && <Icon icon={Check} size={16} strokeWidth={3} colour="accent-foreground" />}
-        </View>
+        <TickMark checked={understood} className="size-6 rounded-lg" />
         <Text variant="label" className="flex-1">
           I understand
         </Text>
@@ -60,12 +57,7 @@ export function Setup({ onBack }: { onBack(): void }) {
         {POINTS.map(({ icon, title, text }) => (
           <View key={title} className="flex-row gap-3">
             <IconWell icon={icon} round />
-            <View className="flex-1">
-              <Text variant="label">{title}</Text>
-              <Text variant="small" className="text-muted">
-                {text}
-              </Text>
-            </View>
+            <TitledText title={title} text={text} />
           </View>
         ))}
       </Card>

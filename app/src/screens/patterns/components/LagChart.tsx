@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { LegendKey } from '@/components/LegendKey';
 import { Text } from '@/components/Text';
 import type { Finding } from '@/domain/patterns/patterns';
 import { FACTOR_NAMES, groupText, LAG_NAMES } from '@/domain/patterns/wording';
@@ -64,9 +65,8 @@ function Bar({ mean, fill, isFound }: { mean: number | null; fill: string; isFou
 
 function Key({ name, fill }: { name: string; fill: string }) {
   return (
-    <View className="flex-row items-center gap-1.5">
+    <LegendKey name={name}>
       <View className={`size-2.5 rounded-full ${fill}`} />
-      <Text variant="caption">{name}</Text>
-    </View>
+    </LegendKey>
   );
 }

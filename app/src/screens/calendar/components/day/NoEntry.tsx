@@ -1,19 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { EmptyState } from '@/components/EmptyState';
+import { FutureDay } from '@/components/FutureDay';
 import type { Day } from '@/domain/day';
 import { useToday } from '@/stores/clock';
 
 export function NoEntry({ date }: { date: Day }) {
   const navigation = useNavigation();
   return date > useToday() ? (
-    <EmptyState
-      icon={CalendarClock}
-      title="That day hasn’t come yet"
-      text="You can log today and any day before it."
-      action={{ label: 'Go back', onPress: () => navigation.goBack() }}
-    />
+    <FutureDay onBack={() => navigation.goBack()} />
   ) : (
     <EmptyState
       icon={CalendarPlus}

@@ -1,5 +1,6 @@
-import { memo, type ReactNode } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
+import { LegendKey } from '@/components/LegendKey';
 import { ScoreBadge } from '@/components/ScoreBadge';
 import { Text } from '@/components/Text';
 import { MARK_NAMES, MARKS, type CalendarPage } from '@/domain/calendar';
@@ -27,28 +28,19 @@ export const Legend = memo(function Legend({ unit, hasPeriods }: LegendProps) {
         <Text variant="caption">{SCORE_SCALE[5].word}</Text>
       </View>
       <View className={`${LINE} gap-x-3 gap-y-1`}>
-        <Key name="No entry">
+        <LegendKey name="No entry">
           <View
             className={
               unit === 'month' ? 'size-3 rounded-sm bg-default' : 'size-1 rounded-full bg-separator'
             }
           />
-        </Key>
+        </LegendKey>
         {marks.map((mark) => (
-          <Key key={mark} name={MARK_NAMES[mark]}>
+          <LegendKey key={mark} name={MARK_NAMES[mark]}>
             <MarkGlyph mark={mark} />
-          </Key>
+          </LegendKey>
         ))}
       </View>
     </View>
   );
 });
-
-function Key({ name, children }: { name: string; children: ReactNode }) {
-  return (
-    <View className="flex-row items-center gap-1.5">
-      {children}
-      <Text variant="caption">{name}</Text>
-    </View>
-  );
-}
