@@ -1,6 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Problem } from '@/domain/problem';
 import { useCapture } from '@/features/camera/useCapture';
+import { useHeld } from '@/lib/useHeld';
 import type { Picture } from '@/ports/images';
 import { useDevice } from '@/stores/context';
 
@@ -8,10 +9,8 @@ import { useDevice } from '@/stores/context';
 export function useLabelPicture() {
   const { images } = useDevice();
   const camera = useCapture();
-  const [picked, setPicked] = useState<Picture | null>(null);
+  const [picked, setPicked] = useHeld<Picture>((held) => images.discard(held));
   const [pickError, setPickError] = useState<Problem | null>(null);
-
-  useEffect(() => () => void (picked && images.discard(picked)), [images, picked]);
 
   const picture = camera.picture ?? picked;
   return {
