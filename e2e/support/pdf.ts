@@ -8,7 +8,7 @@ export const pdfReady = (page: Page) =>
   expect(button(page, 'Share PDF')).toBeEnabled({ timeout: 30_000 });
 
 /** Opens the file with pdf.js. `scale` also draws each page as a PNG data URI. */
-export function readPdf(page: Page, file: Buffer, scale = 0) {
+function readPdf(page: Page, file: Buffer, scale = 0) {
   const input = { base64: file.toString('base64'), library: '/_host/pdf.mjs', scale };
   return page.evaluate(async ({ base64, library, scale }) => {
     const pdfJs: typeof PdfJs = await import(library);

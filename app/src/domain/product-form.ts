@@ -5,7 +5,7 @@ import { coursesOf, NAME_LIMIT, productSchema, type Product } from './product';
 import { characterCount } from './text';
 
 export const COMMON_PAO_MONTHS = [3, 6, 12, 18, 24];
-export const EARLIEST_DATE = '1900-01-01';
+const EARLIEST_DATE = '1900-01-01';
 
 const line = z.string().overwrite((text) => text.replace(/\s+/g, ' ').trim());
 const orNull = (text: string) => text || null;

@@ -24,7 +24,7 @@ export const CATEGORY_NAMES: Record<Category, { one: string; many: string }> = {
 };
 
 export const NAME_LIMIT = 80;
-export const PAO_LIMIT = 36;
+const PAO_LIMIT = 36;
 
 const PAO_RULE = `Enter a whole number of months from 1 to ${PAO_LIMIT}.`;
 

@@ -6,7 +6,7 @@ import type { Settings } from './settings';
 /** What Android keeps pending for one app. iOS keeps 64. */
 export const PENDING_LIMIT = 50;
 /** Leaves room for the nearest expiry alerts. */
-export const REMINDER_LIMIT = 44;
+const REMINDER_LIMIT = 44;
 
 export const WONT_FIT = 'This reminder won’t fit. Use fewer times or days, or switch another off.';
 export const ROOM_RULE = `Your phone has room for ${REMINDER_LIMIT} repeating notifications. A time takes one if it has the same products every day, and otherwise one for each of its days.`;

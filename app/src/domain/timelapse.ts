@@ -4,7 +4,7 @@ import type { PhotoSize } from './photo';
 
 export const FEWEST_FRAMES = 3;
 export const FRAME_MS = 250;
-export const FRAMES_AHEAD = 3;
+const FRAMES_AHEAD = 3;
 
 /** A photo that is in memory, or on its way there. */
 export interface Frame {

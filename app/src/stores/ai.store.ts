@@ -3,7 +3,7 @@ import type { ConsentKind } from '@/domain/consent';
 import type { Disclosure } from '@/domain/disclosure';
 import { describePhoto, readLabel } from '@/services/ai';
 import { writeSummary } from '@/services/ai-summary';
-import { grantConsent, revokeConsent } from '@/services/consent';
+import { grantConsent } from '@/services/consent';
 import type { Session } from '@/services/session';
 import { countDisclosures, listDisclosures } from '@/storage/queries/disclosures';
 import { useAction, useDiaryQuery } from './query';
@@ -61,10 +61,6 @@ export function useLabelReading() {
 
 export function useGrantConsent() {
   return useAction((session, kind: ConsentKind) => grantConsent(session, kind, new Date()));
-}
-
-export function useRevokeConsent() {
-  return useAction(revokeConsent);
 }
 
 /** The latest requests that left the phone, and how many there have ever been of each kind. */

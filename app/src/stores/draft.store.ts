@@ -2,7 +2,7 @@ import type { Day } from '@/domain/day';
 import type { EntryFields } from '@/domain/draft';
 import type { Angle } from '@/domain/photo';
 import type { Picture } from '@/ports/images';
-import { changeDraft, discardDraft, draftPhoto, readForm } from '@/services/draft';
+import { changeDraft, draftPhoto, readForm } from '@/services/draft';
 import { listDraftDates } from '@/storage/queries/drafts';
 import { useSession } from './context';
 import { useAction, useDiaryQuery } from './query';
@@ -30,10 +30,6 @@ export function useKeepDraft() {
   const session = useSession();
   return (date: Day, fields: EntryFields) =>
     changeDraft(session, date, (draft) => ({ ...draft, ...fields }));
-}
-
-export function useDiscardDraft() {
-  return useAction(discardDraft);
 }
 
 export function useDraftPhoto(date: Day, angle: Angle) {

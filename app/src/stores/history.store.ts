@@ -1,7 +1,7 @@
 import type { ImportedDay } from '@/domain/csv/plan';
 import type { Day } from '@/domain/day';
 import type { Placement } from '@/domain/library';
-import { createCsv, importDays, pickCsv, undoImport } from '@/services/csv';
+import { createCsv, importDays, pickCsv } from '@/services/csv';
 import { draftLibraryPhoto, pickPictures, placePhoto, readDayStates } from '@/services/library';
 import { listTakenDays } from '@/storage/queries/history';
 import { useAction, useDiaryQuery } from './query';
@@ -31,10 +31,6 @@ export function useImportDays() {
     (session, days: readonly ImportedDay[]) => importDays(session, days, new Date()),
     INLINE,
   );
-}
-
-export function useUndoImport() {
-  return useAction(undoImport);
 }
 
 export function usePickPictures() {

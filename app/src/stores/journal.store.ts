@@ -1,9 +1,8 @@
 import type { Day, DayRange } from '@/domain/day';
 import type { EntryFields } from '@/domain/draft';
 import { attachConditions } from '@/services/conditions';
-import { deleteDay, saveDay } from '@/services/journal';
+import { saveDay } from '@/services/journal';
 import { findDay, listDays } from '@/storage/queries/entries';
-import { listProducts } from '@/storage/queries/products';
 import { useAction, useDiaryQuery } from './query';
 
 export function useDay(date: Day) {
@@ -22,15 +21,6 @@ export function useDays(range: DayRange) {
   });
 }
 
-/** Every course that an entry can list, stopped and deleted ones included. */
-export function useProducts() {
-  return useDiaryQuery({
-    key: ['products'],
-    reads: ['products'],
-    load: ({ diary }) => diary.read(listProducts),
-  });
-}
-
 export function useSaveDay() {
   return useAction(
     async (session, { date, fields }: { date: Day; fields: EntryFields }) => {
@@ -39,8 +29,4 @@ export function useSaveDay() {
     },
     { inlineError: true },
   );
-}
-
-export function useDeleteDay() {
-  return useAction(deleteDay);
 }

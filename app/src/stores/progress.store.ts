@@ -1,7 +1,6 @@
 import type { View } from 'react-native';
 import type { Day } from '@/domain/day';
 import { cardFile, loadProgress } from '@/services/progress';
-import { shareFile } from '@/services/share';
 import { useAction, useDiaryQuery } from './query';
 
 export function useProgress(today: Day) {
@@ -15,8 +14,4 @@ export function useProgress(today: Day) {
 
 export function useCardFile(today: Day) {
   return useAction((session, card: View) => cardFile(session, card, today));
-}
-
-export function useShareFile() {
-  return useAction(shareFile);
 }

@@ -1,13 +1,6 @@
 import type { DayRange } from '@/domain/day';
 import { loadReport } from '@/services/report';
-import {
-  deleteReport,
-  saveReport,
-  saveSummary,
-  sharePdf,
-  type NewReport,
-} from '@/services/saved-reports';
-import { shareText } from '@/services/share';
+import { saveReport, saveSummary, type NewReport } from '@/services/saved-reports';
 import { findReport, listReports } from '@/storage/queries/reports';
 import { useAction, useDiaryQuery } from './query';
 
@@ -56,16 +49,4 @@ export function useSaveSummary() {
   return useAction((session, { range, text }: { range: DayRange; text: string }) =>
     saveSummary(session, range, text, new Date()),
   );
-}
-
-export function useDeleteReport() {
-  return useAction(deleteReport);
-}
-
-export function useShareText() {
-  return useAction(shareText);
-}
-
-export function useSharePdf() {
-  return useAction(sharePdf);
 }

@@ -1,9 +1,4 @@
-import {
-  loadPlans,
-  manageSubscription,
-  purchasePlan,
-  restorePurchases,
-} from '@/services/subscription';
+import { loadPlans, purchasePlan } from '@/services/subscription';
 import { useAction, useDiaryQuery } from './query';
 
 /** Asked afresh for each paywall, since a purchase uses up the trial. */
@@ -13,12 +8,4 @@ export function usePlans() {
 
 export function usePurchase() {
   return useAction(purchasePlan, { inlineError: true });
-}
-
-export function useRestorePurchases() {
-  return useAction(restorePurchases);
-}
-
-export function useManageSubscription() {
-  return useAction(manageSubscription);
 }

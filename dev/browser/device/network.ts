@@ -1,6 +1,6 @@
 import { createFakeNetwork, type Controls } from '@skin-diary/stand-ins';
 
-export async function readApiUrl(): Promise<string> {
+async function readApiUrl(): Promise<string> {
   return (await fetch('/_host/api-url')).text();
 }
 

@@ -6,7 +6,7 @@ import { exportedProductsIn, productLabel, withoutFormulaGuard } from './export'
 import type { Column, Table } from './table';
 import { isTick, ticked } from './tags';
 
-export const PRODUCT_LIMIT = 500;
+const PRODUCT_LIMIT = 500;
 
 function nameAndBrand(label: string): Pick<Product, 'name' | 'brand'> {
   const at = label.endsWith(']') ? label.lastIndexOf(' [') : -1;

@@ -8,7 +8,7 @@ import { roleNamed } from './roles';
 import { readRows, type Row } from './rows';
 
 export const BYTE_LIMIT = 20_000_000;
-export const COLUMN_LIMIT = 100;
+const COLUMN_LIMIT = 100;
 
 const HEADER_SEARCH_ROWS = 30;
 const DAYLIO_KEYS = ['full date', 'weekday', 'mood', 'activities', 'note title'];

@@ -10,7 +10,7 @@ export interface Section {
   whole?: boolean;
 }
 
-export const SECTION_GAP = 16;
+const SECTION_GAP = 16;
 
 function opening({ title, aside, lead }: Section, continued = false): Block[] {
   return [heading(continued ? `${title} (continued)` : title, aside), ...(lead ? [lead] : [])];

@@ -5,8 +5,9 @@ import Upload from 'lucide-react-native/icons/upload';
 import { ListRow, ListSection, SwitchRow } from '@/components/List';
 import { useToast } from '@/components/toast';
 import type { ConsentKind } from '@/domain/consent';
-import { useRevokeConsent } from '@/stores/ai.store';
+import { revokeConsent } from '@/services/consent';
 import { useFormat } from '@/stores/context';
+import { useAction } from '@/stores/query';
 import { useAskConsent, useConsentedAt } from './useConsent';
 
 const ROWS = {
@@ -28,7 +29,7 @@ function ConsentRow({ kind }: { kind: ConsentKind }) {
   const { icon, title, off, withdrawn } = ROWS[kind];
   const givenAt = useConsentedAt(kind);
   const askConsent = useAskConsent();
-  const revoke = useRevokeConsent();
+  const revoke = useAction(revokeConsent);
   const format = useFormat();
   const toast = useToast();
   return (

@@ -2,9 +2,10 @@ import BedDouble from 'lucide-react-native/icons/bed-double';
 import { useState } from 'react';
 import { useAsk } from '@/components/ask';
 import { SwitchRow } from '@/components/List';
+import { turnSleepOn } from '@/services/sleep';
 import { useForeground } from '@/stores/clock';
-import { useTurnSleepOn } from '@/stores/conditions.store';
 import { useDevice } from '@/stores/context';
+import { useAction } from '@/stores/query';
 import { useSettings, useUpdateSettings } from '@/stores/settings.store';
 
 const REFUSALS = {
@@ -21,7 +22,7 @@ const REFUSALS = {
 export function SleepRow() {
   const { sleep } = useDevice();
   const enabled = useSettings((settings) => settings.sleepEnabled);
-  const turnOn = useTurnSleepOn();
+  const turnOn = useAction(turnSleepOn);
   const update = useUpdateSettings();
   const ask = useAsk();
   const [hasAccess, setHasAccess] = useState(true);

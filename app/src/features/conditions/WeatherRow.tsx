@@ -3,15 +3,16 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useConfirm } from '@/components/ask';
 import { SwitchRow } from '@/components/List';
 import type { PermissionState } from '@/ports/permission';
-import { useTurnWeatherOff, useTurnWeatherOn } from '@/stores/conditions.store';
+import { turnWeatherOff, turnWeatherOn } from '@/services/weather';
 import { useDevice } from '@/stores/context';
+import { useAction } from '@/stores/query';
 import { useSettings } from '@/stores/settings.store';
 
 export function WeatherRow() {
   const { system } = useDevice();
   const enabled = useSettings((settings) => settings.weatherEnabled);
-  const turnOn = useTurnWeatherOn();
-  const turnOff = useTurnWeatherOff();
+  const turnOn = useAction(turnWeatherOn);
+  const turnOff = useAction(turnWeatherOff);
   const confirm = useConfirm();
 
   async function explain(answer: PermissionState) {

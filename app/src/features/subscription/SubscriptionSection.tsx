@@ -4,10 +4,11 @@ import Gem from 'lucide-react-native/icons/gem';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { ListRow, ListSection } from '@/components/List';
 import { subscriptionText } from '@/domain/plans';
+import { manageSubscription } from '@/services/subscription';
 import { usePaidOpen } from '@/stores/access';
 import { useFormat } from '@/stores/context';
+import { useAction } from '@/stores/query';
 import { useSettings } from '@/stores/settings.store';
-import { useManageSubscription } from '@/stores/subscription.store';
 import { useRestore } from './useRestore';
 
 export function SubscriptionSection() {
@@ -19,7 +20,7 @@ export function SubscriptionSection() {
 function PlusRows() {
   const format = useFormat();
   const entitlement = useSettings((settings) => settings.entitlement);
-  const manage = useManageSubscription();
+  const manage = useAction(manageSubscription);
   return (
     <>
       <ListRow

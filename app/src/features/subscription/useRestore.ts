@@ -1,10 +1,11 @@
 import { useToast } from '@/components/toast';
-import { useRestorePurchases } from '@/stores/subscription.store';
+import { restorePurchases } from '@/services/subscription';
+import { useAction } from '@/stores/query';
 
 /** Restores purchases and says what came of it. */
 export function useRestore() {
   const toast = useToast();
-  const { mutateAsync, isPending } = useRestorePurchases();
+  const { mutateAsync, isPending } = useAction(restorePurchases);
 
   // Awaited, because success unmounts the paywall and `mutate` would then drop its callback.
   async function restore() {

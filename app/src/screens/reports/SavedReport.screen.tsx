@@ -7,8 +7,10 @@ import { IconButton } from '@/components/IconButton';
 import { Loaded } from '@/components/Loaded';
 import { datesOf } from '@/domain/saved-report';
 import { Page } from '@/layouts/Page.layout';
+import { deleteReport } from '@/services/saved-reports';
 import { useFormat } from '@/stores/context';
-import { useDeleteReport, useSavedReport } from '@/stores/report.store';
+import { useAction } from '@/stores/query';
+import { useSavedReport } from '@/stores/report.store';
 import { SavedPdfPage } from './components/SavedPdfPage';
 import { SavedTextPage } from './components/SavedTextPage';
 import { kindOf } from './report-kind';
@@ -19,7 +21,7 @@ export function SavedReportScreen({ route }: StaticScreenProps<{ reportId: strin
   const format = useFormat();
   const confirm = useConfirm();
   const query = useSavedReport(reportId);
-  const remove = useDeleteReport();
+  const remove = useAction(deleteReport);
   const report = query.data;
 
   async function askToDelete() {

@@ -4,8 +4,9 @@ import { useConfirm } from '@/components/ask';
 import { useToast } from '@/components/toast';
 import type { LoggedDay } from '@/domain/entry';
 import { counted } from '@/domain/format';
+import { deleteDay } from '@/services/journal';
 import { useFormat } from '@/stores/context';
-import { useDeleteDay } from '@/stores/journal.store';
+import { useAction } from '@/stores/query';
 
 /** Asks, deletes the day with its photos, and leaves its screen. */
 export function useDayRemoval() {
@@ -13,7 +14,7 @@ export function useDayRemoval() {
   const format = useFormat();
   const confirm = useConfirm();
   const toast = useToast();
-  const { mutate } = useDeleteDay();
+  const { mutate } = useAction(deleteDay);
 
   return async ({ date, photos }: LoggedDay) => {
     const withPhotos = photos.length > 0 ? `, with ${counted(photos.length, 'photo')},` : '';

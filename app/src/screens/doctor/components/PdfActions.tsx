@@ -6,11 +6,13 @@ import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { useToast } from '@/components/toast';
 import type { MadePdf } from '@/services/pdf';
-import { useSaveReport, useSharePdf } from '@/stores/report.store';
+import { sharePdf } from '@/services/saved-reports';
+import { useAction } from '@/stores/query';
+import { useSaveReport } from '@/stores/report.store';
 
 export function PdfActions({ made }: { made: MadePdf | null }) {
   const toast = useToast();
-  const share = useSharePdf();
+  const share = useAction(sharePdf);
   const save = useSaveReport();
   const isSaved = save.isSuccess && save.variables.pdf === made?.pdf;
 

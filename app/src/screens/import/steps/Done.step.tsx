@@ -5,14 +5,14 @@ import { Hero } from '@/components/Hero';
 import { useToast } from '@/components/toast';
 import { counted } from '@/domain/format';
 import { Page } from '@/layouts/Page.layout';
-import type { FinishedImport } from '@/services/csv';
-import { useUndoImport } from '@/stores/history.store';
+import { undoImport, type FinishedImport } from '@/services/csv';
+import { useAction } from '@/stores/query';
 import { DaysChart } from '../components/DaysChart';
 
 export function DoneStep({ finished, onUndone }: { finished: FinishedImport; onUndone(): void }) {
   const navigation = useNavigation();
   const toast = useToast();
-  const undo = useUndoImport();
+  const undo = useAction(undoImport);
 
   function takeBack() {
     undo.mutate(finished, {

@@ -5,7 +5,9 @@ import type { DayRange } from '@/domain/day';
 import { PdfViewer } from '@/features/report/PdfViewer';
 import type { HeaderProps } from '@/layouts/Header';
 import { Page } from '@/layouts/Page.layout';
-import { useSavedPdf, useSharePdf } from '@/stores/report.store';
+import { sharePdf } from '@/services/saved-reports';
+import { useAction } from '@/stores/query';
+import { useSavedPdf } from '@/stores/report.store';
 
 interface SavedPdfPageProps extends HeaderProps {
   range: DayRange;
@@ -14,7 +16,7 @@ interface SavedPdfPageProps extends HeaderProps {
 
 export function SavedPdfPage({ range, pdfPath, ...header }: SavedPdfPageProps) {
   const query = useSavedPdf(pdfPath);
-  const share = useSharePdf();
+  const share = useAction(sharePdf);
   const pdf = query.data;
 
   return (

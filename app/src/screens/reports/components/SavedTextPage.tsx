@@ -10,14 +10,15 @@ import { datesOf, type SavedReport } from '@/domain/saved-report';
 import { AiReport } from '@/features/ai/AiReport';
 import type { HeaderProps } from '@/layouts/Header';
 import { Page } from '@/layouts/Page.layout';
+import { shareText } from '@/services/share';
 import { useFormat } from '@/stores/context';
-import { useShareText } from '@/stores/report.store';
+import { useAction } from '@/stores/query';
 import { BulletCard } from './BulletCard';
 
 export function SavedTextPage({ report, ...header }: HeaderProps & { report: SavedReport }) {
   const navigation = useNavigation();
   const format = useFormat();
-  const share = useShareText();
+  const share = useAction(shareText);
   const isAi = report.kind === 'ai';
   const range = datesOf(report);
 

@@ -6,13 +6,15 @@ import { IconButton } from '@/components/IconButton';
 import { useToast } from '@/components/toast';
 import type { PeriodReport } from '@/domain/report/report';
 import { summaryText } from '@/domain/report/wording';
+import { shareText } from '@/services/share';
 import { useFormat } from '@/stores/context';
-import { useSaveSummary, useShareText } from '@/stores/report.store';
+import { useAction } from '@/stores/query';
+import { useSaveSummary } from '@/stores/report.store';
 
 export function SummaryActions({ report }: { report: PeriodReport }) {
   const format = useFormat();
   const toast = useToast();
-  const share = useShareText();
+  const share = useAction(shareText);
   const save = useSaveSummary();
 
   return (

@@ -4,10 +4,11 @@ import { useForm } from 'react-hook-form';
 import { useConfirm } from '@/components/ask';
 import type { Day } from '@/domain/day';
 import { entryFieldsSchema, isSameDraft, type Draft, type EntryFields } from '@/domain/draft';
-import type { DayForm } from '@/services/draft';
+import { discardDraft, type DayForm } from '@/services/draft';
 import { useDevice } from '@/stores/context';
-import { useDiscardDraft, useKeepDraft } from '@/stores/draft.store';
+import { useKeepDraft } from '@/stores/draft.store';
 import { useSaveDay } from '@/stores/journal.store';
+import { useAction } from '@/stores/query';
 
 const BLANK: EntryFields = { score: null, tags: [], productIds: [], note: '' };
 
@@ -21,7 +22,7 @@ export function useEntryForm(day: DayForm | undefined, onClosed: () => void) {
   const confirm = useConfirm();
   const keep = useKeepDraft();
   const save = useSaveDay();
-  const discard = useDiscardDraft();
+  const discard = useAction(discardDraft);
   const [keepError, setKeepError] = useState<unknown>(null);
   const form = useForm({
     resolver: standardSchemaResolver(entryFieldsSchema),
