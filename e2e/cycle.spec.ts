@@ -1,13 +1,9 @@
 import type { Page } from '@playwright/test';
 import { daysAgo, expect, expectAccessible, test, TODAY } from './support';
-import { button, openTab, passWelcome, startDiary, toggle } from './support/steps';
+import { started } from './support/cycle';
+import { button, heading, openTab, passWelcome, startDiary, toggle } from './support/steps';
 
 const dateField = (page: Page, name: string) => page.getByRole('textbox', { name });
-const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
-const started = (...ages: number[]) => ({
-  settings: { cycleEnabled: true },
-  periods: ages.map((age) => ({ startDate: daysAgo(age) })),
-});
 
 async function savePeriod(page: Page, start?: string) {
   if (start) await dateField(page, 'Start date').fill(start);

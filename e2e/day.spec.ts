@@ -1,11 +1,8 @@
-import type { Page } from '@playwright/test';
 import { expect, expectAccessible, test } from './support';
-import { button, noteField, scoreTile } from './support/steps';
+import { button, heading, noteField, scoreTile } from './support/steps';
 import { pinchOpen, swipe } from './support/touch';
 
 test.use({ hasTouch: true });
-
-const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 
 test('an empty past day is filled in, says so, and is edited', async ({ app, page }) => {
   await app.open('/calendar');

@@ -1,9 +1,8 @@
 import type { Page } from '@playwright/test';
 import { daysAgo, expect, test, TODAY, type TestApp } from './support';
-import { button } from './support/steps';
+import { button, textbox } from './support/steps';
 
 const tab = (page: Page, name: string) => page.getByRole('tab', { name });
-const box = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const row = (page: Page, name: string) => button(page, new RegExp(`^${name},`));
 const repeats = async (app: TestApp) =>
   (await app.scheduled()).map(({ repeat }) => `${repeat?.weekday ?? 'daily'} ${repeat?.time}`);
@@ -16,15 +15,15 @@ test('acceptance 4: a typed product opened today with 6 months shows its expiry 
   await app.open('/routine');
   await button(page, 'Add product').click();
   await tab(page, 'Type').click();
-  await box(page, 'Months after opening').fill('37');
+  await textbox(page, 'Months after opening').fill('37');
   await button(page, 'Save product').click();
   await expect(page.getByText('Enter a name.')).toBeInViewport();
   await expect(page.getByText('Enter a whole number of months from 1 to 36.')).toBeVisible();
 
-  await box(page, 'Name').fill('Barrier cream');
+  await textbox(page, 'Name').fill('Barrier cream');
   await page.getByRole('radio', { name: 'Moisturiser' }).click();
   await button(page, 'Opened today').click();
-  await box(page, 'Months after opening').fill('6');
+  await textbox(page, 'Months after opening').fill('6');
   await button(page, 'Close').click();
   await button(page, 'Keep editing').click();
   await app.set({ diskFull: true });
@@ -54,8 +53,8 @@ test('a new barcode is kept, and scanning it again fills in the same product', a
   await app.scanBarcode('212345678909');
   await expect(page.getByText('212345678909')).toBeVisible();
   await button(page, 'Type the details').click();
-  await box(page, 'Name').fill('Gentle cleanser');
-  await box(page, 'Brand').fill('Fernway');
+  await textbox(page, 'Name').fill('Gentle cleanser');
+  await textbox(page, 'Brand').fill('Fernway');
   await page.getByRole('radio', { name: '12 months' }).click();
   await button(page, 'Save product').click();
   await expect(row(page, 'Gentle cleanser')).toBeVisible();
@@ -63,8 +62,8 @@ test('a new barcode is kept, and scanning it again fills in the same product', a
   await button(page, 'Add product').click();
   await tab(page, 'Scan').click();
   await app.scanBarcode('0212345678909');
-  await expect(box(page, 'Name')).toHaveValue('Gentle cleanser');
-  await expect(box(page, 'Brand')).toHaveValue('Fernway');
+  await expect(textbox(page, 'Name')).toHaveValue('Gentle cleanser');
+  await expect(textbox(page, 'Brand')).toHaveValue('Fernway');
   await button(page, 'Opened today').click();
   await button(page, 'Save product').click();
   await expect(row(page, 'Gentle cleanser')).toContainText('21 Jan 2028');
@@ -75,8 +74,8 @@ test('a new barcode is kept, and scanning it again fills in the same product', a
     await app.scanBarcode(barcode);
   }
   await button(page, 'Type the details').click();
-  await expect(box(page, 'Name')).toBeEmpty();
-  await box(page, 'Name').fill('Lip balm');
+  await expect(textbox(page, 'Name')).toBeEmpty();
+  await textbox(page, 'Name').fill('Lip balm');
   await button(page, 'Save product').click();
   await expect(row(page, 'Lip balm')).toBeVisible();
   expect((await app.stored()).products).toMatchObject([
@@ -91,7 +90,7 @@ test('a label is read behind both consents, and a failure keeps what was entered
 }) => {
   await app.open('/routine', { server: '500' });
   await button(page, 'Add product').click();
-  await box(page, 'Name').fill('Half a na');
+  await textbox(page, 'Name').fill('Half a na');
   await tab(page, 'Scan').click();
   await app.scanBarcode('2001234567893');
   await button(page, 'Read the label').click();
@@ -103,13 +102,13 @@ test('a label is read behind both consents, and a failure keeps what was entered
   await button(page, 'Allow').click();
   await expect(page.getByRole('alert')).toBeVisible();
   await tab(page, 'Type').click();
-  await expect(box(page, 'Name')).toHaveValue('Half a na');
+  await expect(textbox(page, 'Name')).toHaveValue('Half a na');
 
   await app.setServer('ok');
   await tab(page, 'Label').click();
   await button(page, 'Take photo').click();
   await button(page, 'Read this label').click();
-  await expect(box(page, 'Name')).toHaveValue('Sample Gentle Cleanser');
+  await expect(textbox(page, 'Name')).toHaveValue('Sample Gentle Cleanser');
   expect((await app.stored()).products).toEqual([]);
   await button(page, 'Save product').click();
   await expect(row(page, 'Sample Gentle Cleanser')).toContainText('Sample Brand');
@@ -137,7 +136,7 @@ test('expiring and expired products stand out, and a new pack moves the alerts',
   await expect.poll(() => alerts(app)).toContainEqual(new Date('2027-04-07T09:00+01:00'));
 
   await button(page, 'Edit').click();
-  await box(page, 'Name').fill('Mineral sunscreen');
+  await textbox(page, 'Name').fill('Mineral sunscreen');
   await button(page, 'Save product').click();
   await button(page, 'Back').click();
   await expect(row(page, 'Mineral sunscreen')).toContainText('90 days left');
@@ -166,7 +165,7 @@ test('a product is stopped, started again and deleted, and past days keep its na
 
   await button(page, 'Delete product').click();
   await button(page, 'Stop instead').click();
-  await box(page, 'End date').fill(daysAgo(5));
+  await textbox(page, 'End date').fill(daysAgo(5));
   await button(page, 'Stop product').click();
   await expect.poll(() => repeats(app)).toEqual([]);
   await button(page, 'Back').click();
@@ -298,7 +297,7 @@ test('300 products can be searched and filtered, and only some are drawn', async
   expect(await rows.count()).toBeLessThan(60);
 
   await button(page, 'Search products').click();
-  await box(page, 'Name or brand').fill('fernway creme');
+  await textbox(page, 'Name or brand').fill('fernway creme');
   await expect(rows).toHaveText([/Crème légère/]);
   await page.getByRole('radio', { name: 'Stopped' }).click();
   await button(page, 'Show all products').click();

@@ -1,10 +1,6 @@
 import { daysAgo, test } from '../support';
+import { started } from '../support/cycle';
 import { button } from '../support/steps';
-
-const started = (...ages: number[]) => ({
-  settings: { cycleEnabled: true },
-  periods: ages.map((age) => ({ startDate: daysAgo(age) })),
-});
 
 test('cycle, full', async ({ app, page, shoot }) => {
   await app.open('/progress', { demo: 150, plan: 'paid' });

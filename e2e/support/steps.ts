@@ -6,6 +6,12 @@ export const button = (page: Page, name: string | RegExp) =>
 
 export const toggle = (page: Page, name: string) => page.getByRole('switch', { name, exact: true });
 
+export const heading = (page: Page, name: string) =>
+  page.getByRole('heading', { name, exact: true });
+
+export const textbox = (page: Page, name: string) =>
+  page.getByRole('textbox', { name, exact: true });
+
 export const scoreTile = (page: Page, score: Score) =>
   page.getByRole('radio', { name: scoreName(score) });
 
