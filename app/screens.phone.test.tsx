@@ -3,6 +3,7 @@ import { sampleDiary } from '@skin-diary/stand-ins/sample';
 import { seedDiary } from '@skin-diary/stand-ins/seed';
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { saveReport } from '@/services/saved-reports';
 import { openVault } from '@/storage/vault';
 import { native } from '../dev/phone/testing';
 import { find, launch, storagePorts, tap } from '../dev/phone/testing/app';
@@ -18,18 +19,24 @@ const LINKS = [
   'compare',
   'timelapse',
   'cycle',
+  'cycle-analysis',
   'patterns',
   'reports',
   'saved-reports',
+  'reports/REPORT',
   'visit-summary',
   'pdf/DAY/DAY',
   'ai-summary/DAY/DAY',
   'share',
   'subscribe',
   'backup/export',
+  'backup/import',
   'import',
   'sent',
   'privacy',
+  'terms',
+  'disclaimer',
+  'attributions',
 ];
 
 const laidOut = new WeakSet();
@@ -53,9 +60,12 @@ async function settle() {
 
 test('a subscriber’s screens draw a full diary without an error', async () => {
   const diary = await openVault(storagePorts);
-  const seeded = await seedDiary({ device: storagePorts, diary }, sampleDiary(60), drawSwatch);
-  await diary.close();
+  const session = { device: storagePorts, diary };
+  const seeded = await seedDiary(session, sampleDiary(60), drawSwatch);
   const { date } = seeded.entries.find(({ id }) => id === seeded.photos.at(-1).entryId);
+  const summary = { range: { from: date, to: date }, kind: 'ai', summaryText: 'A calm day.' };
+  const report = await saveReport(session, summary, new Date());
+  await diary.close();
   const productId = 'skindiary.annual';
   native.StoreBilling.currentEntitlements.mockResolvedValue([{ productId, isVerified: true }]);
   native.StoreBilling.purchases.mockResolvedValue([
@@ -74,12 +84,19 @@ test('a subscriber’s screens draw a full diary without an error', async () => 
     await settle();
   }
   for (place of LINKS) {
-    const url = `skindiary://${place.replaceAll('DAY', date).replace('PRODUCT', seeded.products[0].id)}`;
+    const url = `skindiary://${place}`
+      .replaceAll('DAY', date)
+      .replace('PRODUCT', seeded.products[0].id)
+      .replace('REPORT', report.id);
     const [, follow] = Linking.addEventListener.mock.lastCall;
     await act(async () => follow({ url }));
     await settle();
     await tap('button', /^(Back|Close)$/);
   }
+  place = 'library photos';
+  await tap('tab', 'Settings');
+  await tap('button', 'Add photos');
+  await find('button', 'Choose photos');
   await settle();
   expect(errors).toEqual([]);
 });

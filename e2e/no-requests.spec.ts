@@ -5,6 +5,7 @@ const CONSENTED_AT = '2027-01-10T09:00:00.000Z';
 
 const SCREENS = [
   `/day/${daysAgo(1)}`,
+  `/day/${TODAY}/photo/front`,
   `/log/${daysAgo(2)}`,
   '/reminders',
   '/share',
@@ -12,13 +13,21 @@ const SCREENS = [
   '/compare',
   '/timelapse',
   '/cycle',
+  '/cycle-analysis',
   '/reports',
+  '/saved-reports',
+  '/reports/missing',
   '/visit-summary',
   `/pdf/${RANGE}`,
   `/ai-summary/${RANGE}`,
   '/backup/export',
+  '/backup/import',
+  '/import',
   '/subscribe',
   '/privacy',
+  '/terms',
+  '/disclaimer',
+  '/attributions',
   '/sent',
 ];
 
@@ -61,7 +70,12 @@ test('a tour of the whole app, with weather off and no AI action, sends nothing'
   await tap('Take photo');
   await expect(page.getByRole('button', { name: 'Read this label' })).toBeVisible();
 
-  for (const path of SCREENS) {
+  await app.open('/settings');
+  await tap('Add photos');
+  await expect(page.getByRole('button', { name: 'Choose photos' })).toBeVisible();
+
+  const { products } = await app.stored();
+  for (const path of [`/product/${products[0].id}`, ...SCREENS]) {
     await app.open(path);
     await expect(page.getByRole('heading', { level: 1 }).last()).toBeVisible();
     await page.waitForLoadState('networkidle');
