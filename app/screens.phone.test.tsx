@@ -3,7 +3,7 @@ import { sampleDiary } from '@skin-diary/stand-ins/sample';
 import { seedDiary } from '@skin-diary/stand-ins/seed';
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { saveReport } from '@/services/saved-reports';
+import { saveReport } from '@/services/reports/saved';
 import { openVault } from '@/storage/vault';
 import { native } from '../dev/phone/testing';
 import { find, launch, storagePorts, tap } from '../dev/phone/testing/app';

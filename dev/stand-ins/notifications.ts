@@ -1,4 +1,4 @@
-import { nextDelivery } from '@/domain/delivery';
+import { nextDelivery } from '@/domain/routine/delivery';
 import type { LocalNotification, Notifications } from '@/ports/notifications';
 import type { Controls } from './controls';
 import { createFakePermission } from './permission';

@@ -1,9 +1,9 @@
+import { periodSchema, type PeriodLog } from '@/domain/cycle/period';
 import { dayOf, momentOf, type Day } from '@/domain/day';
 import { entrySchema, type SkinEntry } from '@/domain/entry';
-import { periodSchema, type PeriodLog } from '@/domain/period';
-import type { Angle } from '@/domain/photo';
-import { productSchema, type Product } from '@/domain/product';
-import { reminderSchema, type Reminder } from '@/domain/reminder';
+import type { Angle } from '@/domain/photos/photo';
+import { productSchema, type Product } from '@/domain/routine/product';
+import { reminderSchema, type Reminder } from '@/domain/routine/reminder';
 import type { Score } from '@/domain/score';
 import type { Settings } from '@/domain/settings';
 import type { Size } from '@/ports/images';

@@ -1,5 +1,5 @@
 import { addDays } from '@/domain/day';
-import { CATEGORIES } from '@/domain/product';
+import { CATEGORIES } from '@/domain/routine/product';
 import type { SeedProduct } from '../../dev/stand-ins/seed';
 import { TODAY } from './app';
 

@@ -1,8 +1,8 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { Text as Span, View } from 'react-native';
 import Markdown, { type RenderFunction, type RenderRules } from 'react-native-markdown-display';
+import { NARRATIVE_PARSER } from '@/domain/ai/narrative';
 import { AI_DISCLAIMER } from '@/domain/disclaimer';
-import { NARRATIVE_PARSER } from '@/domain/narrative';
 import { Icon } from './Icon';
 import { Heading, Text } from './Text';
 

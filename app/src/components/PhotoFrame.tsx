@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { fitPhoto } from '@/domain/photo';
+import { fitPhoto } from '@/domain/photos/photo';
 import type { Size } from '@/ports/images';
 
 /** The largest 3:4 frame that fits the space left in a column. */

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { twMerge } from 'tailwind-merge';
-import { keptInFrame, scaledAbout, UNZOOMED, type Fit, type Point } from '@/domain/zoom';
+import { keptInFrame, scaledAbout, UNZOOMED, type Fit, type Point } from '@/domain/photos/zoom';
 import type { Size } from '@/ports/images';
 
 const DOUBLE_TAP_SCALE = 2.5;

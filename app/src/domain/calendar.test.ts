@@ -12,9 +12,9 @@ import {
   YEAR_LIMITS,
   type CellSources,
 } from './calendar';
-import { cyclesOf } from './cycle';
+import { cyclesOf } from './cycle/cycle';
 import { createFormat } from './format';
-import type { Product } from './product';
+import type { Product } from './routine/product';
 
 const monthOf = (day: string) => rangeOf(pageOf(day));
 const product = (fields: Partial<Product>) =>

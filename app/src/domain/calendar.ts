@@ -1,6 +1,6 @@
-import { cycleDayOf, type Cycle } from './cycle';
+import { cycleDayOf, type Cycle } from './cycle/cycle';
 import { addDays, compareDays, daysIn, isWithin, weekdayOf, type Day, type DayRange } from './day';
-import type { Product } from './product';
+import type { Product } from './routine/product';
 import type { Score, ScoredDay } from './score';
 
 /** What the calendar shows at once. A year keeps its month, to return to. */

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { weekdayOf, type Day } from './day';
 import { entrySchema, type LoggedDay } from './entry';
-import type { Shot } from './photo';
-import { isActiveOn, type Product } from './product';
-import type { Reminder } from './reminder';
+import type { Shot } from './photos/photo';
+import { isActiveOn, type Product } from './routine/product';
+import type { Reminder } from './routine/reminder';
 import { scoreSchema } from './score';
 
 /** What the person fills in for a day. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { daySchema, instantSchema } from './day';
-import type { Photo } from './photo';
+import type { Photo } from './photos/photo';
 import { scoreSchema } from './score';
 import { characterCount } from './text';
 

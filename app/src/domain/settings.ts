@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { instantSchema, timeSchema } from './day';
-import { entitlementSchema } from './entitlement';
+import { entitlementSchema } from './subscription/entitlement';
 
 const off = z.boolean().default(false);
 const never = instantSchema.nullable().default(null);

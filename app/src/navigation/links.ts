@@ -1,6 +1,6 @@
 import { pageOf, YEAR_LIMITS } from '@/domain/calendar';
 import { dayOf, daySchema, type Day } from '@/domain/day';
-import { shotSchema, type Angle } from '@/domain/photo';
+import { shotSchema, type Angle } from '@/domain/photos/photo';
 
 /** A link can hold anything. What isn't a day in the calendar opens today. */
 export function parseDay(text: string): Day {

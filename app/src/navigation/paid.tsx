@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { PaidFeature } from '@/domain/access';
+import type { PaidFeature } from '@/domain/subscription/access';
 import { Paywall } from '@/features/subscription/Paywall';
 import { usePaidOpen } from '@/stores/access';
 

@@ -1,6 +1,6 @@
 import { API_ERROR_STATUS } from '@skin-diary/contract';
 import { explain } from '@/domain/problem';
-import { summarise } from './ai';
+import { summarise } from './ai/ai';
 import { GENERAL, openConnected, uncancelled } from './testing/connected';
 
 const TEXT = { stats: 'Two days.', notes: 'A private note' };

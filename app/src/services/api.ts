@@ -1,7 +1,7 @@
 import { apiErrorSchema, REQUEST_TIMEOUT_MS } from '@skin-diary/contract';
 import type { z } from 'zod';
-import { CallFailure, refusalOf } from '@/domain/call-failure';
-import type { Disclosure } from '@/domain/disclosure';
+import { CallFailure, refusalOf } from '@/domain/ai/call-failure';
+import type { Disclosure } from '@/domain/ai/disclosure';
 import type { Settings } from '@/domain/settings';
 import type { Network } from '@/ports/network';
 import { newId } from '@/storage/ids';

@@ -7,14 +7,14 @@ import { addDays } from '@/domain/day';
 import { entrySchema, TAGS } from '@/domain/entry';
 import { createFormat } from '@/domain/format';
 import { productSection } from '@/domain/pdf/tables';
-import { isInUse, productSchema } from '@/domain/product';
 import { summaryText } from '@/domain/report/wording';
+import { isInUse, productSchema } from '@/domain/routine/product';
 import { listEntries } from '@/storage/queries/history';
 import { listProducts } from '@/storage/queries/products';
 import { createCsv, importDays, pickCsv, undoImport } from './csv';
 import { changeDraft } from './draft';
 import { saveDay } from './journal';
-import { loadReport } from './report';
+import { loadReport } from './reports/report';
 
 const NOW = new Date(2027, 0, 21, 9);
 const FIELDS = { score: 5, tags: [], productIds: [], note: 'Mine' };

@@ -2,7 +2,7 @@ import { lastDays, momentOf } from '@/domain/day';
 import { listVisiblePeriods } from '@/storage/queries/periods';
 import { openTestSession } from '@skin-diary/stand-ins/testing';
 import { deletePeriod, loadAnalysis, savePeriod } from './cycle';
-import { loadReport } from './report';
+import { loadReport } from './reports/report';
 import { updateSettings } from './settings';
 
 const TODAY = '2027-01-21';

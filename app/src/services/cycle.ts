@@ -1,7 +1,7 @@
-import { cyclesOf } from '@/domain/cycle';
+import { cyclesOf } from '@/domain/cycle/cycle';
+import { periodFieldsSchema, type PeriodFields } from '@/domain/cycle/period';
 import { dayOf, type Day } from '@/domain/day';
 import { createFormat } from '@/domain/format';
-import { periodFieldsSchema, type PeriodFields } from '@/domain/period';
 import { checked, Problem } from '@/domain/problem';
 import { tallyByPhase } from '@/domain/report/cycle';
 import { newId } from '@/storage/ids';

@@ -1,4 +1,4 @@
-import { CallFailure } from '@/domain/call-failure';
+import { CallFailure } from '@/domain/ai/call-failure';
 
 /** Stops waiting after `ms` or on `cancel`, whether or not `work` heeds the signal that it is given. */
 export async function withDeadline<T>(

@@ -1,14 +1,14 @@
 import type { Day } from '@/domain/day';
 import { draftOf, isSameDraft, preselectedProducts, type Draft } from '@/domain/draft';
 import type { LoggedDay } from '@/domain/entry';
-import { withShot } from '@/domain/photo';
-import { isActiveOn, type Product } from '@/domain/product';
+import { withShot } from '@/domain/photos/photo';
+import { isActiveOn, type Product } from '@/domain/routine/product';
 import type { Db } from '@/storage/database';
 import { deleteDraft, findDraft, putDraft } from '@/storage/queries/drafts';
 import { findDay } from '@/storage/queries/entries';
 import { listProducts } from '@/storage/queries/products';
 import { listReminders } from '@/storage/queries/reminders';
-import { sealPhoto, type NewPhoto } from './photo';
+import { sealPhoto, type NewPhoto } from './photos/photo';
 import type { Session } from './session';
 
 export interface DayForm {

@@ -5,7 +5,7 @@ import { addEveryRecord } from '@/storage/testing/every-record';
 import { expectOldOrNew, relaunch } from '@/storage/testing/faults';
 import { openVault } from '@/storage/vault';
 import { deleteAllData } from './erase';
-import { reconcileSchedule } from './schedule';
+import { reconcileSchedule } from './routine/schedule';
 
 const emptyDump = async () => dumpDiary((await openTestSession()).diary);
 

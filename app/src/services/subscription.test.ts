@@ -1,6 +1,6 @@
 import { openTestSession } from '@skin-diary/stand-ins/testing';
 import { setClock } from '@skin-diary/stand-ins/testing/clock';
-import { isPaidOpen } from '@/domain/access';
+import { isPaidOpen } from '@/domain/subscription/access';
 import { readSettings } from '@/storage/queries/settings';
 import { loadPlans, purchasePlan, refreshEntitlement, restorePurchases } from './subscription';
 

@@ -1,10 +1,10 @@
 import { index, integer, real, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
-import type { Disclosure } from '@/domain/disclosure';
+import type { Disclosure } from '@/domain/ai/disclosure';
 import type { Draft } from '@/domain/draft';
 import type { Tag } from '@/domain/entry';
-import type { Angle } from '@/domain/photo';
-import type { Category } from '@/domain/product';
-import type { SavedReport } from '@/domain/saved-report';
+import type { Angle } from '@/domain/photos/photo';
+import type { SavedReport } from '@/domain/report/saved';
+import type { Category } from '@/domain/routine/product';
 import type { Score } from '@/domain/score';
 
 const json = <T>() => text({ mode: 'json' }).$type<T>().notNull();

@@ -1,4 +1,4 @@
-import { isPaidOpen } from '@/domain/access';
+import { isPaidOpen } from '@/domain/subscription/access';
 import { useClock } from './clock';
 import { useSettings } from './settings.store';
 

@@ -1,9 +1,9 @@
 import { useEffect, useRef } from 'react';
-import type { ConsentKind } from '@/domain/consent';
-import type { Disclosure } from '@/domain/disclosure';
-import { describePhoto, readLabel } from '@/services/ai';
-import { writeSummary } from '@/services/ai-summary';
-import { grantConsent } from '@/services/consent';
+import type { ConsentKind } from '@/domain/ai/consent';
+import type { Disclosure } from '@/domain/ai/disclosure';
+import { describePhoto, readLabel } from '@/services/ai/ai';
+import { grantConsent } from '@/services/ai/consent';
+import { writeSummary } from '@/services/ai/summary';
 import type { Session } from '@/services/session';
 import { countDisclosures, listDisclosures } from '@/storage/queries/disclosures';
 import { useAction, useDiaryQuery } from './query';

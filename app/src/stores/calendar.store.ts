@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { rangeOf, turned, type CalendarPage } from '@/domain/calendar';
-import { cyclesOf } from '@/domain/cycle';
+import { cyclesOf } from '@/domain/cycle/cycle';
 import type { Day } from '@/domain/day';
 import { isBlank, type Search } from '@/domain/search';
 import type { Session } from '@/services/session';

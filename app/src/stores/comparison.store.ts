@@ -1,5 +1,9 @@
-import type { ComparisonChoice } from '@/domain/comparison';
-import { findNearestPhotoDay, loadComparison, type NearestPhoto } from '@/services/comparison';
+import type { ComparisonChoice } from '@/domain/photos/comparison';
+import {
+  findNearestPhotoDay,
+  loadComparison,
+  type NearestPhoto,
+} from '@/services/photos/comparison';
 import { useDiaryQuery } from './query';
 
 export function useComparison(choice: ComparisonChoice) {

@@ -1,6 +1,6 @@
-import { cyclesOf } from '@/domain/cycle';
+import { cyclesOf } from '@/domain/cycle/cycle';
+import type { PeriodFields } from '@/domain/cycle/period';
 import type { Day } from '@/domain/day';
-import type { PeriodFields } from '@/domain/period';
 import { deletePeriod, loadAnalysis, savePeriod } from '@/services/cycle';
 import { listVisiblePeriods } from '@/storage/queries/periods';
 import { useAction, useDiaryQuery } from './query';

@@ -1,6 +1,6 @@
 import type { Day } from '@/domain/day';
 import type { EntryFields } from '@/domain/draft';
-import type { Angle } from '@/domain/photo';
+import type { Angle } from '@/domain/photos/photo';
 import type { Picture } from '@/ports/images';
 import { changeDraft, draftPhoto, readForm } from '@/services/draft';
 import { listDraftDates } from '@/storage/queries/drafts';

@@ -1,8 +1,13 @@
 import type { ImportedDay } from '@/domain/csv/plan';
 import type { Day } from '@/domain/day';
-import type { Placement } from '@/domain/library';
+import type { Placement } from '@/domain/photos/library';
 import { createCsv, importDays, pickCsv } from '@/services/csv';
-import { draftLibraryPhoto, pickPictures, placePhoto, readDayStates } from '@/services/library';
+import {
+  draftLibraryPhoto,
+  pickPictures,
+  placePhoto,
+  readDayStates,
+} from '@/services/photos/library';
 import { listTakenDays } from '@/storage/queries/history';
 import { useAction, useDiaryQuery } from './query';
 

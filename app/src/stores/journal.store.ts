@@ -1,6 +1,6 @@
 import type { Day, DayRange } from '@/domain/day';
 import type { EntryFields } from '@/domain/draft';
-import { attachConditions } from '@/services/conditions';
+import { attachConditions } from '@/services/conditions/conditions';
 import { saveDay } from '@/services/journal';
 import { findDay, listDays } from '@/storage/queries/entries';
 import { useAction, useDiaryQuery } from './query';

@@ -1,5 +1,5 @@
 import type { Day } from '@/domain/day';
-import { loadPatterns } from '@/services/patterns';
+import { loadPatterns } from '@/services/reports/patterns';
 import { useDiaryQuery } from './query';
 
 export function usePatterns(today: Day) {

@@ -1,5 +1,5 @@
 import type { DayRange } from '@/domain/day';
-import { findNarrative, makePdf, type PdfOrder } from '@/services/pdf';
+import { findNarrative, makePdf, type PdfOrder } from '@/services/reports/pdf';
 import { useDiaryQuery } from './query';
 
 /**

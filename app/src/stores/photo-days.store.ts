@@ -1,5 +1,5 @@
 import type { DayRange } from '@/domain/day';
-import type { Angle } from '@/domain/photo';
+import type { Angle } from '@/domain/photos/photo';
 import {
   countPhotos,
   findPhotoEnds,

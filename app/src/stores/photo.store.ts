@@ -1,6 +1,6 @@
 import type { Day } from '@/domain/day';
-import type { Angle, PhotoSize } from '@/domain/photo';
-import { photoDataUri } from '@/services/photo';
+import type { Angle, PhotoSize } from '@/domain/photos/photo';
+import { photoDataUri } from '@/services/photos/photo';
 import { findPhotoBeside } from '@/storage/queries/photo-days';
 import { useDiaryQuery } from './query';
 

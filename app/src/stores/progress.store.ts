@@ -1,6 +1,6 @@
 import type { View } from 'react-native';
 import type { Day } from '@/domain/day';
-import { cardFile, loadProgress } from '@/services/progress';
+import { cardFile, loadProgress } from '@/services/reports/progress';
 import { useAction, useDiaryQuery } from './query';
 
 export function useProgress(today: Day) {

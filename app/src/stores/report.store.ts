@@ -1,6 +1,6 @@
 import type { DayRange } from '@/domain/day';
-import { loadReport } from '@/services/report';
-import { saveReport, saveSummary, type NewReport } from '@/services/saved-reports';
+import { loadReport } from '@/services/reports/report';
+import { saveReport, saveSummary, type NewReport } from '@/services/reports/saved';
 import { findReport, listReports } from '@/storage/queries/reports';
 import { useAction, useDiaryQuery } from './query';
 

@@ -1,12 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import type { DayRange } from '@/domain/day';
-import type { Product } from '@/domain/product';
-import type { ProductFields } from '@/domain/product-form';
-import type { Routine } from '@/domain/reminder-slots';
-import { deleteCourses, saveProduct } from '@/services/products';
-import { deleteReminder, saveReminder } from '@/services/reminders';
-import { reconcileSchedule } from '@/services/schedule';
+import type { Product } from '@/domain/routine/product';
+import type { ProductFields } from '@/domain/routine/product-form';
+import type { Routine } from '@/domain/routine/reminder-slots';
+import { deleteCourses, saveProduct } from '@/services/routine/products';
+import { deleteReminder, saveReminder } from '@/services/routine/reminders';
+import { reconcileSchedule } from '@/services/routine/schedule';
 import { countDaysListing, countListings } from '@/storage/queries/products';
 import { readRoutine } from '@/storage/queries/reminders';
 import { listScores } from '@/storage/queries/scores';

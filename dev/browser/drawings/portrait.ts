@@ -1,5 +1,5 @@
 import { createRandom } from '@skin-diary/stand-ins/sample/random';
-import type { Angle } from '@/domain/photo';
+import type { Angle } from '@/domain/photos/photo';
 import type { Score } from '@/domain/score';
 import type { Size } from '@/ports/images';
 import { fill, paint, type Pen } from '../device/canvas';

@@ -1,7 +1,7 @@
 import { addDays, dayOf, daysBetween, type Day } from '@/domain/day';
 import { TAGS } from '@/domain/entry';
 import { clamp } from '@/domain/numbers';
-import { ANGLES, type Angle } from '@/domain/photo';
+import { ANGLES, type Angle } from '@/domain/photos/photo';
 import { scoreSchema } from '@/domain/score';
 import type { Seed, SeedEntry } from '../seed';
 import { NOTES_BY_SCORE, NOTES_BY_TAG } from './notes';

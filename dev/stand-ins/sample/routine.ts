@@ -1,5 +1,5 @@
 import { addDays, type Day } from '@/domain/day';
-import type { Category } from '@/domain/product';
+import type { Category } from '@/domain/routine/product';
 import type { SeedProduct, SeedReminder } from '../seed';
 
 /** Its dates are counted in days before today. The brands are made up. */

@@ -1,7 +1,7 @@
 import { addDays } from '@/domain/day';
-import { isActiveOn } from '@/domain/product';
-import { sampleDiary } from '.';
+import { isActiveOn } from '@/domain/routine/product';
 import { openTestSession } from '../testing';
+import { sampleDiary } from '.';
 
 const TODAY = '2027-01-21';
 

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import type { SkinEntry } from '../entry';
-import type { Product } from '../product';
+import type { Product } from '../routine/product';
 
 export const EXPORT_COLUMNS = [
   'date',

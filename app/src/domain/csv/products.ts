@@ -1,5 +1,5 @@
 import type { Day } from '../day';
-import { NAME_LIMIT, type Product } from '../product';
+import { NAME_LIMIT, type Product } from '../routine/product';
 import { characterCount, folded } from '../text';
 import { itemsIn, quoted, remembering } from './cells';
 import { exportedProductsIn, productLabel, withoutFormulaGuard } from './export';

@@ -1,7 +1,7 @@
 import { rangeLength, type Day, type DayRange } from '../day';
 import type { PeriodReport } from '../report/report';
+import { datesOf, SOURCES, type SavedReport, type Source } from '../report/saved';
 import type { TitledPhoto } from '../report/visit';
-import { datesOf, SOURCES, type SavedReport, type Source } from '../saved-report';
 
 type Dated = Pick<SavedReport, 'fromDate' | 'toDate'>;
 

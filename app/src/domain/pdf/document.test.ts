@@ -1,9 +1,9 @@
 import fc from 'fast-check';
+import { passagesOf } from '../ai/narrative';
 import { addDays, lastDays } from '../day';
 import { DISCLAIMER } from '../disclaimer';
 import { TAGS } from '../entry';
 import { createFormat } from '../format';
-import { passagesOf } from '../narrative';
 import { periodReport } from '../report/report';
 import { titledPhotos } from '../report/visit';
 import { heightOf } from './blocks';

@@ -1,6 +1,6 @@
 import { counted, type Format } from '../format';
 import { LOGO } from '../logo';
-import { ANGLE_NAMES, PHOTO_ASPECT } from '../photo';
+import { ANGLE_NAMES, PHOTO_ASPECT } from '../photos/photo';
 import { fitLanes, lanesOf } from '../report/lanes';
 import type { PeriodReport } from '../report/report';
 import { headlineFigures } from '../report/visit';

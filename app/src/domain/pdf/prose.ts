@@ -1,11 +1,11 @@
-import { sourcesText } from '../ai-summary/text';
+import { passagesOf } from '../ai/narrative';
+import { sourcesText } from '../ai/summary/text';
 import { TAG_NAMES } from '../entry';
 import type { Format } from '../format';
-import { passagesOf } from '../narrative';
 import { findingText, PATTERNS_CAVEAT } from '../patterns/wording';
 import type { PeriodReport } from '../report/report';
+import { datesOf, type SavedReport } from '../report/saved';
 import { observationsOf } from '../report/wording';
-import { datesOf, type SavedReport } from '../saved-report';
 import {
   BADGE,
   block,

@@ -1,10 +1,10 @@
-import { phaseLabel } from '../cycle';
+import { phaseLabel } from '../cycle/cycle';
 import { daysIn } from '../day';
 import { counted, durationText, type Format } from '../format';
-import { CATEGORY_NAMES, isOnlyImported } from '../product';
 import { listedText } from '../report/courses';
 import { lanesOf } from '../report/lanes';
 import type { Average, PeriodReport } from '../report/report';
+import { CATEGORY_NAMES, isOnlyImported } from '../routine/product';
 import { meanText, tally } from '../score';
 import {
   BADGE,

@@ -1,7 +1,7 @@
 import { isWithin, type DayRange } from '../day';
 import type { SkinEntry } from '../entry';
 import { counted } from '../format';
-import { isOnlyImported, type Product } from '../product';
+import { isOnlyImported, type Product } from '../routine/product';
 
 /** The part of a product's course that falls inside the period. */
 export interface Course extends DayRange {

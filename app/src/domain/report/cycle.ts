@@ -1,7 +1,7 @@
-import { cycleDayOf, cyclesOf, PHASES, type Cycle, type Phase } from '../cycle';
+import { cycleDayOf, cyclesOf, PHASES, type Cycle, type Phase } from '../cycle/cycle';
+import type { PeriodLog } from '../cycle/period';
 import type { DayRange } from '../day';
 import { sum } from '../numbers';
-import type { PeriodLog } from '../period';
 import { tally, type ScoredDay, type ScoreTally } from '../score';
 
 export interface PhaseTally extends ScoreTally {

@@ -1,6 +1,6 @@
 import type { DayRange } from '../day';
 import { counted, type Format } from '../format';
-import type { Product } from '../product';
+import type { Product } from '../routine/product';
 import type { Course } from './courses';
 import { dayText } from './wording';
 

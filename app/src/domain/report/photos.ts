@@ -1,5 +1,5 @@
 import type { LoggedDay } from '../entry';
-import { ANGLES, type DatedPhoto } from '../photo';
+import { ANGLES, type DatedPhoto } from '../photos/photo';
 
 /** All of one angle. With few photos, two or all three are the same one. */
 export interface KeyPhotos {

@@ -1,9 +1,9 @@
+import type { PeriodLog } from '../cycle/period';
 import { addDays, lastDays, rangeLength, type DayRange } from '../day';
 import { TAGS, type LoggedDay, type Tag } from '../entry';
 import { mean } from '../numbers';
 import { findPatterns, type Finding } from '../patterns/patterns';
-import type { PeriodLog } from '../period';
-import type { Product } from '../product';
+import type { Product } from '../routine/product';
 import { spreadOf, tally, type ScoreCount, type ScoredDay, type ScoreTally } from '../score';
 import { coursesIn, type Course } from './courses';
 import { cycleFiguresOf, type CycleFigures } from './cycle';

@@ -1,5 +1,5 @@
 import { counted } from '../format';
-import type { DatedPhoto } from '../photo';
+import type { DatedPhoto } from '../photos/photo';
 import { meanText, percentText } from '../score';
 import type { KeyPhotos } from './photos';
 import type { PeriodReport } from './report';

@@ -3,7 +3,7 @@ import { DISCLAIMER } from '../disclaimer';
 import { TAG_NAMES } from '../entry';
 import { counted, type Format } from '../format';
 import { findingText, PATTERNS_CAVEAT } from '../patterns/wording';
-import { isOnlyImported } from '../product';
+import { isOnlyImported } from '../routine/product';
 import {
   meanChange,
   meanText,

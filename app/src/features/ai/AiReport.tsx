@@ -1,9 +1,9 @@
 import { Card } from '@/components/Card';
 import { Loaded } from '@/components/Loaded';
 import { Narrative } from '@/components/Narrative';
-import { endPhotos } from '@/domain/ai-summary/outgoing';
-import { sourcesText } from '@/domain/ai-summary/text';
-import { datesOf, type SavedReport } from '@/domain/saved-report';
+import { endPhotos } from '@/domain/ai/summary/outgoing';
+import { sourcesText } from '@/domain/ai/summary/text';
+import { datesOf, type SavedReport } from '@/domain/report/saved';
 import { FiguresCard } from '@/features/report/FiguresCard';
 import { CHART_CAPTION, ReportChart } from '@/features/report/ReportChart';
 import { useFormat } from '@/stores/context';

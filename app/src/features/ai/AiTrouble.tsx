@@ -7,7 +7,7 @@ import Unplug from 'lucide-react-native/icons/unplug';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { ErrorNotice, Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
-import { CallFailure, type FailureKind } from '@/domain/call-failure';
+import { CallFailure, type FailureKind } from '@/domain/ai/call-failure';
 
 const OFFLINE = new CallFailure('offline');
 

@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { announce } from '@/components/concealment';
 import { IconWell } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import type { DatedPhoto } from '@/domain/photo';
+import type { DatedPhoto } from '@/domain/photos/photo';
 import { SealedPhoto } from '@/features/photo/SealedPhoto';
 import { usePhotoDescription } from '@/stores/ai.store';
 import { useOnline } from '@/stores/online';

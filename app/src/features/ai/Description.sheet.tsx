@@ -4,7 +4,7 @@ import { Narrative } from '@/components/Narrative';
 import { usePalette } from '@/components/palette';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { ANGLE_NAMES, type DatedPhoto } from '@/domain/photo';
+import { ANGLE_NAMES, type DatedPhoto } from '@/domain/photos/photo';
 import { SealedPhoto } from '@/features/photo/SealedPhoto';
 import { useFormat } from '@/stores/context';
 import { AiTrouble } from './AiTrouble';

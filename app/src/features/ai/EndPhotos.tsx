@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
-import type { NamedPhoto } from '@/domain/ai-summary/outgoing';
+import type { NamedPhoto } from '@/domain/ai/summary/outgoing';
 import { SealedPhoto } from '@/features/photo/SealedPhoto';
 
 export function EndPhotos({ photos }: { photos: readonly NamedPhoto[] }) {

@@ -1,7 +1,7 @@
 import ScanEye from 'lucide-react-native/icons/scan-eye';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useAsk } from '@/components/ask';
-import { consentedAt, type ConsentKind } from '@/domain/consent';
+import { consentedAt, type ConsentKind } from '@/domain/ai/consent';
 import { useGrantConsent } from '@/stores/ai.store';
 import { useSettings } from '@/stores/settings.store';
 import { ConsentTerms } from './ConsentTerms';

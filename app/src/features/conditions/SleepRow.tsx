@@ -2,7 +2,7 @@ import BedDouble from 'lucide-react-native/icons/bed-double';
 import { useState } from 'react';
 import { useAsk } from '@/components/ask';
 import { SwitchRow } from '@/components/List';
-import { turnSleepOn } from '@/services/sleep';
+import { turnSleepOn } from '@/services/conditions/sleep';
 import { useForeground } from '@/stores/clock';
 import { useDevice } from '@/stores/context';
 import { useAction } from '@/stores/query';

@@ -3,7 +3,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useConfirm } from '@/components/ask';
 import { SwitchRow } from '@/components/List';
 import type { PermissionState } from '@/ports/permission';
-import { turnWeatherOff, turnWeatherOn } from '@/services/weather';
+import { turnWeatherOff, turnWeatherOn } from '@/services/conditions/weather';
 import { useDevice } from '@/stores/context';
 import { useAction } from '@/stores/query';
 import { useSettings } from '@/stores/settings.store';

@@ -1,4 +1,4 @@
-import { catchUpConditions } from '@/services/conditions';
+import { catchUpConditions } from '@/services/conditions/conditions';
 import { useForeground } from '@/stores/clock';
 import { useSession } from '@/stores/context';
 

@@ -5,7 +5,7 @@ import { Card } from '@/components/Card';
 import { IconWell } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { TitledText } from '@/components/TitledText';
-import { cycleDayOf } from '@/domain/cycle';
+import { cycleDayOf } from '@/domain/cycle/cycle';
 import { useToday } from '@/stores/clock';
 import { useCycles } from '@/stores/cycle.store';
 import { useSettings } from '@/stores/settings.store';

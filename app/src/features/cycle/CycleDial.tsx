@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { usePalette } from '@/components/palette';
-import { phaseSpans, type CycleDay } from '@/domain/cycle';
+import { phaseSpans, type CycleDay } from '@/domain/cycle/cycle';
 import { daysBetween } from '@/domain/day';
 import { usePhaseColours } from './usePhaseColours';
 

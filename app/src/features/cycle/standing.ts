@@ -1,4 +1,4 @@
-import { phaseLabel, type CycleDay } from '@/domain/cycle';
+import { phaseLabel, type CycleDay } from '@/domain/cycle/cycle';
 import { counted } from '@/domain/format';
 
 /** Where today stands in the cycle, in words. */

@@ -1,5 +1,5 @@
 import { useCSSVariable } from 'uniwind';
-import { PHASES, type Phase } from '@/domain/cycle';
+import { PHASES, type Phase } from '@/domain/cycle/cycle';
 
 const VARIABLES = PHASES.map((phase) => `--phase-${phase}`);
 

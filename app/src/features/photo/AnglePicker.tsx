@@ -7,7 +7,7 @@ import { Icon } from '@/components/Icon';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { counted } from '@/domain/format';
-import { ANGLE_NAMES, ANGLES, type Angle } from '@/domain/photo';
+import { ANGLE_NAMES, ANGLES, type Angle } from '@/domain/photos/photo';
 import { usePhotoCounts, usePhotoEnds } from '@/stores/photo-days.store';
 import { SealedPhoto } from './SealedPhoto';
 

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import Svg, { Ellipse, G, Path } from 'react-native-svg';
 import { Text } from '@/components/Text';
 import type { Day } from '@/domain/day';
-import type { Angle } from '@/domain/photo';
+import type { Angle } from '@/domain/photos/photo';
 import { useFormat } from '@/stores/context';
 import { useEarlierPhoto } from '@/stores/photo.store';
 import { SealedPhoto } from './SealedPhoto';

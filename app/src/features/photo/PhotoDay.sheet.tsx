@@ -10,7 +10,7 @@ import { IconButton } from '@/components/IconButton';
 import { Loaded } from '@/components/Loaded';
 import { Sheet } from '@/components/Sheet';
 import type { Day } from '@/domain/day';
-import type { Angle, DatedPhoto } from '@/domain/photo';
+import type { Angle, DatedPhoto } from '@/domain/photos/photo';
 import { useFormat } from '@/stores/context';
 import { usePhotoMonths } from '@/stores/photo-days.store';
 import { PhotoGrid } from './PhotoGrid';

@@ -3,7 +3,7 @@ import { Loaded } from '@/components/Loaded';
 import { ScoreBadge } from '@/components/ScoreBadge';
 import { Text } from '@/components/Text';
 import type { Day } from '@/domain/day';
-import { ANGLE_NAMES, type Angle, type DatedPhoto } from '@/domain/photo';
+import { ANGLE_NAMES, type Angle, type DatedPhoto } from '@/domain/photos/photo';
 import { useFormat } from '@/stores/context';
 import { usePhotos } from '@/stores/photo-days.store';
 import { SealedPhoto } from './SealedPhoto';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import type { PhotoSize } from '@/domain/photo';
+import type { PhotoSize } from '@/domain/photos/photo';
 import { usePhotoUri } from '@/stores/photo.store';
 
 interface SealedPhotoProps {

@@ -3,7 +3,7 @@ import Pill from 'lucide-react-native/icons/pill';
 import { View } from 'react-native';
 import { ListSection, SwitchRow } from '@/components/List';
 import { Notice } from '@/components/Notice';
-import { allotSlots, WONT_FIT } from '@/domain/reminder-slots';
+import { allotSlots, WONT_FIT } from '@/domain/routine/reminder-slots';
 import { PickerField } from '@/features/picker/PickerField';
 import { useRoutine } from '@/stores/routine.store';
 import { useSettings, useUpdateSettings } from '@/stores/settings.store';

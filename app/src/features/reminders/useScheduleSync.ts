@@ -1,7 +1,7 @@
 import { useCallback, useEffect } from 'react';
 import { useToast } from '@/components/toast';
 import { Problem } from '@/domain/problem';
-import { onPlanChange } from '@/services/schedule';
+import { onPlanChange } from '@/services/routine/schedule';
 import { useForeground } from '@/stores/clock';
 import { useSession } from '@/stores/context';
 import { useRoutineRefresh } from '@/stores/routine.store';

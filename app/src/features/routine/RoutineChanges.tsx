@@ -6,8 +6,8 @@ import { ListRow, ListSection } from '@/components/List';
 import { ChartPin } from '@/components/ScoreChart';
 import { routineChanges } from '@/domain/calendar';
 import type { DayRange } from '@/domain/day';
-import type { Product } from '@/domain/product';
 import { dayText } from '@/domain/report/wording';
+import type { Product } from '@/domain/routine/product';
 import { letterOf } from '@/domain/text';
 import { useFormat } from '@/stores/context';
 

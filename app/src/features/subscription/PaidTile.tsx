@@ -1,5 +1,5 @@
 import { ActionTile } from '@/components/ActionTile';
-import type { PaidFeature } from '@/domain/access';
+import type { PaidFeature } from '@/domain/subscription/access';
 import { usePaidOpen } from '@/stores/access';
 import { PAID_FEATURES } from './paid-features';
 

@@ -2,7 +2,7 @@ import Gem from 'lucide-react-native/icons/gem';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Heading, Text } from '@/components/Text';
-import type { PaidFeature } from '@/domain/access';
+import type { PaidFeature } from '@/domain/subscription/access';
 import { PAID_FEATURES, type Pitch } from './paid-features';
 
 const GENERAL: Pitch = {

@@ -2,7 +2,7 @@ import { Pressable, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Text } from '@/components/Text';
 import { TickMark } from '@/components/TickMark';
-import { annualSaving, PLAN_WORDS, priceText } from '@/domain/plans';
+import { annualSaving, PLAN_WORDS, priceText } from '@/domain/subscription/plans';
 import type { Plan, PlanType } from '@/ports/billing';
 
 interface PlanChoiceProps {

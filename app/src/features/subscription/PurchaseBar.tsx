@@ -2,7 +2,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { Button } from '@/components/Button';
 import { ErrorNotice, Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
-import { offerText } from '@/domain/plans';
+import { offerText } from '@/domain/subscription/plans';
 import type { Plan } from '@/ports/billing';
 import type { PurchaseResult } from '@/services/subscription';
 import { usePurchase } from '@/stores/subscription.store';

@@ -3,7 +3,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Gem from 'lucide-react-native/icons/gem';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { ListRow, ListSection } from '@/components/List';
-import { subscriptionText } from '@/domain/plans';
+import { subscriptionText } from '@/domain/subscription/plans';
 import { manageSubscription } from '@/services/subscription';
 import { usePaidOpen } from '@/stores/access';
 import { useFormat } from '@/stores/context';

@@ -7,8 +7,8 @@ import Orbit from 'lucide-react-native/icons/orbit';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
-import type { PaidFeature } from '@/domain/access';
 import { FREE_REPORT_DAYS, REPORT_DAYS } from '@/domain/report/range';
+import type { PaidFeature } from '@/domain/subscription/access';
 
 export interface Pitch {
   icon: LucideIcon;

@@ -1,6 +1,6 @@
 import notifee, { EventType, type Event, type Notification } from '@notifee/react-native';
 import { AppRegistry, AppState, Platform } from 'react-native';
-import { nextDelivery } from '@/domain/delivery';
+import { nextDelivery } from '@/domain/routine/delivery';
 import type { Notifications, NotificationTarget } from '@/ports/notifications';
 import { createNotificationPermission } from './permission';
 import { arm, listArmed, rearmAll, rearmDelivered, unpack } from './triggers';

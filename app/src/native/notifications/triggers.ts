@@ -8,7 +8,7 @@ import notifee, {
   type TimestampTrigger,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
-import { nextDelivery, type Repeat } from '@/domain/delivery';
+import { nextDelivery, type Repeat } from '@/domain/routine/delivery';
 import type { LocalNotification } from '@/ports/notifications';
 
 const CHANNEL_NAMES = { reminders: 'Reminders', expiry: 'Product expiry' };

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
-import type { Disclosure } from '@/domain/disclosure';
+import type { Disclosure } from '@/domain/ai/disclosure';
 import { Page } from '@/layouts/Page.layout';
 import { useDisclosures } from '@/stores/ai.store';
 import { SentOverview } from './components/SentOverview';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
 import type { Day } from '@/domain/day';
-import type { Angle } from '@/domain/photo';
+import type { Angle } from '@/domain/photos/photo';
 import { useDayDetail } from '@/stores/calendar.store';
 import { PhotoViewer } from './components/day/PhotoViewer';
 

@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Segmented } from '@/components/Segmented';
 import type { Day } from '@/domain/day';
-import { ANGLE_OPTIONS, ANGLES, type Angle } from '@/domain/photo';
+import { ANGLE_OPTIONS, ANGLES, type Angle } from '@/domain/photos/photo';
 import { CameraAccess } from '@/features/camera/CameraAccess';
 import { Page } from '@/layouts/Page.layout';
 import { usePaidOpen } from '@/stores/access';

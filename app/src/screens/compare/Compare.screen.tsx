@@ -1,8 +1,8 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { Loaded } from '@/components/Loaded';
-import type { ComparisonChoice } from '@/domain/comparison';
 import type { Day } from '@/domain/day';
+import type { ComparisonChoice } from '@/domain/photos/comparison';
 import { AnglePicker } from '@/features/photo/AnglePicker';
 import { MorePhotosNeeded } from '@/features/photo/MorePhotosNeeded';
 import { Page } from '@/layouts/Page.layout';

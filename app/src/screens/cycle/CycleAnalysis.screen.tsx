@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
 import { Segmented } from '@/components/Segmented';
-import type { Phase } from '@/domain/cycle';
+import type { Phase } from '@/domain/cycle/cycle';
 import { useToday } from '@/stores/clock';
 import { useCycleAnalysis } from '@/stores/cycle.store';
 import { CyclePage } from './components/CyclePage';

@@ -2,13 +2,13 @@ import { Button } from '@/components/Button';
 import { ListSection, SwitchRow } from '@/components/List';
 import { ErrorNotice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
-import type { Day } from '@/domain/day';
 import {
   DEFAULT_PERIOD_DAYS,
   periodDays,
   type PeriodFields,
   type PeriodLog,
-} from '@/domain/period';
+} from '@/domain/cycle/period';
+import type { Day } from '@/domain/day';
 import { PickerField } from '@/features/picker/PickerField';
 import { useToday } from '@/stores/clock';
 import { usePeriodForm } from './hooks/usePeriodForm';

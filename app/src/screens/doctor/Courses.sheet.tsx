@@ -2,11 +2,11 @@ import { View } from 'react-native';
 import { ScoreChart } from '@/components/ScoreChart';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { CATEGORY_NAMES } from '@/domain/product';
 import { listedText } from '@/domain/report/courses';
 import type { Lane } from '@/domain/report/lanes';
 import type { PeriodReport } from '@/domain/report/report';
 import { courseDatesText } from '@/domain/report/wording';
+import { CATEGORY_NAMES } from '@/domain/routine/product';
 import { useFormat } from '@/stores/context';
 import { LaneBars } from './components/LaneRow';
 

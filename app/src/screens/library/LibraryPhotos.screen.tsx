@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { Day } from '@/domain/day';
-import type { Angle } from '@/domain/photo';
+import type { Angle } from '@/domain/photos/photo';
 import { OnePhoto } from './components/OnePhoto';
 import { SeveralPhotos } from './components/SeveralPhotos';
 

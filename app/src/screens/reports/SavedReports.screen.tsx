@@ -4,7 +4,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { ListRow, ListSection } from '@/components/List';
 import { Loaded } from '@/components/Loaded';
 import { dayOf } from '@/domain/day';
-import { datesOf } from '@/domain/saved-report';
+import { datesOf } from '@/domain/report/saved';
 import { Page } from '@/layouts/Page.layout';
 import { useFormat } from '@/stores/context';
 import { useSavedReports } from '@/stores/report.store';

@@ -1,6 +1,6 @@
 import { Segmented } from '@/components/Segmented';
 import { Sheet } from '@/components/Sheet';
-import type { Product } from '@/domain/product';
+import type { Product } from '@/domain/routine/product';
 import { LabelReader } from '@/features/ai/LabelReader';
 import { SaveProduct } from './components/SaveProduct';
 import { useAddProduct } from './hooks/useAddProduct';

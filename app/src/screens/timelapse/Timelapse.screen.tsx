@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Loaded } from '@/components/Loaded';
 import { lastDays } from '@/domain/day';
-import type { Angle } from '@/domain/photo';
-import { FEWEST_FRAMES } from '@/domain/timelapse';
+import type { Angle } from '@/domain/photos/photo';
+import { FEWEST_FRAMES } from '@/domain/photos/timelapse';
 import { AnglePicker } from '@/features/photo/AnglePicker';
 import { RangePicker } from '@/features/range/RangePicker';
 import { Page } from '@/layouts/Page.layout';

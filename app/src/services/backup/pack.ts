@@ -2,8 +2,8 @@ import type { LeftOut } from '@/domain/backup';
 import type { Day } from '@/domain/day';
 import type { Draft } from '@/domain/draft';
 import type { LoggedDay } from '@/domain/entry';
-import type { Shot } from '@/domain/photo';
-import { datesOf, type SavedReport } from '@/domain/saved-report';
+import type { Shot } from '@/domain/photos/photo';
+import { datesOf, type SavedReport } from '@/domain/report/saved';
 import { thumbnailOf, type SealedFiles } from '@/storage/sealed-files';
 import type { Item } from './records';
 

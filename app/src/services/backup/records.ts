@@ -1,12 +1,12 @@
 import { z } from 'zod';
+import { disclosureSchema } from '@/domain/ai/disclosure';
+import { periodSchema } from '@/domain/cycle/period';
 import { instantSchema } from '@/domain/day';
-import { disclosureSchema } from '@/domain/disclosure';
 import { entrySchema } from '@/domain/entry';
-import { periodSchema } from '@/domain/period';
-import { ANGLES, shotSchema } from '@/domain/photo';
-import { productSchema } from '@/domain/product';
-import { reminderSchema } from '@/domain/reminder';
-import { savedReportSchema } from '@/domain/saved-report';
+import { ANGLES, shotSchema } from '@/domain/photos/photo';
+import { savedReportSchema } from '@/domain/report/saved';
+import { productSchema } from '@/domain/routine/product';
+import { reminderSchema } from '@/domain/routine/reminder';
 import { scoreSchema } from '@/domain/score';
 import { portableSettingsSchema } from '@/domain/settings';
 

@@ -16,7 +16,7 @@ import {
 } from '@/storage/testing/dump';
 import { openVault } from '@/storage/vault';
 import { discardDraft } from '../draft';
-import { reconcileSchedule } from '../schedule';
+import { reconcileSchedule } from '../routine/schedule';
 import { estimateBackupSize } from './estimate';
 import { exportBackup } from './export';
 import { Cancelled } from './job';

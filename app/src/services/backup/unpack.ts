@@ -1,4 +1,4 @@
-import type { Shot } from '@/domain/photo';
+import type { Shot } from '@/domain/photos/photo';
 import { newId } from '@/storage/ids';
 import type { Rows } from '@/storage/queries/backup';
 import { thumbnailOf } from '@/storage/sealed-files';

@@ -1,5 +1,5 @@
 import { count, desc, eq, sql } from 'drizzle-orm';
-import type { Disclosure } from '@/domain/disclosure';
+import type { Disclosure } from '@/domain/ai/disclosure';
 import type { Db } from '../database';
 import { disclosures } from '../schema';
 

@@ -1,5 +1,5 @@
 import { asc, eq } from 'drizzle-orm';
-import type { PeriodLog } from '@/domain/period';
+import type { PeriodLog } from '@/domain/cycle/period';
 import type { Db } from '../database';
 import { periods } from '../schema';
 import { readSettings } from './settings';

@@ -13,7 +13,7 @@ import {
   type SQL,
 } from 'drizzle-orm';
 import type { Day, DayRange } from '@/domain/day';
-import type { Angle, DatedPhoto } from '@/domain/photo';
+import type { Angle, DatedPhoto } from '@/domain/photos/photo';
 import type { Db } from '../database';
 import { entries, photos } from '../schema';
 

@@ -1,6 +1,6 @@
 import { and, asc, between, count, eq, inArray, isNotNull, notExists, or, sql } from 'drizzle-orm';
 import type { DayRange } from '@/domain/day';
-import type { Product } from '@/domain/product';
+import type { Product } from '@/domain/routine/product';
 import type { Db } from '../database';
 import { entries, products, reminders } from '../schema';
 

@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
-import type { Reminder } from '@/domain/reminder';
-import type { Routine } from '@/domain/reminder-slots';
+import type { Reminder } from '@/domain/routine/reminder';
+import type { Routine } from '@/domain/routine/reminder-slots';
 import type { Db } from '../database';
 import { reminders } from '../schema';
 import { listProducts } from './products';

@@ -1,5 +1,5 @@
 import { and, desc, eq, getTableColumns, isNull } from 'drizzle-orm';
-import type { SavedReport } from '@/domain/saved-report';
+import type { SavedReport } from '@/domain/report/saved';
 import type { Db } from '../database';
 import { reports } from '../schema';
 import { readSettings } from './settings';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
-import type { Outgoing } from '@/domain/ai-summary/outgoing';
+import type { Outgoing } from '@/domain/ai/summary/outgoing';
 import type { Day } from '@/domain/day';
 import { EndPhotos } from '@/features/ai/EndPhotos';
 import { toggled } from '@/lib/toggled';

@@ -3,7 +3,7 @@ import { Card } from '@/components/Card';
 import { Chip, ChipGroup } from '@/components/Chip';
 import { Overview } from '@/components/Overview';
 import { Text } from '@/components/Text';
-import { disclosureSchema, type Disclosure } from '@/domain/disclosure';
+import { disclosureSchema, type Disclosure } from '@/domain/ai/disclosure';
 import { useSettings } from '@/stores/settings.store';
 import { CONTENTS } from './disclosure-names';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { IconWell } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import type { Disclosure } from '@/domain/disclosure';
+import type { Disclosure } from '@/domain/ai/disclosure';
 import { useFormat } from '@/stores/context';
 import { CONTENTS, FEATURE_NAMES } from './disclosure-names';
 

@@ -7,7 +7,7 @@ import { announce } from '@/components/concealment';
 import { Icon } from '@/components/Icon';
 import { usePalette } from '@/components/palette';
 import { Text } from '@/components/Text';
-import type { NamedPhoto } from '@/domain/ai-summary/outgoing';
+import type { NamedPhoto } from '@/domain/ai/summary/outgoing';
 import { WritingLines } from '@/features/ai/WritingLines';
 
 export function SummaryProgress({ photos, step }: { photos: readonly NamedPhoto[]; step: number }) {

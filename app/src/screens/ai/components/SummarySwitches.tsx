@@ -3,11 +3,11 @@ import Images from 'lucide-react-native/icons/images';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Orbit from 'lucide-react-native/icons/orbit';
 import { ListRow, ListSection, SwitchRow } from '@/components/List';
-import { endPhotos, type Outgoing, type SummaryChoices } from '@/domain/ai-summary/outgoing';
+import { endPhotos, type Outgoing, type SummaryChoices } from '@/domain/ai/summary/outgoing';
 import { counted } from '@/domain/format';
 import type { PeriodReport } from '@/domain/report/report';
+import type { Source } from '@/domain/report/saved';
 import { dayText } from '@/domain/report/wording';
-import type { Source } from '@/domain/saved-report';
 import { useFormat } from '@/stores/context';
 import { useSettings } from '@/stores/settings.store';
 

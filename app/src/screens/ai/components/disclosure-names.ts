@@ -1,7 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Image from 'lucide-react-native/icons/image';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import type { Disclosure } from '@/domain/disclosure';
+import type { Disclosure } from '@/domain/ai/disclosure';
 
 export const FEATURE_NAMES: Record<Disclosure['feature'], string> = {
   summary: 'AI summary',

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { announce } from '@/components/concealment';
-import { DEFAULT_CHOICES, outgoingOf, type SummaryChoices } from '@/domain/ai-summary/outgoing';
+import { DEFAULT_CHOICES, outgoingOf, type SummaryChoices } from '@/domain/ai/summary/outgoing';
 import type { PeriodReport } from '@/domain/report/report';
 import { useAskConsent } from '@/features/ai/useConsent';
 import { useSummaryWriting } from '@/stores/ai.store';

@@ -5,7 +5,7 @@ import { ErrorNotice } from '@/components/Notice';
 import { PhotoFrame } from '@/components/PhotoFrame';
 import { Text } from '@/components/Text';
 import type { Day } from '@/domain/day';
-import type { Angle } from '@/domain/photo';
+import type { Angle } from '@/domain/photos/photo';
 import { LiveCamera } from '@/features/camera/LiveCamera';
 import { useCapture } from '@/features/camera/useCapture';
 import { Overlay } from '@/features/photo/Overlay';

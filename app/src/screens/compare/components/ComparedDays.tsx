@@ -6,8 +6,14 @@ import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { Segmented } from '@/components/Segmented';
 import { useZoom } from '@/components/Zoomable';
-import { otherSide, SIDE_NAMES, SIDES, type Comparison, type Side } from '@/domain/comparison';
 import type { Day } from '@/domain/day';
+import {
+  otherSide,
+  SIDE_NAMES,
+  SIDES,
+  type Comparison,
+  type Side,
+} from '@/domain/photos/comparison';
 import { PhotoDaySheet } from '@/features/photo/PhotoDay.sheet';
 import { DayChoice } from './DayChoice';
 import { MissingPhoto } from './MissingPhoto';

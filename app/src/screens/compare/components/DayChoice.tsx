@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { ScoreBadge } from '@/components/ScoreBadge';
 import { Text } from '@/components/Text';
-import { SIDE_NAMES, type ComparedDay, type Side } from '@/domain/comparison';
+import { SIDE_NAMES, type ComparedDay, type Side } from '@/domain/photos/comparison';
 import { SCORE_SCALE } from '@/domain/score';
 import { useFormat } from '@/stores/context';
 

@@ -1,7 +1,7 @@
 import { Notice } from '@/components/Notice';
-import { otherSide, type Comparison, type Side } from '@/domain/comparison';
 import { daysBetween, type Day } from '@/domain/day';
 import { counted } from '@/domain/format';
+import { otherSide, type Comparison, type Side } from '@/domain/photos/comparison';
 import { useNearestPhotoDay } from '@/stores/comparison.store';
 import { useFormat } from '@/stores/context';
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { ZoomFrame } from '@/components/Zoomable';
-import { SIDES } from '@/domain/comparison';
+import { SIDES } from '@/domain/photos/comparison';
 import { SidePhoto, type PhotosProps } from './SidePhoto';
 
 export function SideBySide(props: PhotosProps) {

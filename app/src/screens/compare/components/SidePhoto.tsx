@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { ZoomLayer, type Zoom } from '@/components/Zoomable';
-import type { Comparison, Side } from '@/domain/comparison';
-import { ANGLE_NAMES } from '@/domain/photo';
+import type { Comparison, Side } from '@/domain/photos/comparison';
+import { ANGLE_NAMES } from '@/domain/photos/photo';
 import { SealedPhoto } from '@/features/photo/SealedPhoto';
 import { useFormat } from '@/stores/context';
 

@@ -1,7 +1,7 @@
 import { Button } from '@/components/Button';
 import { useToast } from '@/components/toast';
+import type { PeriodLog } from '@/domain/cycle/period';
 import { daysBetween } from '@/domain/day';
-import type { PeriodLog } from '@/domain/period';
 import { useToday } from '@/stores/clock';
 import { useSavePeriod } from '@/stores/cycle.store';
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Notice } from '@/components/Notice';
 import { StatTile } from '@/components/StatTile';
-import { estimateBasis, missedStart, type Cycle, type CycleDay } from '@/domain/cycle';
+import { estimateBasis, missedStart, type Cycle, type CycleDay } from '@/domain/cycle/cycle';
 import { addDays, type Day } from '@/domain/day';
 import { counted } from '@/domain/format';
 import { useFormat } from '@/stores/context';

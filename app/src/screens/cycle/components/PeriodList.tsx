@@ -3,10 +3,10 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import { Fragment, useState } from 'react';
 import { Button } from '@/components/Button';
 import { ListRow, ListSection } from '@/components/List';
-import { missedStart, type Cycle } from '@/domain/cycle';
+import { missedStart, type Cycle } from '@/domain/cycle/cycle';
+import { periodDays, type PeriodLog } from '@/domain/cycle/period';
 import { rangeLength, type Day } from '@/domain/day';
 import { counted } from '@/domain/format';
-import { periodDays, type PeriodLog } from '@/domain/period';
 import { useFormat } from '@/stores/context';
 
 const FIRST_ROWS = 6;

@@ -1,8 +1,8 @@
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
-import { cycleDays, type Phase } from '@/domain/cycle';
-import { phaseObservation } from '@/domain/cycle-analysis';
+import { phaseObservation } from '@/domain/cycle/analysis';
+import { cycleDays, type Phase } from '@/domain/cycle/cycle';
 import { counted } from '@/domain/format';
 import type { CycleAnalysis } from '@/services/cycle';
 import { useFormat } from '@/stores/context';

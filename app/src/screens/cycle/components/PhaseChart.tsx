@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { Text } from '@/components/Text';
-import { PHASE_NAMES, phaseLabel, type Phase } from '@/domain/cycle';
+import { PHASE_NAMES, phaseLabel, type Phase } from '@/domain/cycle/cycle';
 import { counted } from '@/domain/format';
 import type { PhaseTally } from '@/domain/report/cycle';
 import { averageText, meanText, SCORES } from '@/domain/score';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
-import { PHASE_NAMES, phaseSpans, type Cycle, type Phase } from '@/domain/cycle';
+import { PHASE_NAMES, phaseSpans, type Cycle, type Phase } from '@/domain/cycle/cycle';
 import { usePhaseColours } from '@/features/cycle/usePhaseColours';
 import { useFormat } from '@/stores/context';
 

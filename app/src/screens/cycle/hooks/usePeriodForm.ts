@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useConfirm } from '@/components/ask';
-import { periodFieldsSchema, type PeriodFields, type PeriodLog } from '@/domain/period';
+import { periodFieldsSchema, type PeriodFields, type PeriodLog } from '@/domain/cycle/period';
 import { useToday } from '@/stores/clock';
 import { useDevice, useFormat } from '@/stores/context';
 import { useDeletePeriod, useSavePeriod } from '@/stores/cycle.store';

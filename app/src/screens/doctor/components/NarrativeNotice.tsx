@@ -1,8 +1,8 @@
 import { Notice } from '@/components/Notice';
 import type { DayRange } from '@/domain/day';
 import { narrativeObstacle } from '@/domain/pdf/contents';
-import { datesOf } from '@/domain/saved-report';
-import type { PdfOrder } from '@/services/pdf';
+import { datesOf } from '@/domain/report/saved';
+import type { PdfOrder } from '@/services/reports/pdf';
 import { useFormat } from '@/stores/context';
 
 interface NarrativeNoticeProps {

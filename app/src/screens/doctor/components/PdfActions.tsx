@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { useToast } from '@/components/toast';
-import type { MadePdf } from '@/services/pdf';
-import { sharePdf } from '@/services/saved-reports';
+import type { MadePdf } from '@/services/reports/pdf';
+import { sharePdf } from '@/services/reports/saved';
 import { useAction } from '@/stores/query';
 import { useSaveReport } from '@/stores/report.store';
 

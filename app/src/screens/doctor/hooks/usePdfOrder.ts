@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { DayRange } from '@/domain/day';
 import { DEFAULT_PDF_CHOICES, type PdfChoices } from '@/domain/pdf/contents';
 import { reportRangeOf } from '@/domain/report/range';
-import type { PdfOrder } from '@/services/pdf';
+import type { PdfOrder } from '@/services/reports/pdf';
 import { useToday } from '@/stores/clock';
 import { useNarrativeFor } from '@/stores/pdf.store';
 import { useSettings } from '@/stores/settings.store';

@@ -6,7 +6,7 @@ import { Hero } from '@/components/Hero';
 import { ErrorNotice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { counted } from '@/domain/format';
-import type { Placement } from '@/domain/library';
+import type { Placement } from '@/domain/photos/library';
 import { Page } from '@/layouts/Page.layout';
 import { useFormat } from '@/stores/context';
 import type { ChoosePhotosProps } from './ChoosePhotos';

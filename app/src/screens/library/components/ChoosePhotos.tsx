@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { Hero } from '@/components/Hero';
 import { ListRow, ListSection } from '@/components/List';
 import { ErrorNotice } from '@/components/Notice';
-import { PICK_LIMIT } from '@/domain/library';
+import { PICK_LIMIT } from '@/domain/photos/library';
 import { Page } from '@/layouts/Page.layout';
 
 export interface ChoosePhotosProps {

@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
 import { Zoomable, type Zoom } from '@/components/Zoomable';
-import { cropOf, viewOf } from '@/domain/library';
-import { centreCrop } from '@/domain/photo';
+import { cropOf, viewOf } from '@/domain/photos/library';
+import { centreCrop } from '@/domain/photos/photo';
 import type { Picture, Rect } from '@/ports/images';
 import { CroppedImage } from './CroppedImage';
 

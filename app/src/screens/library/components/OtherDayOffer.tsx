@@ -1,7 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { Notice } from '@/components/Notice';
 import type { Day } from '@/domain/day';
-import type { Angle } from '@/domain/photo';
+import type { Angle } from '@/domain/photos/photo';
 import { useFormat } from '@/stores/context';
 import { useDayStates } from '@/stores/history.store';
 

@@ -6,7 +6,7 @@ import { Loaded } from '@/components/Loaded';
 import { ErrorNotice, Notice } from '@/components/Notice';
 import { ProgressBar } from '@/components/ProgressBar';
 import { counted } from '@/domain/format';
-import type { Placement } from '@/domain/library';
+import type { Placement } from '@/domain/photos/library';
 import { Page } from '@/layouts/Page.layout';
 import type { Placements } from '../hooks/usePlacements';
 import { PlacementCard } from './PlacementCard';

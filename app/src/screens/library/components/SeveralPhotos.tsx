@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useConfirm } from '@/components/ask';
 import { Button } from '@/components/Button';
 import { counted } from '@/domain/format';
-import { PICK_LIMIT, type Placement } from '@/domain/library';
+import { PICK_LIMIT, type Placement } from '@/domain/photos/library';
 import { useToday } from '@/stores/clock';
 import { usePicked } from '../hooks/usePicked';
 import { usePlacements } from '../hooks/usePlacements';

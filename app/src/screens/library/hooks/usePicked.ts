@@ -1,5 +1,5 @@
 import { useHeld } from '@/lib/useHeld';
-import type { PickedPictures } from '@/services/library';
+import type { PickedPictures } from '@/services/photos/library';
 import { useDevice } from '@/stores/context';
 import { usePickPictures } from '@/stores/history.store';
 

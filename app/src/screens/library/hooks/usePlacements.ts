@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { Day } from '@/domain/day';
-import { obstacleOf, placementsOf, type Placement } from '@/domain/library';
+import { obstacleOf, placementsOf, type Placement } from '@/domain/photos/library';
 import type { Score } from '@/domain/score';
 import type { LibraryPicture } from '@/ports/images';
 import { useToday } from '@/stores/clock';

@@ -1,5 +1,5 @@
 import { PixelRatio } from 'react-native';
-import { CARD_PIXELS } from '@/services/progress';
+import { CARD_PIXELS } from '@/services/reports/progress';
 
 /** The card's own colours, which don't follow the phone's theme. */
 export interface Look {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { DatedPhoto } from '@/domain/photo';
+import type { DatedPhoto } from '@/domain/photos/photo';
 
 export const SIDES = ['Before', 'After'] as const;
 export type Side = (typeof SIDES)[number];

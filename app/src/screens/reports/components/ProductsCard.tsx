@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
-import { isOnlyImported } from '@/domain/product';
 import { listedText, type Course } from '@/domain/report/courses';
 import type { PeriodReport } from '@/domain/report/report';
 import { courseDatesText } from '@/domain/report/wording';
+import { isOnlyImported } from '@/domain/routine/product';
 import { useFormat } from '@/stores/context';
 
 const hasChanged = ({ started, stopped }: Course) => started || stopped;

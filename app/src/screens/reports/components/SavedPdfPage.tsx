@@ -5,7 +5,7 @@ import type { DayRange } from '@/domain/day';
 import { PdfViewer } from '@/features/report/PdfViewer';
 import type { HeaderProps } from '@/layouts/Header';
 import { Page } from '@/layouts/Page.layout';
-import { sharePdf } from '@/services/saved-reports';
+import { sharePdf } from '@/services/reports/saved';
 import { useAction } from '@/stores/query';
 import { useSavedPdf } from '@/stores/report.store';
 

@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 import { twJoin } from 'tailwind-merge';
 import { Field } from '@/components/Field';
 import { Text } from '@/components/Text';
-import { CATEGORIES, CATEGORY_NAMES } from '@/domain/product';
+import { CATEGORIES, CATEGORY_NAMES } from '@/domain/routine/product';
 import type { ProductForm } from '../hooks/useProductForm';
 import { ProductArt } from './ProductArt';
 

@@ -2,7 +2,7 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { ListRow, ListSection } from '@/components/List';
 import { rangeLength } from '@/domain/day';
 import { counted } from '@/domain/format';
-import type { Product } from '@/domain/product';
+import type { Product } from '@/domain/routine/product';
 import { useFormat } from '@/stores/context';
 
 interface CourseListProps {

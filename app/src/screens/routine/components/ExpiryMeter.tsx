@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import type { Expiry } from '@/domain/expiry';
+import type { Expiry } from '@/domain/routine/expiry';
 
 const FILLS = { fresh: 'bg-accent', expiring: 'bg-warning', expired: 'bg-danger' };
 

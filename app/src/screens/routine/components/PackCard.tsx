@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
+import { counted } from '@/domain/format';
 import {
   ALERT_TIME,
   countdownText,
@@ -10,9 +11,8 @@ import {
   expiryOf,
   upcomingAlerts,
   type Expiry,
-} from '@/domain/expiry';
-import { counted } from '@/domain/format';
-import { isInUse, type Product } from '@/domain/product';
+} from '@/domain/routine/expiry';
+import { isInUse, type Product } from '@/domain/routine/product';
 import { useClock, useToday } from '@/stores/clock';
 import { useFormat } from '@/stores/context';
 import type { Change } from '../ChangeProduct.sheet';

@@ -1,7 +1,7 @@
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Trash from 'lucide-react-native/icons/trash';
 import { ListRow, ListSection } from '@/components/List';
-import { isInUse, type Product } from '@/domain/product';
+import { isInUse, type Product } from '@/domain/routine/product';
 import { useDeleteProduct } from '../hooks/useDeleteProduct';
 
 interface ProductActionsProps {

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import type { Category } from '@/domain/product';
+import type { Category } from '@/domain/routine/product';
 
 const GREY = '#7f8a85';
 

@@ -7,7 +7,7 @@ import { Field } from '@/components/Field';
 import { Icon } from '@/components/Icon';
 import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
-import { matchesSearch, type Product } from '@/domain/product';
+import { matchesSearch, type Product } from '@/domain/routine/product';
 import type { ReminderControl } from '../hooks/useReminderForm';
 import { ProductArt } from './ProductArt';
 

@@ -7,7 +7,7 @@ import { Overview } from '@/components/Overview';
 import { Heading, Text } from '@/components/Text';
 import { rangeLength } from '@/domain/day';
 import { counted } from '@/domain/format';
-import type { Product } from '@/domain/product';
+import type { Product } from '@/domain/routine/product';
 import { useToday } from '@/stores/clock';
 import { useFormat } from '@/stores/context';
 import { useListings } from '@/stores/routine.store';

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { FlatList, type ListRenderItem } from 'react-native';
 import { Heading } from '@/components/Text';
-import { grouped, type ShelfItem } from '@/domain/shelf';
+import { grouped, type ShelfItem } from '@/domain/routine/shelf';
 import { ProductRow } from './ProductRow';
 
 type Line = { key: string } & (

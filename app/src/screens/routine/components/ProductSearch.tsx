@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { SearchField } from '@/components/SearchField';
 import { Segmented } from '@/components/Segmented';
-import { isInUse, matchesSearch } from '@/domain/product';
-import { isRunningOut, type ShelfItem } from '@/domain/shelf';
+import { isInUse, matchesSearch } from '@/domain/routine/product';
+import { isRunningOut, type ShelfItem } from '@/domain/routine/shelf';
 import { ProductList } from './ProductList';
 
 const SCOPES = [

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { FlatList, View } from 'react-native';
 import { Text } from '@/components/Text';
-import type { Reminder } from '@/domain/reminder';
-import { allotSlots, type Routine } from '@/domain/reminder-slots';
+import type { Reminder } from '@/domain/routine/reminder';
+import { allotSlots, type Routine } from '@/domain/routine/reminder-slots';
 import { PermissionBanner } from '@/features/reminders/PermissionBanner';
 import { cardSlice } from './card-slice';
 import { ReminderRow } from './ReminderRow';

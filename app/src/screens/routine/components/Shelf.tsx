@@ -1,6 +1,6 @@
 import { memo, useMemo } from 'react';
-import type { Routine } from '@/domain/reminder-slots';
-import { shelfOf } from '@/domain/shelf';
+import type { Routine } from '@/domain/routine/reminder-slots';
+import { shelfOf } from '@/domain/routine/shelf';
 import { useToday } from '@/stores/clock';
 import { ProductList } from './ProductList';
 import { ProductSearch } from './ProductSearch';

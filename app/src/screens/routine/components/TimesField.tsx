@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { Chip } from '@/components/Chip';
-import { TIMES_LIMIT, unusedTime } from '@/domain/reminder';
+import { TIMES_LIMIT, unusedTime } from '@/domain/routine/reminder';
 import { PickerField } from '@/features/picker/PickerField';
 import type { ReminderControl } from '../hooks/useReminderForm';
 

@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { Field } from '@/components/Field';
-import { weekdayName, weekdaysText, weekFrom } from '@/domain/reminder';
+import { weekdayName, weekdaysText, weekFrom } from '@/domain/routine/reminder';
 import { toggled } from '@/lib/toggled';
 import { useDevice, useFormat } from '@/stores/context';
 import type { ReminderControl } from '../hooks/useReminderForm';

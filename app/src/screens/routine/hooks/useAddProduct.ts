@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useToast } from '@/components/toast';
-import { barcodeDigits, productWithBarcode } from '@/domain/barcode';
-import type { Product } from '@/domain/product';
-import { blankFields, restartedFields } from '@/domain/product-form';
+import { barcodeDigits, productWithBarcode } from '@/domain/routine/barcode';
+import type { Product } from '@/domain/routine/product';
+import { blankFields, restartedFields } from '@/domain/routine/product-form';
 import { useToday } from '@/stores/clock';
 import { useDevice } from '@/stores/context';
 import { useProductForm } from './useProductForm';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useAsk } from '@/components/ask';
 import { useToast } from '@/components/toast';
 import { counted } from '@/domain/format';
-import { isInUse, type Product } from '@/domain/product';
+import { isInUse, type Product } from '@/domain/routine/product';
 import { useCountDaysListing, useDeleteCourses } from '@/stores/routine.store';
 import { useOneAtATime } from './useOneAtATime';
 

@@ -1,8 +1,8 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
-import { upcomingAlerts } from '@/domain/expiry';
-import { isInUse, type Product } from '@/domain/product';
-import { productFormSchema, type ProductFields } from '@/domain/product-form';
+import { upcomingAlerts } from '@/domain/routine/expiry';
+import { isInUse, type Product } from '@/domain/routine/product';
+import { productFormSchema, type ProductFields } from '@/domain/routine/product-form';
 import { useAskForNotifications } from '@/features/reminders/useNotificationPermission';
 import { useToday } from '@/stores/clock';
 import { useDevice } from '@/stores/context';

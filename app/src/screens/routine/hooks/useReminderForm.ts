@@ -1,8 +1,8 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useConfirm } from '@/components/ask';
-import { reminderFieldsSchema, type ReminderFields } from '@/domain/reminder';
-import { fits, type Routine } from '@/domain/reminder-slots';
+import { reminderFieldsSchema, type ReminderFields } from '@/domain/routine/reminder';
+import { fits, type Routine } from '@/domain/routine/reminder-slots';
 import { useAskForNotifications } from '@/features/reminders/useNotificationPermission';
 import { useDevice } from '@/stores/context';
 import { useDeleteReminder, useSaveReminder } from '@/stores/routine.store';

@@ -2,7 +2,7 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { Disclaimer } from '@/components/Disclaimer';
 import { Notice } from '@/components/Notice';
-import { isInUse } from '@/domain/product';
+import { isInUse } from '@/domain/routine/product';
 import { ProductFormFields } from '../components/ProductFormFields';
 import type { Source } from '../hooks/useAddProduct';
 import type { ProductForm } from '../hooks/useProductForm';

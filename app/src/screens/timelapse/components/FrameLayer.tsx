@@ -1,7 +1,7 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ANGLE_NAMES, type DatedPhoto, type PhotoSize } from '@/domain/photo';
-import type { PlaybackEvent } from '@/domain/timelapse';
+import { ANGLE_NAMES, type DatedPhoto, type PhotoSize } from '@/domain/photos/photo';
+import type { PlaybackEvent } from '@/domain/photos/timelapse';
 import { SealedPhoto } from '@/features/photo/SealedPhoto';
 import { useFormat } from '@/stores/context';
 

@@ -2,7 +2,7 @@ import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { PhotoFrame } from '@/components/PhotoFrame';
-import type { DatedPhoto } from '@/domain/photo';
+import type { DatedPhoto } from '@/domain/photos/photo';
 import { usePlayback } from '../hooks/usePlayback';
 import { FrameCaption } from './FrameCaption';
 import { FrameLayer } from './FrameLayer';

@@ -6,10 +6,10 @@ import { adjustable } from '@/components/adjustable';
 import { Text } from '@/components/Text';
 import { dayAt, dayOnAxis, scoreBars } from '@/domain/chart';
 import type { DayRange } from '@/domain/day';
-import type { DatedPhoto } from '@/domain/photo';
+import type { DatedPhoto } from '@/domain/photos/photo';
+import { nearestIndex, type PlaybackEvent } from '@/domain/photos/timelapse';
 import { dayText } from '@/domain/report/wording';
 import { SCORE_SCALE } from '@/domain/score';
-import { nearestIndex, type PlaybackEvent } from '@/domain/timelapse';
 import { useFormat } from '@/stores/context';
 
 const BAR_HEIGHT = 32;

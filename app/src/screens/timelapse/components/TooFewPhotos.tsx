@@ -1,6 +1,6 @@
 import type { DayRange } from '@/domain/day';
-import type { Angle } from '@/domain/photo';
-import { FEWEST_FRAMES } from '@/domain/timelapse';
+import type { Angle } from '@/domain/photos/photo';
+import { FEWEST_FRAMES } from '@/domain/photos/timelapse';
 import { MorePhotosNeeded } from '@/features/photo/MorePhotosNeeded';
 import { usePhotoCounts, usePhotoEnds } from '@/stores/photo-days.store';
 

@@ -7,7 +7,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
-import type { PlaybackEvent } from '@/domain/timelapse';
+import type { PlaybackEvent } from '@/domain/photos/timelapse';
 
 const PAUSE = { label: 'Pause', icon: Pause };
 const PLAY = { label: 'Play', icon: Play };

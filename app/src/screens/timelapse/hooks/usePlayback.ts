@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useReducer, useRef } from 'react';
 import { AppState } from 'react-native';
 import { useConcealed } from '@/components/concealment';
-import { advance, nextDue, startPlayback } from '@/domain/timelapse';
+import { advance, nextDue, startPlayback } from '@/domain/photos/timelapse';
 
 /** Keeps the beat, and pauses whenever the person can't be watching. */
 export function usePlayback(count: number) {

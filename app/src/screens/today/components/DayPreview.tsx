@@ -6,8 +6,8 @@ import { TAG_ICONS } from '@/components/tag-icons';
 import { Text } from '@/components/Text';
 import { TAG_NAMES, type LoggedDay } from '@/domain/entry';
 import { counted } from '@/domain/format';
-import { ANGLE_NAMES } from '@/domain/photo';
-import type { Product } from '@/domain/product';
+import { ANGLE_NAMES } from '@/domain/photos/photo';
+import type { Product } from '@/domain/routine/product';
 import { SealedPhoto } from '@/features/photo/SealedPhoto';
 
 /** What a saved day holds besides its score, leading to its detail. */

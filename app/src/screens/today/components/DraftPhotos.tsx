@@ -11,7 +11,7 @@ import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import type { Day } from '@/domain/day';
-import { ANGLE_NAMES, ANGLES, type Angle, type Shot } from '@/domain/photo';
+import { ANGLE_NAMES, ANGLES, type Angle, type Shot } from '@/domain/photos/photo';
 import { SealedPhoto } from '@/features/photo/SealedPhoto';
 import { usePaidOpen } from '@/stores/access';
 import { useRemoveDraftPhoto } from '@/stores/draft.store';

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import type { LoggedDay } from '@/domain/entry';
-import type { Product } from '@/domain/product';
+import type { Product } from '@/domain/routine/product';
 import { SCORE_SCALE, scoreName } from '@/domain/score';
 import { useToday } from '@/stores/clock';
 import { DayHeading } from './DayHeading';

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Chip, ChipGroup } from '@/components/Chip';
-import type { Product } from '@/domain/product';
+import type { Product } from '@/domain/routine/product';
 import { toggled } from '@/lib/toggled';
 import type { EntryForm } from '../hooks/useEntryForm';
 

@@ -5,7 +5,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import { Card } from '@/components/Card';
 import { ListRow, ListSection } from '@/components/List';
 import { Overview } from '@/components/Overview';
-import { phaseLabel, type CycleDay } from '@/domain/cycle';
+import { phaseLabel, type CycleDay } from '@/domain/cycle/cycle';
 import type { LoggedDay } from '@/domain/entry';
 import { durationText } from '@/domain/format';
 

@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Text } from '@/components/Text';
 import type { Day } from '@/domain/day';
-import { ANGLE_NAMES, type Photo, type PhotoSize } from '@/domain/photo';
+import { ANGLE_NAMES, type Photo, type PhotoSize } from '@/domain/photos/photo';
 import { SealedPhoto } from '@/features/photo/SealedPhoto';
 
 /** Leaves the score in view under a single photo. */

@@ -5,7 +5,7 @@ import { IconWell } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { routineChanges } from '@/domain/calendar';
 import type { LoggedDay } from '@/domain/entry';
-import type { Product } from '@/domain/product';
+import type { Product } from '@/domain/routine/product';
 import { CHANGES } from '@/features/routine/RoutineChanges';
 
 /** The products that the entry lists, and any that were started or stopped that day. */

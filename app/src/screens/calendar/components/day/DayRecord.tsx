@@ -1,7 +1,7 @@
 import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
-import { cycleDayOf } from '@/domain/cycle';
+import { cycleDayOf } from '@/domain/cycle/cycle';
 import type { LoggedDay } from '@/domain/entry';
 import type { Backdrop } from '@/stores/calendar.store';
 import { Conditions } from './Conditions';

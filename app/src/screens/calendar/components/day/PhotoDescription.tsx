@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Segmented } from '@/components/Segmented';
 import type { LoggedDay } from '@/domain/entry';
-import { ANGLE_NAMES, type Angle } from '@/domain/photo';
+import { ANGLE_NAMES, type Angle } from '@/domain/photos/photo';
 import { DescribePhoto } from '@/features/ai/DescribePhoto';
 
 export function PhotoDescription({ day: { date, score, photos } }: { day: LoggedDay }) {

@@ -10,7 +10,7 @@ import { Segmented } from '@/components/Segmented';
 import { Heading, Text } from '@/components/Text';
 import { useZoom, Zoomable } from '@/components/Zoomable';
 import type { LoggedDay } from '@/domain/entry';
-import { ANGLE_NAMES, PHOTO_ASPECT, type Angle, type Photo } from '@/domain/photo';
+import { ANGLE_NAMES, PHOTO_ASPECT, type Angle, type Photo } from '@/domain/photos/photo';
 import { SealedPhoto } from '@/features/photo/SealedPhoto';
 import { useFormat } from '@/stores/context';
 
