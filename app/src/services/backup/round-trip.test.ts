@@ -114,7 +114,9 @@ describe('restoring on another phone', () => {
       await openPhone(),
       await backupOf(await openPhone({ seed: { entries } })),
     );
-    expect(await restored.read((db) => listDays(db, ALWAYS))).toMatchObject(entries);
+    // The first diary already holds each NUL as a replacement character.
+    const stored = entries.map((day) => ({ ...day, note: day.note.replaceAll('\0', '\ufffd') }));
+    expect(await restored.read((db) => listDays(db, ALWAYS))).toMatchObject(stored);
   });
 
   test('a stream that ends before, on or after a frame’s edge opens in both readers', async () => {
