@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { cropOf, obstacleOf, placementsOf, viewOf } from './library';
+import { cropOf, obstacleOf, placementsOf, preferring, viewOf } from './library';
 import { centreCrop } from './photo';
 import { keptInFrame, UNZOOMED } from './zoom';
 
@@ -63,4 +63,18 @@ test('a crop is 3:4, inside the picture, and the same when opened again', () => 
     }),
     { seed: 9 },
   );
+});
+
+test('a photo that was passed over doesn’t then replace the chosen one unasked', () => {
+  const taken = { width: 30, height: 40, exifTime: '2027:01:05 09:00:00' };
+  const [first, second] = placementsOf(
+    [
+      { ...taken, uri: 'a' },
+      { ...taken, uri: 'b' },
+    ],
+    '2027-01-21',
+  );
+  const [passedOver, chosen] = preferring(second, [{ ...first, replaces: true }, second]);
+  expect(chosen.preferred).toBe(true);
+  expect(obstacleOf(passedOver, [passedOver], { score: 2, angles: ['front'] })).toBe('occupied');
 });

@@ -80,6 +80,15 @@ export function placementsOf(pictures: readonly LibraryPicture[], today: Day): P
     .sort((one, other) => compareDays(one.date ?? '', other.date ?? ''));
 }
 
+/** A photo that is passed over must ask again before it replaces the one that was chosen. */
+export function preferring({ picture, date, angle }: Placement, all: readonly Placement[]) {
+  return all.map((one) => {
+    if (one.date !== date || one.angle !== angle) return one;
+    const preferred = one.picture === picture;
+    return { ...one, preferred, replaces: preferred && one.replaces };
+  });
+}
+
 /** What the diary has for a day. `angles` includes the photos of its draft. */
 export interface DayState {
   score: Score | null;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { Day } from '@/domain/day';
-import { obstacleOf, placementsOf, type Placement } from '@/domain/photos/library';
+import { obstacleOf, placementsOf, preferring, type Placement } from '@/domain/photos/library';
 import type { Score } from '@/domain/score';
 import type { LibraryPicture } from '@/ports/images';
 import { useToday } from '@/stores/clock';
@@ -51,10 +51,7 @@ export function usePlacements() {
       );
     },
     score: (date: Day, score: Score) => update((one) => one.date === date && { score }),
-    prefer: ({ picture, date, angle }: Placement) =>
-      update(
-        (one) => one.date === date && one.angle === angle && { preferred: one.picture === picture },
-      ),
+    prefer: (chosen: Placement) => setAll((current) => preferring(chosen, current)),
     /** Stops at the first failure. That photo and the later ones stay in the list. */
     async addReady() {
       for (const [index, placement] of ready.entries()) {
