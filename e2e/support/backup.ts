@@ -1,7 +1,7 @@
 import type { TestApp } from './app';
 import { button } from './steps';
 
-export const PASSWORD = 'skinlog2024';
+const PASSWORD = 'skinlog2024';
 
 const fieldOf = ({ page }: TestApp, name: string) =>
   page.getByRole('textbox', { name, exact: true });

@@ -5,8 +5,6 @@ import type { SqlValue } from '@/ports/sql';
 import type { LaunchOptions } from '../../dev/browser/launch';
 import { settle } from './settle';
 
-export type Driver = Awaited<ReturnType<typeof createDriver>>;
-
 /** Long enough to fill ten years of diary on a busy computer. */
 const LAUNCH_TIMEOUT_MS = 100_000;
 
