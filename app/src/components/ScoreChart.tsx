@@ -58,7 +58,7 @@ export function ScoreChart(props: ScoreChartProps) {
           aria-label={`Chart of daily scores, ${format.range(range)}: ${days.length} of ${counted(rangeLength(range), 'day')} logged`}
           className="border-b border-surface-tertiary"
           style={{ height: top + height + 1 }}
-          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
         >
           {width > 0 && (
             <View aria-hidden className="absolute">

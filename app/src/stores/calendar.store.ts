@@ -1,25 +1,21 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
 import { rangeOf, turned, type CalendarPage } from '@/domain/calendar';
 import { cyclesOf } from '@/domain/cycle/cycle';
 import type { Day } from '@/domain/day';
 import { isBlank, type Search } from '@/domain/search';
-import type { Session } from '@/services/session';
 import { findFirstDate, findNeighbours, listGlances } from '@/storage/queries/calendar';
 import { findDay } from '@/storage/queries/entries';
 import { listVisiblePeriods } from '@/storage/queries/periods';
 import { listProducts } from '@/storage/queries/products';
 import { searchDays } from '@/storage/queries/search';
-import { useSession } from './context';
-import { optionsOf, useDiaryQuery } from './query';
+import { diaryQuery, useDiaryQuery } from './query';
 
 export type PageDays = NonNullable<ReturnType<typeof usePageDays>['data']>;
 export type Backdrop = NonNullable<ReturnType<typeof useBackdrop>['data']>;
 
 /** The logged days of a month or year, and of the one before. */
-export function usePageDays(page: CalendarPage) {
+export function pageDaysQuery(page: CalendarPage) {
   const range = rangeOf(page);
-  return useDiaryQuery({
+  return diaryQuery({
     key: ['calendar-page', range],
     reads: ['entries'],
     async load({ diary }) {
@@ -35,18 +31,24 @@ export function usePageDays(page: CalendarPage) {
   });
 }
 
+export function usePageDays(page: CalendarPage) {
+  return useDiaryQuery(pageDaysQuery(page));
+}
+
 /** The routine and cycles behind every day. Read once, so that turning a page doesn't wait for them. */
+export const backdropQuery = diaryQuery({
+  key: ['calendar-backdrop'],
+  reads: ['products', 'periods', 'settings'],
+  load: ({ diary }) =>
+    diary.read(async (db) => {
+      const [products, periods] = await Promise.all([listProducts(db), listVisiblePeriods(db)]);
+      return { products, cycles: cyclesOf(periods) };
+    }),
+  gcTime: Infinity,
+});
+
 export function useBackdrop() {
-  return useDiaryQuery({
-    key: ['calendar-backdrop'],
-    reads: ['products', 'periods', 'settings'],
-    load: ({ diary }) =>
-      diary.read(async (db) => {
-        const [products, periods] = await Promise.all([listProducts(db), listVisiblePeriods(db)]);
-        return { products, cycles: cyclesOf(periods) };
-      }),
-    gcTime: Infinity,
-  });
+  return useDiaryQuery(backdropQuery);
 }
 
 export function useFirstDate() {
@@ -68,29 +70,19 @@ export function useMatches(search: Search | null) {
   });
 }
 
-function dayDetail(date: Day) {
-  return {
+export function dayDetailQuery(date: Day) {
+  return diaryQuery({
     key: ['day-detail', date],
-    reads: ['entries'] as const,
-    load: ({ diary }: Session) =>
+    reads: ['entries'],
+    load: ({ diary }) =>
       diary.read(async (db) => {
         const [day, neighbours] = await Promise.all([findDay(db, date), findNeighbours(db, date)]);
         return { date, day, ...neighbours };
       }),
     keepPrevious: true,
-  };
+  });
 }
 
 export function useDayDetail(date: Day) {
-  return useDiaryQuery(dayDetail(date));
-}
-
-/** Starts reading a day while the finger is still on it. */
-export function useDayPrefetch() {
-  const client = useQueryClient();
-  const session = useSession();
-  return useCallback(
-    (date: Day) => void client.prefetchQuery(optionsOf(session, dayDetail(date))),
-    [client, session],
-  );
+  return useDiaryQuery(dayDetailQuery(date));
 }

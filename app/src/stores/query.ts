@@ -4,8 +4,9 @@ import {
   queryOptions,
   useMutation,
   useQuery,
+  useQueryClient,
 } from '@tanstack/react-query';
-import { createContext, use } from 'react';
+import { createContext, use, useCallback } from 'react';
 import { explain } from '@/domain/problem';
 import { requiredContext } from '@/lib/required-context';
 import type { Session } from '@/services/session';
@@ -52,8 +53,10 @@ export interface DiaryQuery<Data> {
   gcTime?: number;
 }
 
-/** The read as TanStack Query takes it, for prefetching. */
-export function optionsOf<Data>(
+/** Describes a read that is also run ahead. */
+export const diaryQuery = <Data>(query: DiaryQuery<Data>) => query;
+
+function optionsOf<Data>(
   session: Session,
   { key, reads, load, keepPrevious, ...options }: DiaryQuery<Data>,
 ) {
@@ -73,6 +76,17 @@ export function useDiaryQuery<Data>({ enabled = true, ...query }: DiaryQuery<Dat
     ...optionsOf(useSession(), query),
     enabled: ({ state }) => enabled && (state.data === undefined || isInView()),
   });
+}
+
+/** Runs a read before a screen asks for it. A failure is left for that screen to meet. */
+export function useReadAhead() {
+  const client = useQueryClient();
+  const session = useSession();
+  return useCallback(
+    <Data>(query: DiaryQuery<Data>) =>
+      client.fetchQuery(optionsOf(session, query)).catch(() => undefined),
+    [client, session],
+  );
 }
 
 export function catchUp(client: QueryClient): void {

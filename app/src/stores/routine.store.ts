@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import type { DayRange } from '@/domain/day';
 import type { Product } from '@/domain/routine/product';
@@ -11,7 +10,7 @@ import { countDaysListing, countListings } from '@/storage/queries/products';
 import { readRoutine } from '@/storage/queries/reminders';
 import { listScores } from '@/storage/queries/scores';
 import { useSession } from './context';
-import { optionsOf, useAction, useDiaryQuery, type DiaryQuery } from './query';
+import { useAction, useDiaryQuery, useReadAhead, type DiaryQuery } from './query';
 
 const ROUTINE: DiaryQuery<Routine> = {
   key: ['routine'],
@@ -27,11 +26,11 @@ export function useRoutine() {
 /** Reconciles the schedule, then reads the routine ahead so that its screens open without waiting. */
 export function useRoutineRefresh(): () => Promise<void> {
   const session = useSession();
-  const client = useQueryClient();
+  const readAhead = useReadAhead();
   return useCallback(async () => {
     await reconcileSchedule(session);
-    await client.prefetchQuery(optionsOf(session, ROUTINE));
-  }, [client, session]);
+    await readAhead(ROUTINE);
+  }, [readAhead, session]);
 }
 
 export function useListings(id: string, range: DayRange) {

@@ -35,7 +35,7 @@ export function ExportBackupScreen() {
     </>
   );
   return (
-    <Page title="Export backup" footer={footer}>
+    <Page title="Export backup" footer={footer} keyboard>
       <BackupPreview />
       <NewPassword form={form} onSubmit={create} />
     </Page>

@@ -22,6 +22,7 @@ export function EntryScreen({ route }: StaticScreenProps<{ date: Day }>) {
 
   return (
     <Page
+      keyboard
       title={day?.saved ? 'Edit day' : 'Log a day'}
       subtitle={format.day(date)}
       footer={day && !isAhead && <SaveBar day={day} entry={entry} />}

@@ -26,7 +26,7 @@ export function TodayScreen() {
   useReturnToToday(show, logged !== null);
 
   return (
-    <Page title={WORDMARK} footer={day && !logged && <SaveBar day={day} entry={entry} />}>
+    <Page keyboard title={WORDMARK} footer={day && !logged && <SaveBar day={day} entry={entry} />}>
       <WeekStrip selected={date} onSelect={show} />
       <Loaded query={query}>
         {(form) => {

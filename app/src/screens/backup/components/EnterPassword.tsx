@@ -36,7 +36,7 @@ export function EnterPassword({
     </>
   );
   return (
-    <Page title="Import backup" footer={footer}>
+    <Page title="Import backup" footer={footer} keyboard>
       <FileRow
         file={file}
         trailing={

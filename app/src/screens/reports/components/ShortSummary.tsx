@@ -38,8 +38,8 @@ export const ShortSummary = memo(function ShortSummary({ report }: { report: Per
         <FiguresCard report={report} />
       )}
       <DoctorTiles range={report.range} />
-      {report.logged > 0 && <BulletCard title="In short" items={observations} />}
       <Deferred>
+        {report.logged > 0 && <BulletCard title="In short" items={observations} />}
         {report.logged > 0 && <FindingsCard findings={report.findings} />}
         {report.logged > 0 && <SpreadCard report={report} />}
         {report.logged > 0 && <TagsCard report={report} />}

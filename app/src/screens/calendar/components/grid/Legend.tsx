@@ -5,7 +5,7 @@ import { ScoreBadge } from '@/components/ScoreBadge';
 import { Text } from '@/components/Text';
 import { MARK_NAMES, MARKS, type CalendarPage } from '@/domain/calendar';
 import { SCORE_SCALE, SCORES } from '@/domain/score';
-import { MarkGlyph } from './MarkGlyph';
+import { MarkGlyph } from './marks';
 
 interface LegendProps {
   unit: CalendarPage['unit'];

@@ -1,6 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback } from 'react';
-import { View } from 'react-native';
+import { memo } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/Text';
 import {
   columnDays,
@@ -10,22 +9,20 @@ import {
   type CalendarPage,
   type CellSources,
 } from '@/domain/calendar';
-import { useDayPrefetch } from '@/stores/calendar.store';
 import { useToday } from '@/stores/clock';
 import { useFormat } from '@/stores/context';
 import { useFirstWeekday } from '../../hooks/useFirstWeekday';
+import { useOpenDay } from '../../hooks/useOpenDay';
+import { cellHeight } from './cell-parts';
 import { DayCell } from './DayCell';
+import { MonthMarks } from './marks';
 
 type MonthGridProps = Omit<CellSources, 'today'> & { month: CalendarPage; compact: boolean };
 
 export function MonthGrid({ month, compact, ...sources }: MonthGridProps) {
-  const navigation = useNavigation();
   const weeks = monthCells(rangeOf(month), useFirstWeekday(), { ...sources, today: useToday() });
-  const prefetch = useDayPrefetch();
-  const open = useCallback(
-    ({ date, score }: CalendarCell) => navigation.navigate(score ? 'Day' : 'Entry', { date }),
-    [navigation],
-  );
+  const open = useOpenDay();
+  const rowHeight = cellHeight(useWindowDimensions().fontScale);
 
   // Keyed by the day of the month, so that a turn moves the cells instead of building new ones.
   return (
@@ -40,13 +37,14 @@ export function MonthGrid({ month, compact, ...sources }: MonthGridProps) {
                 key={cell.date.slice(8)}
                 {...cell}
                 compact={compact}
-                onTouch={prefetch}
+                height={compact ? undefined : rowHeight}
                 onOpen={open}
               />
             ) : (
               place < 7 && <Gap key={`gap-${place}`} />
             ),
           )}
+        {!compact && <MonthMarks weeks={weeks} rowHeight={rowHeight} />}
       </View>
     </>
   );

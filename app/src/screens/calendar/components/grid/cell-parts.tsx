@@ -5,6 +5,10 @@ import { SCORE_SCALE, type Score } from '@/domain/score';
 /** Seven columns leave no room for more. A long press shows the day large instead. */
 const MAX_TEXT_SCALE = 1.3;
 
+/** Of a day's number, and its tile with the margins. */
+export const cellHeight = (textScale: number) =>
+  Math.ceil(14 * Math.min(textScale, MAX_TEXT_SCALE)) + 48;
+
 interface DateProps {
   /** The day of the month. */
   number: number;

@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import type { CalendarCell } from '@/domain/calendar';
+import { dayDetailQuery } from '@/stores/calendar.store';
+import { photoQuery } from '@/stores/photo.store';
+import { useReadAhead } from '@/stores/query';
+
+/** A logged day is read first, so that its screen is built once, while its photo is decrypted. */
+export function useOpenDay() {
+  const navigation = useNavigation();
+  const readAhead = useReadAhead();
+  return useCallback(
+    async ({ date, score }: CalendarCell) => {
+      if (!score) return navigation.navigate('Entry', { date });
+      const photo = (await readAhead(dayDetailQuery(date)))?.day?.photos[0];
+      if (photo) void readAhead({ ...photoQuery(photo.filePath, 'full'), gcTime: 100 });
+      navigation.navigate('Day', { date });
+    },
+    [navigation, readAhead],
+  );
+}
