@@ -5,7 +5,7 @@ import { dayDetailQuery } from '@/stores/calendar.store';
 import { photoQuery } from '@/stores/photo.store';
 import { useReadAhead } from '@/stores/query';
 
-/** A logged day is read first, so that its screen is built once, while its photo is decrypted. */
+/** A logged day and its photo are read first, so that its screen is built once and slides in whole. */
 export function useOpenDay() {
   const navigation = useNavigation();
   const readAhead = useReadAhead();
@@ -13,7 +13,7 @@ export function useOpenDay() {
     async ({ date, score }: CalendarCell) => {
       if (!score) return navigation.navigate('Entry', { date });
       const photo = (await readAhead(dayDetailQuery(date)))?.day?.photos[0];
-      if (photo) void readAhead({ ...photoQuery(photo.filePath, 'full'), gcTime: 100 });
+      if (photo) await readAhead({ ...photoQuery(photo.filePath, 'full'), gcTime: 250 });
       navigation.navigate('Day', { date });
     },
     [navigation, readAhead],
