@@ -1,5 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
+import { Deferred } from '@/components/Deferred';
 import { Disclaimer } from '@/components/Disclaimer';
 import { IconButton } from '@/components/IconButton';
 import { Loaded } from '@/components/Loaded';
@@ -34,8 +35,10 @@ export function PatternsScreen() {
             ) : (
               <NoFinding verdict={patterns.verdict} patterns={patterns} />
             )}
-            <FactorLists patterns={patterns} />
-            <Disclaimer />
+            <Deferred>
+              <FactorLists patterns={patterns} />
+              <Disclaimer />
+            </Deferred>
           </>
         )}
       </Loaded>

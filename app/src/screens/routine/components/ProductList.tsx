@@ -42,7 +42,7 @@ export function ProductList({ items, header, empty }: ProductListProps) {
     <FlatList
       data={lines}
       renderItem={renderLine}
-      initialNumToRender={5}
+      initialNumToRender={4}
       maxToRenderPerBatch={4}
       windowSize={5}
       automaticallyAdjustKeyboardInsets
