@@ -94,7 +94,15 @@ const NOT_IN_HERMES = [
 ].map((rule) => ({ ...rule, message: 'Hermes lacks it.' }));
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist', '**/.expo', '**/.cache', '**/public/sqlite', '**/uniwind-types.d.ts']),
+  globalIgnores([
+    'test-results',
+    'screenshots',
+    '**/dist',
+    '**/.expo',
+    '**/.cache',
+    '**/public/sqlite',
+    '**/uniwind-types.d.ts',
+  ]),
   expo,
   {
     settings: { 'import/resolver': { typescript: { project: `${__dirname}/tsconfig.json` } } },

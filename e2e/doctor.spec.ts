@@ -238,7 +238,7 @@ test('questions go on page one, and a kept PDF is sealed, reopened and deleted',
   await button(page, 'Questions').click();
   const field = page.getByRole('textbox', { name: 'Your questions' });
   await field.fill('?'.repeat(401));
-  await expect(page.getByText('This has 401 characters. The limit is 400.')).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveText('This has 401 characters. The limit is 400.');
   await expect(button(page, 'Save questions')).toBeDisabled();
   await field.fill('Is <this> usual?\n\nWhen do we meet again?');
   await button(page, 'Save questions').click();

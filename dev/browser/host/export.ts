@@ -1,6 +1,7 @@
 import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { globSync } from 'tinyglobby';
@@ -34,6 +35,15 @@ export async function exportApp(): Promise<void> {
   if (existsSync(stamp)) return;
 
   console.log('Exporting the app for the browser…');
-  await promisify(execFile)(...expoCommand('export', '--platform', 'web', ...flags));
+  await promisify(execFile)(
+    ...expoCommand(
+      'export',
+      '--platform',
+      'web',
+      '--max-workers',
+      String(availableParallelism()),
+      ...flags,
+    ),
+  );
   writeFileSync(stamp, '');
 }

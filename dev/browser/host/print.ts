@@ -1,5 +1,5 @@
 import type { Browser } from '@playwright/test';
-import { chromiumPath } from './chromium';
+import { installedChromium } from './chromium';
 import { lendFonts } from './print-fonts';
 
 export interface PrintJob {
@@ -13,7 +13,7 @@ const inches = (points: number) => `${points / 72}in`;
 /** Prints with no scripts and no network, in a Chromium of its own unless it is lent one. */
 export async function printPdf({ html, page }: PrintJob, lent?: Browser) {
   const { chromium } = await import('@playwright/test');
-  const browser = lent ?? (await chromium.launch({ executablePath: chromiumPath() }));
+  const browser = lent ?? (await chromium.launch(installedChromium()));
   const tab = await browser.newPage({ javaScriptEnabled: false, offline: true, bypassCSP: true });
   try {
     await tab.setContent(html + (await lendFonts(tab)));
