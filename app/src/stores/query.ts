@@ -78,13 +78,18 @@ export function useDiaryQuery<Data>({ enabled = true, ...query }: DiaryQuery<Dat
   });
 }
 
+/** Long enough for the screen to mount. */
+const HAND_OVER_MS = 250;
+
 /** Runs a read before a screen asks for it. A failure is left for that screen to meet. */
 export function useReadAhead() {
   const client = useQueryClient();
   const session = useSession();
   return useCallback(
     <Data>(query: DiaryQuery<Data>) =>
-      client.fetchQuery(optionsOf(session, query)).catch(() => undefined),
+      client
+        .fetchQuery(optionsOf(session, { ...query, gcTime: query.gcTime || HAND_OVER_MS }))
+        .catch(() => undefined),
     [client, session],
   );
 }

@@ -2,17 +2,21 @@ import type { DayRange } from '@/domain/day';
 import { loadReport } from '@/services/reports/report';
 import { saveReport, saveSummary, type NewReport } from '@/services/reports/saved';
 import { findReport, listReports } from '@/storage/queries/reports';
-import { useAction, useDiaryQuery } from './query';
+import { diaryQuery, useAction, useDiaryQuery } from './query';
 
-/** While another range loads the last report stays, so take the dates from the report itself. */
-export function usePeriodReport({ from, to }: DayRange) {
-  return useDiaryQuery({
+export function periodReportQuery({ from, to }: DayRange) {
+  return diaryQuery({
     key: ['period-report', from, to],
     reads: ['entries', 'products', 'periods', 'settings'],
     load: (session) => loadReport(session, { from, to }),
     keepPrevious: true,
     gcTime: 0,
   });
+}
+
+/** While another range loads the last report stays, so take the dates from the report itself. */
+export function usePeriodReport(range: DayRange) {
+  return useDiaryQuery(periodReportQuery(range));
 }
 
 export function useSavedReports() {

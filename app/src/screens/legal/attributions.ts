@@ -19,7 +19,7 @@ export const ATTRIBUTIONS: LegalText = {
     },
     {
       title: 'Software',
-      text: 'React Native, Expo, React Navigation, Reanimated, Uniwind, TanStack Query, Zustand, React Hook Form, Zod, date-fns, Papa Parse and text-codec, under the MIT licence. HeroUI Native, Drizzle ORM, Notifee and stdlib, under the Apache Licence 2.0.',
+      text: 'React Native, Expo, React Navigation, Reanimated, Uniwind, TanStack Query, Zustand, React Hook Form, Zod, date-fns, Gifted Charts, markdown-it, Papa Parse and text-codec, under the MIT licence. HeroUI Native, Drizzle ORM, Notifee and stdlib, under the Apache Licence 2.0.',
     },
   ],
 };

@@ -13,7 +13,7 @@ export function useOpenDay() {
     async ({ date, score }: CalendarCell) => {
       if (!score) return navigation.navigate('Entry', { date });
       const photo = (await readAhead(dayDetailQuery(date)))?.day?.photos[0];
-      if (photo) await readAhead({ ...photoQuery(photo.filePath, 'full'), gcTime: 250 });
+      if (photo) await readAhead(photoQuery(photo.filePath, 'full'));
       navigation.navigate('Day', { date });
     },
     [navigation, readAhead],

@@ -5,7 +5,6 @@ import {
   columnDays,
   monthCells,
   rangeOf,
-  type CalendarCell,
   type CalendarPage,
   type CellSources,
 } from '@/domain/calendar';
