@@ -2,6 +2,7 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import { SourceMap, type SourceMapPayload, type SourceMapping } from 'node:module';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 
 const MAX_BYTES = 8_000_000;
@@ -60,7 +61,15 @@ function faultsOf(platform: string): string[] {
 
 execFileSync(
   process.execPath,
-  [require.resolve('expo/bin/cli'), 'export', '--source-maps', '--output-dir', OUTPUT],
+  [
+    require.resolve('expo/bin/cli'),
+    'export',
+    '--source-maps',
+    '--output-dir',
+    OUTPUT,
+    '--max-workers',
+    String(availableParallelism()),
+  ],
   {
     cwd: join(ROOT, 'app'),
     stdio: ['ignore', 'ignore', 'inherit'],
