@@ -19,3 +19,8 @@ textarea {
 [data-framed] body > [style*='safe-area-inset'] {
   padding: 47px 0 24px !important;
 }
+
+:is(input, textarea):focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: -1px;
+}

@@ -2,6 +2,7 @@ import { BottomSheet, type BottomSheetRef } from 'heroui-native/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useConfirm } from './ask';
 import { concealing, useConcealed } from './concealment';
 import { IconButton } from './IconButton';
@@ -26,6 +27,7 @@ export function Sheet({ title, onClose, tall, unsaved, footer, children }: Sheet
   const scroller = useRef<ScrollView>(null);
   const confirm = useConfirm();
   const concealed = useConcealed();
+  const belowStatusBar = useSafeAreaFrame().height - useSafeAreaInsets().top - 8;
 
   // Unmounting alone leaves iOS showing a frozen picture of the sheet, with the app stuck behind it.
   const isDismissed = useRef(false);
@@ -54,6 +56,7 @@ export function Sheet({ title, onClose, tall, unsaved, footer, children }: Sheet
       ref={sheet}
       initialDetentIndex={0}
       detents={[tall ? 0.94 : 'auto']}
+      maxContentHeight={tall ? undefined : belowStatusBar}
       cornerRadius={32}
       dismissible={!unsaved && !concealed}
       onDismissAttempt={concealed ? undefined : close}

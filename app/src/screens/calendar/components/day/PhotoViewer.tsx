@@ -14,7 +14,7 @@ import { ANGLE_NAMES, PHOTO_ASPECT, type Angle, type Photo } from '@/domain/phot
 import { SealedPhoto } from '@/features/photo/SealedPhoto';
 import { useFormat } from '@/stores/context';
 
-const BAR = 'absolute inset-x-0 flex-row items-center gap-2 bg-black/60 p-3';
+const BAR = 'absolute inset-x-0 flex-row items-center gap-2 bg-black p-3';
 
 interface PhotoViewerProps {
   day: LoggedDay;
