@@ -47,7 +47,7 @@ test('saved reports', async ({ app, page, shoot }) => {
   await button(page, 'Saved').click();
   await expect(page.getByText('This summary is now under Saved.')).toBeHidden();
   await shoot('saved-reports');
-  await page.getByText('Short summary, saved').first().click();
+  await page.getByText('Short summary, saved').filter({ visible: true }).click();
   await shoot('saved-report', { largeText: true });
   await button(page, 'Delete report').click();
   await shoot('saved-report-delete');

@@ -17,10 +17,10 @@ export const files: Files = {
   read: async (uri) => new File(uri).bytes(),
 
   // Not `File.write`: on Android it ignores a short write, so a full disk would cut the file silently.
-  async write(uri, bytes) {
+  async write(uri, ...parts) {
     const writer = await files.openWriter(uri);
     try {
-      await writer.write(bytes);
+      for (const part of parts) await writer.write(part);
     } finally {
       await writer.close();
     }

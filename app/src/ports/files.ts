@@ -17,8 +17,8 @@ export interface Files {
   /** For files on their way into or out of the app. */
   readonly scratch: string;
   read(uri: string): Promise<Uint8Array>;
-  /** Creates missing folders and replaces an existing file. */
-  write(uri: string, bytes: Uint8Array): Promise<void>;
+  /** Writes the parts in order. Creates missing folders and replaces an existing file. */
+  write(uri: string, ...parts: Uint8Array[]): Promise<void>;
   openReader(uri: string): Promise<FileReader>;
   /** Creates missing folders and starts the file empty. */
   openWriter(uri: string): Promise<FileWriter>;

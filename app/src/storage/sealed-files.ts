@@ -31,10 +31,7 @@ export function createSealedFiles(
     async write(name, data) {
       const nonce = crypto.randomBytes(NONCE_LENGTH);
       const body = await crypto.encrypt({ key, nonce, data, associated: encoder.encode(name) });
-      const sealed = new Uint8Array(BODY_START + body.length);
-      sealed.set([FORMAT, ...nonce]);
-      sealed.set(body, BODY_START);
-      await files.write(`${folder}/${name}`, sealed);
+      await files.write(`${folder}/${name}`, Uint8Array.of(FORMAT, ...nonce), body);
     },
     async read(name) {
       const sealed = await files.read(`${folder}/${name}`);

@@ -58,7 +58,7 @@ export const files: Files = {
   remove,
   read: (uri) => get(uri).then(bytesOf),
   // Storing a view would store the whole buffer behind it.
-  write: (uri, bytes) => put(uri, bytes.slice()),
+  write: async (uri, ...parts) => put(uri, await bytesOf(new Blob(parts as BlobPart[]))),
   async openReader(uri) {
     const file = new Blob([await get(uri)]);
     let position = 0;

@@ -14,9 +14,14 @@ export function createNodeFiles(root: string): Files {
     remove,
     makeFolder: async (uri) => makeFolder(uri),
     read: async (uri) => plain(fs.readFileSync(uri)),
-    async write(uri, bytes) {
+    async write(uri, ...parts) {
       makeFolder(dirname(uri));
-      fs.writeFileSync(uri, bytes);
+      const file = fs.openSync(uri, 'w');
+      try {
+        for (const part of parts) fs.writeFileSync(file, part);
+      } finally {
+        fs.closeSync(file);
+      }
     },
     async openReader(uri) {
       const file = fs.openSync(uri, 'r');
