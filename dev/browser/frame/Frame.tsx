@@ -1,3 +1,4 @@
+import '@skin-diary/app/global.css';
 import './frame.css';
 import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
 import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
