@@ -8,10 +8,13 @@ test.use({ hasTouch: true });
 const cell = (page: Page, date: string) => page.getByTestId(`day-${date}`);
 const title = (page: Page) => page.getByTestId('calendar-title');
 
+/** After a swipe the grid is still easing back, so this looks until both are measured at rest. */
 async function expectUnder(page: Page, date: string, weekday: string) {
-  const heading = (await page.getByTestId('calendar-weekday').getByText(weekday).boundingBox())!;
-  const day = (await cell(page, date).boundingBox())!;
-  expect(Math.abs(day.x + day.width / 2 - heading.x - heading.width / 2)).toBeLessThan(1);
+  await expect(async () => {
+    const heading = (await page.getByTestId('calendar-weekday').getByText(weekday).boundingBox())!;
+    const day = (await cell(page, date).boundingBox())!;
+    expect(Math.abs(day.x + day.width / 2 - heading.x - heading.width / 2)).toBeLessThan(1);
+  }).toPass({ timeout: 5000 });
 }
 
 test('a month speaks each day’s score and marks, and stands beside the month before', async ({

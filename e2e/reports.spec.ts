@@ -88,7 +88,9 @@ test('a 31-day report meets the paywall, and opens after a purchase', async ({ a
 });
 
 test('a paid report of 366 days is refused with the limit, by link too', async ({ app, page }) => {
-  const refusal = page.getByText('This period has 366 days. The limit is 365.');
+  const refusal = page
+    .getByText('This period has 366 days. The limit is 365.')
+    .filter({ visible: true });
   await app.open('/reports', { seed, plan: 'paid' });
   await startPeriodOn(page, daysAgo(365));
   await expect(refusal).toBeVisible();
