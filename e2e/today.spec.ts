@@ -84,21 +84,31 @@ test('a long note and a full disk are explained, and nothing typed is lost', asy
   app,
   page,
 }) => {
+  const alert = page.getByRole('alert').last();
+  const note = '🙂'.repeat(500);
   await app.open('/');
   await scoreTile(page, 1).click();
   await noteField(page).fill('a'.repeat(501));
   await button(page, 'Save').click();
-  await expect(page.getByText('This note has 501 characters').first()).toBeVisible();
+  await expect(alert).toHaveText(/^Not saved\s*This note has 501 characters/);
   await expect(noteField(page)).toHaveValue('a'.repeat(501));
 
+  // The draft meets the full disk first, so only the title tells that a Save has failed.
   await app.set({ diskFull: true });
-  await noteField(page).fill('🙂'.repeat(500));
-  await button(page, 'Save').click();
-  await expect(page.getByText('Your phone is out of storage')).toBeVisible();
+  await noteField(page).fill(note);
+  await expect(alert).toHaveText(/^Your phone is out of storage/);
+  for (const title of ['Not saved', 'Still not saved']) {
+    await button(page, 'Save').click();
+    await expect(alert).toHaveText(new RegExp(`^${title}\\s*Your phone is out of storage`));
+  }
+  expect((await app.stored()).days).toEqual([]);
+  await expect(scoreTile(page, 1)).toBeChecked();
+  await expect(noteField(page)).toHaveValue(note);
 
   await app.set({ diskFull: false });
-  await saveToday(page, 1);
-  expect((await app.stored()).days).toMatchObject([{ note: '🙂'.repeat(500) }]);
+  await button(page, 'Save').click();
+  await expect(button(page, 'Edit')).toBeVisible();
+  expect(await app.stored()).toMatchObject({ days: [{ score: 1, note }], drafts: [] });
 });
 
 test('a missed day is one tap away, an edit can be abandoned, and tomorrow is refused', async ({

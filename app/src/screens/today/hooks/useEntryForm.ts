@@ -14,6 +14,13 @@ const BLANK: EntryFields = { score: null, tags: [], productIds: [], note: '' };
 
 const fieldsOf = ({ score, tags, productIds, note }: Draft) => ({ score, tags, productIds, note });
 
+interface FailedSave {
+  date: Day;
+  error: unknown;
+  /** How many in a row have failed, with no change to the form between them. */
+  tries: number;
+}
+
 export type EntryForm = ReturnType<typeof useEntryForm>;
 
 /** The form for a day. Every change goes into its draft at once. `onClosed` follows a save or a discard. */
@@ -24,6 +31,7 @@ export function useEntryForm(day: DayForm | undefined, onClosed: () => void) {
   const save = useSaveDay();
   const discard = useAction(discardDraft);
   const [keepError, setKeepError] = useState<unknown>(null);
+  const [failedSave, setFailedSave] = useState<FailedSave | null>(null);
   const form = useForm({
     resolver: standardSchemaResolver(entryFieldsSchema),
     defaultValues: BLANK,
@@ -47,7 +55,7 @@ export function useEntryForm(day: DayForm | undefined, onClosed: () => void) {
     if (!values) return;
     const change = { date: values.date };
     aheadOfDraft.current = change;
-    if (save.error) save.reset();
+    if (failedSave) setFailedSave(null);
     keep(change.date, fields).then(() => {
       if (aheadOfDraft.current === change) aheadOfDraft.current = null;
       setKeepError(null);
@@ -65,12 +73,15 @@ export function useEntryForm(day: DayForm | undefined, onClosed: () => void) {
   function close() {
     aheadOfDraft.current = null;
     setKeepError(null);
+    setFailedSave(null);
     onClosed();
   }
 
+  const failed = failedSave?.date === values?.date ? failedSave : null;
   return {
     control: form.control,
-    error: (save.variables?.date === values?.date ? save.error : null) ?? keepError,
+    keepError,
+    failedSave: failed,
     save() {
       if (!values || saving.current) return;
       saving.current = true;
@@ -81,6 +92,8 @@ export function useEntryForm(day: DayForm | undefined, onClosed: () => void) {
             system.haptic('success');
             close();
           },
+          onError: (error, { date }) =>
+            setFailedSave({ date, error, tries: (failed?.tries ?? 0) + 1 }),
           onSettled: () => (saving.current = false),
         },
       );
@@ -103,7 +116,6 @@ export function useEntryForm(day: DayForm | undefined, onClosed: () => void) {
       discard.mutate(day.values.date, {
         onSuccess() {
           form.reset(fieldsOf(day.untouched));
-          save.reset();
           close();
         },
       });
