@@ -1,8 +1,8 @@
-import { clientOf } from '@skin-diary/server/src/testing/client';
+import { clientOf, photo } from '@skin-diary/server/src/testing/client';
 
 import { startDevServer } from './dev-server';
 import { FAKE_MODE_HEADER } from './fake-modes';
-import { SAMPLES } from './samples';
+import { SAMPLE_WEATHER, SAMPLES } from './samples';
 
 const QUIET = { API_PORT: '0', LOG_LEVEL: 'silent' };
 const inMode = (mode) => ({ headers: { [FAKE_MODE_HEADER]: mode } });
@@ -14,6 +14,13 @@ beforeEach(async () => {
   client = clientOf(server.url);
 });
 afterEach(() => server.close());
+
+test('every sample gets through the real server', async () => {
+  expect((await client.summary()).body).toEqual(SAMPLES.summary);
+  expect((await client.post('/ai/photo-analysis', photo())).body).toEqual(SAMPLES.photo);
+  expect((await client.post('/ai/label', photo())).body).toEqual(SAMPLES.label);
+  expect((await client.weather()).body).toEqual(SAMPLE_WEATHER);
+});
 
 test.each([
   ['500', 'upstream_failed'],

@@ -3,9 +3,9 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 
-import { SAMPLES } from '../../../dev/server/samples';
 import { startApi } from '../testing/api';
 import { DIARY, outcomesOf, photo } from '../testing/client';
+import { LABEL_REPLY, TEXT_REPLY } from '../testing/upstream';
 
 const PHOTO_ROUTES = ['/ai/label', '/ai/photo-analysis'];
 
@@ -22,9 +22,9 @@ describe('requests', () => {
   test('each route answers with what the model wrote', async () => {
     const api = await startApi();
 
-    expect((await api.summary()).body).toEqual(SAMPLES.summary);
-    expect((await api.post('/ai/label', photo())).body).toEqual(SAMPLES.label);
-    expect((await api.post('/ai/photo-analysis', photo())).body).toEqual(SAMPLES.photo);
+    expect((await api.summary()).body).toEqual(TEXT_REPLY);
+    expect((await api.post('/ai/label', photo())).body).toEqual(LABEL_REPLY);
+    expect((await api.post('/ai/photo-analysis', photo())).body).toEqual(TEXT_REPLY);
   });
 
   test.each([

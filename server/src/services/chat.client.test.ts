@@ -1,6 +1,6 @@
-import { dropConnection } from '../../../dev/server/fake-server';
 import { startApi } from '../testing/api';
 import { DIARY, photo } from '../testing/client';
+import { dropConnection } from '../testing/upstream';
 
 const TEXT = 'You logged 24 days.';
 const ANSWER = JSON.stringify({ text: TEXT });

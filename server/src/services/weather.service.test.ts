@@ -1,17 +1,7 @@
-import { SAMPLE_WEATHER } from '../../../dev/server/samples';
 import { apiSettingsSchema } from '../config/env.config';
 import { startApi } from '../testing/api';
-import { startUpstream } from '../testing/upstream';
+import { forecast, startUpstream, WEATHER_REPLY } from '../testing/upstream';
 import { createWeatherService } from './weather.service';
-
-const forecast =
-  (humidity, uv, offset = 0) =>
-  (c) =>
-    c.json({
-      utc_offset_seconds: offset,
-      current: { relative_humidity_2m: humidity },
-      daily: { uv_index_max: [uv] },
-    });
 
 test('the upstream is asked once for a rounded position, and learns nothing of the caller', async () => {
   const api = await startApi({ WEATHER_API_KEY: 'a&b' });
@@ -19,7 +9,7 @@ test('the upstream is asked once for a rounded position, and learns nothing of t
   const first = await api.call('/weather?lat=52.5163&lon=13.3777');
   const nearby = await api.otherInstall().call('/weather?lat=52.46&lon=13.44');
 
-  expect([first.body, nearby.body]).toEqual([SAMPLE_WEATHER, SAMPLE_WEATHER]);
+  expect([first.body, nearby.body]).toEqual([WEATHER_REPLY, WEATHER_REPLY]);
   expect(api.upstream.requests).toHaveLength(1);
   const [{ url, headers }] = api.upstream.requests;
   expect(url.pathname).toBe('/v1/forecast');
@@ -130,6 +120,6 @@ test('callers for one place share a lookup, which outlasts the first of them', a
 
   leaving.abort();
 
-  expect(await lookups[1]).toEqual(SAMPLE_WEATHER);
+  expect(await lookups[1]).toEqual(WEATHER_REPLY);
   expect(upstream.requests).toHaveLength(1);
 });

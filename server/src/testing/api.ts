@@ -1,6 +1,6 @@
 import { pino } from 'pino';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
 
-import { memoryCounters } from '../../../dev/server/memory-counters';
 import { apiSettingsSchema } from '../config/env.config';
 import { listen } from '../listen';
 import { createApi } from '../server';
@@ -9,13 +9,19 @@ import { onCleanup } from './cleanup';
 import { clientOf } from './client';
 import { startUpstream } from './upstream';
 
+const IN_MEMORY = {
+  limiter: (allowance) => new RateLimiterMemory(allowance),
+  async check() {},
+  async close() {},
+};
+
 /** The API on a loopback port, in front of fake upstreams. */
 export async function startApi(env = {}) {
   const upstream = await startUpstream();
   const settings = apiSettingsSchema.parse({ ...upstream.env, ...env });
   const logged = [];
   const log = pino({ base: null }, { write: (line) => logged.push(JSON.parse(line)) });
-  const counters = env.DATABASE_URL ? postgresCounters(env.DATABASE_URL, log) : memoryCounters();
+  const counters = env.DATABASE_URL ? postgresCounters(env.DATABASE_URL, log) : IN_MEMORY;
   const listener = await listen(createApi({ settings, counters, log }));
   onCleanup(counters.close);
   onCleanup(listener.close);

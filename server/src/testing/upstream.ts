@@ -1,13 +1,35 @@
+import { RESPONSE_ALREADY_SENT } from '@hono/node-server/utils/response';
 import { Hono } from 'hono';
 import { EventEmitter, once } from 'node:events';
 
-import { completion, createFakeServer } from '../../../dev/server/fake-server';
 import { listen } from '../listen';
 import { onCleanup } from './cleanup';
 
-/** The fake upstreams, with a record of their requests and a way to change the answer. */
+export const TEXT_REPLY = { text: 'The left cheek was red.' };
+export const LABEL_REPLY = { name: 'Gentle Cleanser', brand: 'Plain' };
+export const WEATHER_REPLY = { humidityPct: 61, uvIndex: 3.5 };
+
+export const forecast =
+  (humidity, uv, offset = 0) =>
+  (c) =>
+    c.json({
+      utc_offset_seconds: offset,
+      current: { relative_humidity_2m: humidity },
+      daily: { uv_index_max: [uv] },
+    });
+
+function completion(answer, finishReason = 'stop') {
+  const content = typeof answer === 'object' && answer ? JSON.stringify(answer) : answer;
+  return (c) => c.json({ choices: [{ finish_reason: finishReason, message: { content } }] });
+}
+
+export function dropConnection(c) {
+  c.env.incoming.socket.destroy();
+  return RESPONSE_ALREADY_SENT;
+}
+
+/** Both upstreams, with a record of their requests and a way to change the answer. */
 export async function startUpstream() {
-  const fake = createFakeServer({ mode: 'ok' });
   const events = new EventEmitter();
   const requests = [];
   let answer;
@@ -27,7 +49,8 @@ export async function startUpstream() {
       await gate;
       return answer ? answer(c) : next();
     })
-    .route('/', fake);
+    .post('/v1/chat/completions', completion({ ...TEXT_REPLY, ...LABEL_REPLY }))
+    .get('/v1/forecast', forecast(WEATHER_REPLY.humidityPct, WEATHER_REPLY.uvIndex));
   const listener = await listen(app);
   onCleanup(listener.close);
   const url = `http://127.0.0.1:${listener.port}`;
@@ -44,8 +67,7 @@ export async function startUpstream() {
       answer = handler;
     },
     says(content, finishReason) {
-      const text = typeof content === 'object' && content ? JSON.stringify(content) : content;
-      answer = (c) => c.json(completion(text, finishReason));
+      answer = completion(content, finishReason);
     },
     /** Holds every request until the returned function is called. */
     hold() {
