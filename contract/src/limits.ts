@@ -1,7 +1,7 @@
 /**
  * A summary's text is measured in UTF-8 bytes, which follow a model's tokens in any script far
  * better than characters do. Together the two limits leave room for the instructions and the
- * reply in a context of 4,096 tokens.
+ * reply in a context of 8,192 tokens, even where each byte is a token, as a digit often is.
  */
 export const MAX_STATS_BYTES = 3_000;
 export const MAX_NOTES_BYTES = 4_000;

@@ -16,7 +16,7 @@ const MESSAGES: Record<ApiErrorCode, string> = {
   internal: 'The server failed.',
   reply_incomplete: 'The model gave no complete reply.',
   upstream_failed: 'A service that this call needs has failed.',
-  busy: 'Too many calls are in progress.',
+  busy: 'Too many calls are in progress, or the model is not ready.',
   unavailable: 'Limits cannot be checked at the moment, so calls are refused.',
   timeout: 'The call took too long.',
 };

@@ -17,6 +17,7 @@ describe('what the model is sent', () => {
     expect(body).toMatchObject({
       model: 'test-model',
       max_tokens: 500,
+      reasoning_effort: 'none',
       response_format: { type: 'json_schema' },
     });
     expect(body.messages[0].content).toMatch(/Never diagnose.*Never give treatment advice/);
@@ -45,13 +46,13 @@ describe('what the model is sent', () => {
     });
   });
 
-  test('a photo as a data URI, without the time of consent', async () => {
+  test('a photo as a data URI in the last part, without the time of consent', async () => {
     const api = await startApi();
 
     await api.post('/ai/photo-analysis', photo());
 
     const [{ body }] = api.upstream.requests;
-    expect(body.messages[1].content[0].image_url.url).toBe(
+    expect(body.messages[1].content.at(-1).image_url.url).toBe(
       `data:image/jpeg;base64,${photo().image}`,
     );
     expect(JSON.stringify(body)).not.toContain(photo().photoConsentAt);
@@ -108,5 +109,26 @@ describe('what the model answers', () => {
     expect([status, outcome]).toEqual([502, 'upstream_failed']);
     expect(JSON.stringify(body)).not.toContain('private');
     expect(api.upstream.requests).toHaveLength(1);
+  });
+
+  test.each([
+    [400, 'request (335 tokens) exceeds the available context size', 'context too small'],
+    [400, 'This model’s maximum context length is 256 tokens', 'context too small'],
+    [500, 'image input is not supported', 'no image input'],
+    [400, 'test-model is not a multimodal model', 'no image input'],
+    [401, 'Invalid API Key', 'HTTP 401'],
+  ])('a %i that says %j is logged as %j', async (status, message, reason) => {
+    const api = await startApi();
+    api.upstream.answerWith((c) => c.json({ error: { message } }, status));
+
+    expect((await api.summary()).outcome).toBe('upstream_failed');
+    expect(api.logged.at(-1).reason).toBe(reason);
+  });
+
+  test('a model that is still loading makes the server busy', async () => {
+    const api = await startApi();
+    api.upstream.answerWith((c) => c.json({ error: { message: 'Loading model' } }, 503));
+
+    expect((await api.summary()).body.error).toMatchObject({ code: 'busy', retryAfterSeconds: 5 });
   });
 });

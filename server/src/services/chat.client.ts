@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { ApiError } from '../api-error';
 import type { Settings } from '../config/env.config';
 import type { Prompt } from './prompts';
-import { fetchJson } from './upstream';
+import { fetchJson, type ReadFailure } from './upstream';
 
 export interface ChatInput {
   text: string;
@@ -22,13 +22,28 @@ const completionSchema = z.object({ choices: z.tuple([choiceSchema], z.unknown()
 /** No prompt's token limit allows more, so this bounds the work on a runaway reply. */
 const MAX_ANSWER_LENGTH = 4_000;
 
+/** Faults that an operator can mend, which the servers tell apart only by their wording. */
+const SETUP_FAULTS = [
+  { reason: 'context too small', wording: /context (size|length)/i },
+  { reason: 'no image input', wording: /image input|not a multimodal model|at most 0 image/i },
+];
+
 function userContent({ text, jpeg }: ChatInput) {
   if (!jpeg) return text;
+  // Ollama makes each part a message, and drops all but the last when its context is short.
   return [
-    { type: 'image_url', image_url: { url: `data:image/jpeg;base64,${jpeg}` } },
     { type: 'text', text },
+    { type: 'image_url', image_url: { url: `data:image/jpeg;base64,${jpeg}` } },
   ];
 }
+
+const readFailure: ReadFailure = (status, body) => {
+  const fault = SETUP_FAULTS.find(({ wording }) => wording.test(body));
+  const reason = fault?.reason ?? `HTTP ${status}`;
+  // The model is still loading, or its queue is full.
+  if (status === 503) return new ApiError('busy', { reason, retryAfterSeconds: 5 });
+  return new ApiError('upstream_failed', { reason });
+};
 
 function readAnswer<T>(content: string, schema: z.ZodType<T>): T {
   // Some templates put the opening <think> in the prompt, so the closing tag can come alone.
@@ -64,6 +79,8 @@ export function createChat({ AI_BASE_URL, AI_MODEL, AI_API_KEY }: Settings): Cha
       ],
       max_tokens: prompt.maxTokens,
       temperature: 0.2,
+      // A model that can reason does so by default, and spends the reply's tokens on it.
+      reasoning_effort: 'none',
       stream: false,
       response_format: {
         type: 'json_schema',
@@ -74,6 +91,7 @@ export function createChat({ AI_BASE_URL, AI_MODEL, AI_API_KEY }: Settings): Cha
       `${AI_BASE_URL}/chat/completions`,
       { method: 'POST', headers, body, signal },
       completionSchema,
+      readFailure,
     );
     const [{ finish_reason: finish, message }] = choices;
     if (finish && finish !== 'stop') throw new ApiError('reply_incomplete', { reason: 'cut off' });
