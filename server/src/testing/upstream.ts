@@ -4,6 +4,7 @@ import { EventEmitter, once } from 'node:events';
 
 import { listen } from '../listen';
 import { onCleanup } from './cleanup';
+import './midnight';
 
 export const TEXT_REPLY = { text: 'The left cheek was red.' };
 export const LABEL_REPLY = { name: 'Gentle Cleanser', brand: 'Plain' };

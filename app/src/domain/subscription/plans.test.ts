@@ -1,3 +1,4 @@
+import { setTimeZone } from '@skin-diary/stand-ins/testing/clock';
 import { createFormat } from '../format';
 import { annualSaving, offerText, subscriptionText } from './plans';
 
@@ -20,6 +21,7 @@ test.each([
   ['2027-04-10T12:00:00Z', 'Annual plan'],
   [null, 'Annual plan'],
 ])('a subscription confirmed in May with the date %s reads "%s"', (expiresAt, text) => {
+  setTimeZone('Europe/London');
   const entitlement = {
     isPro: true,
     productType: 'annual',

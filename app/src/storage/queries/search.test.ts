@@ -83,7 +83,8 @@ test('every match is counted, but only the newest are read in full', async () =>
 test('an edited note is found by its new words only', async () => {
   const date = '2027-01-01';
   const session = await openTestSession({ seed: { entries: [{ date, score: 2, note: 'itchy' }] } });
-  await saveDay(session, date, { score: 2, note: 'Sèche', tags: [], productIds: [] }, new Date());
+  const evening = new Date(`${date}T21:00`);
+  await saveDay(session, date, { score: 2, note: 'Sèche', tags: [], productIds: [] }, evening);
   expect((await search(session.diary, { text: 'itchy' })).dates).toEqual([]);
   expect((await search(session.diary, { text: 'seche' })).dates).toEqual([date]);
 });
