@@ -1,6 +1,6 @@
 import { makeJpeg } from '@skin-diary/stand-ins/node/images';
 import { daysAgo, expect, test, TODAY } from './support';
-import { button, toggle } from './support/steps';
+import { answer, button, byId, shown, toggle } from './support/steps';
 
 const SUMMARY = `/ai-summary/${daysAgo(29)}/${TODAY}`;
 const GENERAL = { aiConsentAt: '2027-01-10T09:00:00.000Z' };
@@ -23,13 +23,6 @@ const diary = (settings = {}) => ({
 
 const paths = (app) => app.requests().map(({ path }) => path);
 
-async function answer(page, question, choice) {
-  await expect(page.getByText(question, { exact: true })).toBeVisible();
-  await expect(button(page, choice)).toHaveCount(1);
-  await button(page, choice).click();
-  await expect(page.getByText(question, { exact: true })).toBeHidden();
-}
-
 test('acceptance 11: with photo consent declined, the summary is written from text alone', async ({
   app,
   page,
@@ -43,8 +36,8 @@ test('acceptance 11: with photo consent declined, the summary is written from te
   expect(app.requests()).toEqual([]);
 
   await button(page, 'Create summary').click();
-  await expect(page.getByText('This is a sample summary')).toBeVisible();
-  await expect(page.getByText(DISCLAIMER)).toBeVisible();
+  await expect(shown(page, 'This is a sample summary')).toBeVisible();
+  await expect(shown(page, DISCLAIMER)).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Your figures' })).toBeVisible();
 
   const [{ body, headers }] = app.requests();
@@ -67,8 +60,8 @@ test('a summary sends exactly what its preview shows, and Settings lists it', as
   await toggle(page, 'Cycle data').click();
   await toggle(page, 'First and latest photos').click();
   await page.getByRole('checkbox', { name: 'Something private' }).click();
-  await expect(page.getByText('1 note, cycle data and 2 photos')).toBeVisible();
-  const stats = await page.getByTestId('outgoing-stats').innerText();
+  await expect(shown(page, '1 note, cycle data and 2 photos')).toBeVisible();
+  const stats = await byId(page, 'outgoing-stats').innerText();
   const notes = await page.getByRole('checkbox', { checked: true }).innerText();
   expect(stats).toContain('Menstrual period days: 11 Jan to 15 Jan');
 
@@ -83,7 +76,7 @@ test('a summary sends exactly what its preview shows, and Settings lists it', as
 
   await app.open('/settings');
   await button(page, 'What has left this phone').click();
-  const rows = page.getByTestId('sent-request');
+  const rows = byId(page, 'sent-request');
   await expect(rows).toHaveText([/Photo/, /Photo/, /AI summary.*Text.*21 Jan 2027/]);
   await page.getByRole('radio', { name: 'Text' }).click();
   await expect(rows).toHaveCount(1);
@@ -110,14 +103,14 @@ test('each failure has its own message, and saves nothing', async ({ app, page }
   await expect(page.getByRole('alert')).toContainText('That took too long');
 
   await app.set({ airplaneMode: true });
-  await expect(page.getByText('You’re offline')).toBeVisible();
+  await expect(shown(page, 'You’re offline')).toBeVisible();
   await expect(create).toBeDisabled();
   expect((await app.stored()).reports).toEqual([]);
 
   await app.set({ airplaneMode: false });
   await app.setServer('ok');
   await create.click();
-  await expect(page.getByText('This is a sample summary')).toBeVisible();
+  await expect(shown(page, 'This is a sample summary')).toBeVisible();
 });
 
 test('Cancel and Back both end a run before its photos leave', async ({ app, page }) => {
@@ -130,6 +123,8 @@ test('Cancel and Back both end a run before its photos leave', async ({ app, pag
     ]);
     await expect(page.getByRole('progressbar', { name: 'Reading your record' })).toBeVisible();
     await Promise.all([page.waitForEvent('requestfailed'), button(page, way).click()]);
+    await expect(page.getByRole('progressbar', { name: 'Reading your record' })).toBeHidden();
+    await app.rest();
     await expect(page.getByRole('alert')).toHaveCount(0);
   }
   expect((await app.stored()).reports).toEqual([]);
@@ -147,7 +142,8 @@ test('a link, an image or HTML in a reply is inert text', async ({ app, page, ba
 
   await app.open(SUMMARY, diary(GENERAL));
   await button(page, 'Create summary').click();
-  for (const line of lines) await page.getByText(line, { exact: true }).click();
+  for (const line of lines) await shown(page, line, { exact: true }).click();
+  await app.rest();
   await expect(page.getByRole('link')).toHaveCount(0);
   expect(page.context().pages()).toHaveLength(1);
   expect(fetched).toEqual([]);
@@ -165,16 +161,17 @@ test('a photo is described only after both consents, and can be tried again', as
   await answer(page, 'Allow AI features?', 'Allow');
   await answer(page, 'Allow photo analysis?', 'Decline');
   await describe.click();
+  await expect(shown(page, 'Allow photo analysis?')).toBeVisible();
   expect(app.requests()).toEqual([]);
   await answer(page, 'Allow photo analysis?', 'Allow');
   await expect(page.getByRole('alert')).toContainText('The server had a problem');
 
   await app.setServer('ok');
   await button(page, 'Try again').click();
-  await expect(page.getByText('This is a sample description')).toBeVisible();
-  await expect(page.getByText(DISCLAIMER)).toBeVisible();
+  await expect(shown(page, 'This is a sample description')).toBeVisible();
+  await expect(shown(page, DISCLAIMER)).toBeVisible();
   await button(page, 'Close').click();
-  await expect(page.getByText('This is a sample description')).toBeHidden();
+  await expect(shown(page, 'This is a sample description')).toBeHidden();
   await app.set({ airplaneMode: true });
   await expect(describe).toBeDisabled();
   expect(paths(app)).toEqual(['/ai/photo-analysis', '/ai/photo-analysis']);
@@ -191,6 +188,7 @@ test('a label from the camera or the library fills the form for the person to co
   await button(page, 'Read this label').click();
   await answer(page, 'Allow photo analysis?', 'Decline');
   await button(page, 'Read this label').click();
+  await expect(shown(page, 'Allow photo analysis?')).toBeVisible();
   expect(app.requests()).toEqual([]);
   await answer(page, 'Allow photo analysis?', 'Allow');
   await expect(page.getByRole('alert')).toContainText('The label couldn’t be read');
@@ -234,6 +232,7 @@ test('Settings shows when each consent was given, and revoking the general one r
     return true;
   });
   await Promise.all([doubleTap, answer(page, 'Allow AI features?', 'Allow')]);
+  await app.rest();
   expect((await app.stored()).settings.photoAiConsentAt).toBeNull();
   await answer(page, 'Allow photo analysis?', 'Allow');
   await expect(photo).toContainText('Allowed on 21 Jan 2027');

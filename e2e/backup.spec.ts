@@ -7,7 +7,7 @@ import {
   holdCipher,
   typeNewPassword,
 } from './support/backup';
-import { button } from './support/steps';
+import { button, shown } from './support/steps';
 
 const days = (count, photos = []) =>
   Array.from({ length: count }, (_, index) => ({ date: daysAgo(index + 1), score: 2, photos }));
@@ -51,7 +51,7 @@ test('acceptance 9: a backup survives deleting all data, and opens only with its
   expect(before.days.flatMap((day) => day.photos).length).toBeGreaterThan(3);
   const file = await exportFromSettings(app);
   expect(file.name).toBe('skin-diary-2027-01-21.skindiary');
-  await expect(page.getByText('Last backup 21 Jan 2027')).toBeVisible();
+  await expect(shown(page, 'Last backup 21 Jan 2027')).toBeVisible();
   const [scheduled, keys] = [await app.scheduled(), await app.keychain()];
 
   await button(page, 'Delete all data').click();
@@ -69,7 +69,7 @@ test('acceptance 9: a backup survives deleting all data, and opens only with its
   await button(page, 'Restore a backup').click();
   await chooseBackup(app, file);
   await enterPassword(app, 'skinlog2025');
-  await expect(page.getByText('Wrong password')).toBeVisible();
+  await expect(shown(page, 'Wrong password')).toBeVisible();
   expect((await app.stored()).days).toEqual([]);
 
   await enterPassword(app);
@@ -88,14 +88,14 @@ test('a backup needs a long enough password, typed twice, and room on the phone'
   await app.open('/backup/export');
   await typeNewPassword(app, 'seven77');
   await button(page, 'Create backup').click();
-  await expect(page.getByText('Use at least 8 characters.')).toBeVisible();
+  await expect(shown(page, 'Use at least 8 characters.')).toBeVisible();
   await typeNewPassword(app, 'skinlog2024', 'skinlog2025');
-  await expect(page.getByText('The two passwords don’t match.')).toBeVisible();
+  await expect(shown(page, 'The two passwords don’t match.')).toBeVisible();
 
   await typeNewPassword(app);
   await app.set({ diskFull: true });
   await button(page, 'Create backup').click();
-  await expect(page.getByText('Free about 20 MB')).toBeVisible();
+  await expect(shown(page, 'Free about 20 MB')).toBeVisible();
   await app.set({ diskFull: false });
   expect((await app.share(button(page, 'Create backup'))).buffer.toString('utf8', 0, 8)).toBe(
     'SKINDIRY',
@@ -106,9 +106,10 @@ test('the reminder comes at 30 days, and goes only for a backup that was saved',
   app,
   page,
 }) => {
-  const reminder = page.getByText('days aren’t in a backup');
+  const reminder = shown(page, 'days aren’t in a backup');
   await app.open('/settings', { seed: { entries: days(29) } });
-  await expect(page.getByText('No backup yet')).toBeVisible();
+  await expect(shown(page, 'No backup yet')).toBeVisible();
+  await app.rest();
   await expect(reminder).toBeHidden();
   await app.open('/settings', { seed: { entries: [{ date: daysAgo(40), score: 1 }] } });
   await expect(reminder).toHaveText('30 days aren’t in a backup');
@@ -118,11 +119,12 @@ test('the reminder comes at 30 days, and goes only for a backup that was saved',
   await app.share(button(page, 'Create backup'));
   await button(page, 'Back').click();
   await button(page, 'No, discard it').click();
-  await expect(page.getByText('No backup yet')).toBeVisible();
   await expect.poll(() => scratch(app)).toEqual([]);
+  await app.rest();
+  await expect(shown(page, 'No backup yet')).toBeVisible();
 
   await exportFromSettings(app);
-  await expect(page.getByText('Last backup 21 Jan 2027')).toBeVisible();
+  await expect(shown(page, 'Last backup 21 Jan 2027')).toBeVisible();
   await expect(reminder).toBeHidden();
 });
 
@@ -132,16 +134,15 @@ test('another file, a damaged backup and a cancelled import each change nothing'
 }) => {
   await app.open('/settings', { seed: { entries: days(2, ['front']) } });
   const file = await exportFromSettings(app);
-  await expect(page.getByText('Last backup')).toBeVisible();
   await app.open('/settings', { seed: { entries: [{ date: daysAgo(0), score: 5 }] } });
   await button(page, 'Import backup').click();
   const before = await contentsOf(app);
 
   await chooseBackup(app, { ...file, name: 'days.csv', buffer: Buffer.from('date,score') });
-  await expect(page.getByText('not a backup from Skin Diary')).toBeVisible();
+  await expect(shown(page, 'not a backup from Skin Diary')).toBeVisible();
   await chooseBackup(app, { ...file, buffer: file.buffer.subarray(0, -1) });
   await enterPassword(app);
-  await expect(page.getByText('damaged or incomplete')).toBeVisible();
+  await expect(shown(page, 'damaged or incomplete')).toBeVisible();
 
   await button(page, 'Choose another file').click();
   await chooseBackup(app, { ...file, name: 'renamed (1).bin' });
@@ -149,14 +150,14 @@ test('another file, a damaged backup and a cancelled import each change nothing'
   await expect(
     page.getByRole('group', { name: 'Days: 3 on this phone, 2 in the backup' }),
   ).toBeVisible();
-  await expect(page.getByText('including 1 logged day that the backup doesn’t have')).toBeVisible();
+  await expect(shown(page, 'including 1 logged day that the backup doesn’t have')).toBeVisible();
   expect((await generations(app)).size).toBe(2);
   await button(page, 'Cancel').click();
 
   await button(page, 'Delete all data').click();
   await button(page, 'Cancel').click();
   await expect.poll(async () => (await generations(app)).size).toBe(1);
-  expect(await scratch(app)).toEqual([]);
+  await expect.poll(() => scratch(app)).toEqual([]);
   expect(await contentsOf(app)).toEqual(before);
 });
 
@@ -196,11 +197,11 @@ test('an export and an import go on behind the lock, and the share sheet waits f
   await lockWhile(async () => {
     await finishExport();
     await expect(page.getByText('Your backup is ready')).toBeAttached();
-    await app.stored();
+    await app.rest();
     expect(downloads).toEqual([]);
   });
-  await button(page, 'I’ve saved it').click();
   await expect.poll(() => downloads.length).toBe(1);
+  await button(page, 'I’ve saved it').click();
 
   await button(page, 'Import backup').click();
   const [picker] = await Promise.all([
@@ -213,7 +214,7 @@ test('an export and an import go on behind the lock, and the share sheet waits f
   await expect(page.getByRole('progressbar', { name: 'Checking' })).toBeVisible();
   await lockWhile(finishImport);
   await button(page, 'Replace my diary').click();
-  await expect(page.getByText('Your diary has been restored.')).toBeVisible();
+  await expect(shown(page, 'Your diary has been restored.')).toBeVisible();
   expect((await app.stored()).days).toHaveLength(6);
 });
 
@@ -243,7 +244,7 @@ test('a keychain error offers only a retry; a lost key offers a fresh start, onc
 }) => {
   await app.open('/', { seed: { entries: days(2) }, controls: { keychainFails: true } });
   await button(page, 'Try again').click();
-  await expect(page.getByText('Your diary still won’t open.')).toBeVisible();
+  await expect(shown(page, 'Your diary still won’t open.')).toBeVisible();
   await expect(button(page, 'Start fresh')).toBeHidden();
   await app.set({ keychainFails: false });
   await button(page, 'Try again').click();

@@ -1,5 +1,9 @@
 import { makeJpeg } from '@skin-diary/stand-ins/node/images';
 import { daysAgo, expect, test } from './support';
+import { LAUNCH_TIMEOUT_MS } from './support/driver';
+
+/** For a launch that the driver doesn't make, and so doesn't wait for. */
+const LAUNCH = { timeout: LAUNCH_TIMEOUT_MS };
 
 test('?demo and ?plan fill an empty diary once, on a deep link', async ({ app, page }) => {
   await app.open('/calendar?demo=20&plan=paid', { fresh: true });
@@ -20,10 +24,10 @@ test('a second tab explains itself, then opens the diary when the first closes',
   await app.open('/', { seed: { entries: [{ date: daysAgo(1), score: 4 }] } });
   const second = await context.newPage();
   await second.goto('/');
-  await expect(second.getByText('Skin Diary is open in another tab')).toBeVisible();
+  await expect(second.getByText('Skin Diary is open in another tab')).toBeVisible(LAUNCH);
 
   await page.close();
-  await expect(second.getByRole('tab', { name: 'Today' })).toBeVisible();
+  await expect(second.getByRole('tab', { name: 'Today' })).toBeVisible(LAUNCH);
   const { days } = await second.evaluate(() => window.skinDiary.stored());
   expect(days).toMatchObject([{ score: 4 }]);
 });
@@ -32,18 +36,19 @@ test('on a wide window the panel fills the diary and taps a notification', async
   await page.setViewportSize({ width: 1280, height: 900 });
   await page.goto('/');
   const phone = page.frameLocator('iframe');
-  await expect(phone.getByRole('button', { name: 'Next' })).toBeVisible();
+  await expect(phone.getByRole('button', { name: 'Next' })).toBeVisible(LAUNCH);
 
   page.once('dialog', (dialog) => dialog.accept());
   await page.getByRole('button', { name: '30 days' }).click();
   await page
     .getByRole('button', { name: /Barrier cream/ })
     .first()
-    .click();
+    .click(LAUNCH);
   await expect(phone.getByRole('heading', { name: 'Barrier cream' })).toBeVisible();
 
+  await expect(page).toHaveURL(/\/product\//);
   await page.reload();
-  await expect(phone.getByRole('heading', { name: 'Barrier cream' })).toBeVisible();
+  await expect(phone.getByRole('heading', { name: 'Barrier cream' })).toBeVisible(LAUNCH);
 });
 
 /** Big-endian EXIF: turn a quarter clockwise, and a pointer to the time it was taken. */

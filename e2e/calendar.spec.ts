@@ -1,20 +1,27 @@
 import type { Page } from '@playwright/test';
 import { daysAgo, expect, expectAccessible, test, TODAY } from './support';
-import { button, openTab, saveToday, scoreTile } from './support/steps';
+import { button, byId, inView, openTab, saveToday, scoreTile, shown } from './support/steps';
 import { swipe } from './support/touch';
 
 test.use({ hasTouch: true });
 
-const cell = (page: Page, date: string) => page.getByTestId(`day-${date}`);
-const title = (page: Page) => page.getByTestId('calendar-title');
+const cell = (page: Page, date: string) => byId(page, `day-${date}`);
+const title = (page: Page) => byId(page, 'calendar-title');
+
+/** Their row is hidden from screen readers, so it is the grid around it that must be in view. */
+const weekdays = (page: Page) =>
+  inView(page.getByTestId('calendar-weekday').locator('../..')).locator(
+    '> * > [data-testid="calendar-weekday"]',
+  );
 
 /** After a swipe the grid is still easing back, so this looks until both are measured at rest. */
 async function expectUnder(page: Page, date: string, weekday: string) {
-  await expect(async () => {
-    const heading = (await page.getByTestId('calendar-weekday').getByText(weekday).boundingBox())!;
+  async function offset() {
+    const heading = (await weekdays(page).getByText(weekday).boundingBox())!;
     const day = (await cell(page, date).boundingBox())!;
-    expect(Math.abs(day.x + day.width / 2 - heading.x - heading.width / 2)).toBeLessThan(1);
-  }).toPass({ timeout: 5000 });
+    return Math.abs(day.x + day.width / 2 - heading.x - heading.width / 2);
+  }
+  await expect.poll(offset).toBeLessThan(1);
 }
 
 test('a month speaks each day’s score and marks, and stands beside the month before', async ({
@@ -43,7 +50,7 @@ test('a month speaks each day’s score and marks, and stands beside the month b
   await expect(cell(page, '2027-01-22')).toBeDisabled();
   expect((await cell(page, '2027-01-07').boundingBox())!.width).toBeGreaterThanOrEqual(44);
 
-  const figures = page.getByTestId('calendar-figures');
+  const figures = byId(page, 'calendar-figures');
   await expect(figures).toContainText(/3\s*Days logged\s*Dec: 1/);
   await expect(figures).toContainText(/1\.7\s*Average\s*Dec: 5\.0/);
   await expect(figures).toContainText(/2\s*Good days\s*Dec: 0/);
@@ -51,6 +58,7 @@ test('a month speaks each day’s score and marks, and stands beside the month b
   await expectAccessible(page);
 
   await app.open('/calendar', { seed: { settings: { cycleEnabled: false } } });
+  await app.rest();
   await expect(cell(page, '2027-01-08')).toHaveAccessibleName(/no entry$/);
   await expect(page.getByRole('group', { name: 'Legend' })).not.toContainText('Period');
 });
@@ -64,11 +72,11 @@ test('arrows, swipes, the jump and the year view reach a leap February and a six
   await expect(title(page)).toHaveText('December 2026');
   await swipe(cell(page, '2026-12-17'), 'right');
   await expect(title(page)).toHaveText('November 2026');
-  const tops = await page
-    .getByTestId(/^day-/)
-    .evaluateAll((days) => days.map((day) => day.getBoundingClientRect().top));
+  await expect(byId(page, /^day-/)).toHaveCount(30);
+  const tops = await byId(page, /^day-/).evaluateAll((days) =>
+    days.map((day) => day.getBoundingClientRect().top),
+  );
   expect(new Set(tops).size).toBe(6);
-  await expect(page.getByTestId(/^day-/)).toHaveCount(30);
   await expectUnder(page, '2026-11-30', 'Mon');
   await swipe(cell(page, '2026-11-19'), 'left');
   await expect(title(page)).toHaveText('December 2026');
@@ -78,7 +86,7 @@ test('arrows, swipes, the jump and the year view reach a leap February and a six
   await page.getByRole('radio', { name: '2024' }).click();
   await expectAccessible(page, 'the month jump');
   await button(page, 'February 2024, 1 day logged').click();
-  await expect(page.getByTestId(/^day-2024-02/)).toHaveCount(29);
+  await expect(byId(page, /^day-2024-02/)).toHaveCount(29);
   await expect(cell(page, '2024-02-29')).toHaveAccessibleName(/29 February 2024, score 4$/);
   await expectUnder(page, '2024-02-29', 'Thu');
 
@@ -86,21 +94,20 @@ test('arrows, swipes, the jump and the year view reach a leap February and a six
   await expect(button(page, 'February 2024, 1 day logged, average score 4.0')).toBeVisible();
   await expectAccessible(page, 'the year');
   await button(page, 'Next year').click();
-  await page.getByTestId('month-2025-02').click();
-  await expect(page.getByTestId(/^day-2025-02/)).toHaveCount(28);
+  await byId(page, 'month-2025-02').click();
+  await expect(byId(page, /^day-2025-02/)).toHaveCount(28);
   await button(page, 'Go to today').click();
   await expect(title(page)).toHaveText('January 2027');
 });
 
 test('weeks and dates follow the locale', async ({ app, page }) => {
-  const weekdays = page.getByTestId('calendar-weekday');
   await app.open('/calendar', { locale: 'en-GB' });
-  await expect(weekdays).toHaveText(['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun']);
+  await expect(weekdays(page)).toHaveText(['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun']);
   await expectUnder(page, '2027-01-03', 'Sun');
   await expect(cell(page, '2027-01-03')).toHaveAccessibleName(/^Sunday,? 3 January 2027/);
 
   await app.open('/calendar', { locale: 'en-US' });
-  await expect(weekdays).toHaveText(['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat']);
+  await expect(weekdays(page)).toHaveText(['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat']);
   await expectUnder(page, '2027-01-03', 'Sun');
   await expectUnder(page, TODAY, 'Thu');
   await expect(cell(page, '2027-01-03')).toHaveAccessibleName(/^Sunday, January 3, 2027/);
@@ -139,7 +146,7 @@ test('a day logged in Auckland stays visible and editable in Los Angeles the day
   await expect(cell(page, '2027-05-26')).toHaveAccessibleName(/score 1/);
   await app.open('/day/2027-05-26', { zone: 'Pacific/Auckland', now: '2027-05-29T08:00' });
   await expect(page.getByRole('heading', { name: 'Calm' })).toBeVisible();
-  await expect(page.getByText('Filled in later')).toBeHidden();
+  await expect(shown(page, 'Filled in later')).toBeHidden();
 });
 
 test('left open past midnight, the calendar moves on to the new day and month', async ({
@@ -165,6 +172,7 @@ test('a search and its filters mark the grid and list the days', async ({ app, p
     },
   });
   const field = page.getByRole('textbox', { name: 'Search notes' });
+  // These are also read while the sheet of filters covers them.
   const rows = page.getByTestId(/^match-/);
   const choose = (name: string) => page.getByRole('checkbox', { name }).click();
 
@@ -179,7 +187,7 @@ test('a search and its filters mark the grid and list the days', async ({ app, p
   await field.fill(`'s "`);
   await expect(rows).toHaveText([/6 Jan 2027/]);
   await field.fill('_');
-  await expect(page.getByText('No days match')).toBeVisible();
+  await expect(shown(page, 'No days match')).toBeVisible();
   await field.fill('10%');
   await expect(title(page)).toHaveText('October 2026');
   await button(page, 'Next month').click();
@@ -205,7 +213,7 @@ test('a search and its filters mark the grid and list the days', async ({ app, p
   await button(page, 'Back').click();
   await button(page, 'Close search').click();
   await expect(rows).toHaveCount(0);
-  await expect(page.getByTestId('calendar-figures')).toBeVisible();
+  await expect(byId(page, 'calendar-figures')).toBeVisible();
 
   await button(page, 'Search').click();
   await expect(field).toBeEmpty();
@@ -227,16 +235,15 @@ test('a long list of matches scrolls to its end, with only a part of it drawn', 
   await app.open('/calendar', { seed: { entries } });
   await button(page, 'Search').click();
   await page.getByRole('textbox', { name: 'Search notes' }).fill('dry');
-  await expect(page.getByText('90 matches')).toBeVisible();
+  await expect(shown(page, '90 matches')).toBeVisible();
   await page.getByRole('radio', { name: 'List' }).click();
   await expect(title(page)).toBeHidden();
   await expect(async () => {
-    await page
-      .getByTestId('calendar-list')
-      .evaluate((list) => (list.scrollTop = list.scrollHeight));
-    await expect(page.getByTestId(`match-${daysAgo(89)}`)).toContainText('dry 89', {
+    await byId(page, 'calendar-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
+    await expect(byId(page, `match-${daysAgo(89)}`)).toContainText('dry 89', {
       timeout: 200,
     });
   }).toPass({ intervals: [0] });
-  expect(await page.getByTestId(/^match-/).count()).toBeLessThan(60);
+  await app.rest();
+  await expect.poll(() => page.getByTestId(/^match-/).count()).toBeLessThan(60);
 });

@@ -68,7 +68,7 @@ test('a denied camera explains itself, and works on return from the settings', a
   await app.open('/', { controls: { answers: { camera: 'denied' } } });
   await button(page, 'Add photo').click();
   await button(page, 'Open settings').click();
-  expect((await app.controls()).settingsOpened).toBe(1);
+  await expect.poll(app.controls).toMatchObject({ settingsOpened: 1 });
 
   await app.background();
   await app.set({ permissions: { camera: 'granted' } });

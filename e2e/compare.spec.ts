@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Seed } from '@skin-diary/stand-ins/seed';
 import { daysAgo, expect, expectAccessible, test } from './support';
-import { button } from './support/steps';
+import { button, byId, shown } from './support/steps';
 import { pinchOpen, swipe } from './support/touch';
 
 const seed: Seed = {
@@ -38,16 +38,16 @@ test('acceptance 5: Compare shows the paywall, and opens after a purchase', asyn
 
 test('picking another day changes the days and products between', async ({ app, page }) => {
   await app.open('/compare', { seed, plan: 'paid' });
-  const between = page.getByTestId('between');
+  const between = byId(page, 'between');
   await expect(between).toContainText(/^19 days apart.*4Loggedof 20 days3\.0Average.*25%/);
   await expect(button(page, 'Old wash')).toContainText('Stopped 9 Jan');
   await expect(button(page, 'Balm')).toHaveCount(0);
-  await expect(page.getByText('Sore chin')).toBeVisible();
+  await expect(shown(page, 'Sore chin')).toBeVisible();
 
   await button(page, /^Before/).click();
   await expect(page.getByRole('dialog').getByRole('radio')).toHaveCount(3);
-  await expect(page.getByTestId(`photo-${daysAgo(1)}`)).toBeDisabled();
-  await page.getByTestId(`photo-${daysAgo(10)}`).click();
+  await expect(byId(page, `photo-${daysAgo(1)}`)).toBeDisabled();
+  await byId(page, `photo-${daysAgo(10)}`).click();
   await expect(between).toContainText(/^9 days apart/);
   await expect(button(page, 'Night gel')).toContainText('Started 16 Jan');
   await expect(button(page, 'Old wash')).toHaveCount(0);
@@ -56,13 +56,13 @@ test('picking another day changes the days and products between', async ({ app, 
 test('a missing photo is explained, with the nearest one on offer', async ({ app, page }) => {
   await app.open(`/day/${daysAgo(8)}`, { seed, plan: 'paid' });
   await button(page, 'Compare with…').click();
-  await expect(page.getByText('No front photo on 13 Jan 2027')).toBeVisible();
+  await expect(shown(page, 'No front photo on 13 Jan 2027')).toBeVisible();
   await button(page, 'Use 11 Jan 2027').click();
   await expect(photo(page, 'Front photo, 11 Jan 2027')).toBeVisible();
 
   await button(page, 'Front angle').click();
   await page.getByRole('radio', { name: 'Left 2 photos' }).click();
-  await expect(page.getByText('No left photo on 11 Jan 2027')).toBeVisible();
+  await expect(shown(page, 'No left photo on 11 Jan 2027')).toBeVisible();
   await expect(photo(page, 'Left photo, 20 Jan 2027')).toBeVisible();
 
   await button(page, 'Left angle').click();
@@ -73,6 +73,8 @@ test('a missing photo is explained, with the nearest one on offer', async ({ app
 test('both photos zoom as one, and the divider moves over them', async ({ app, page }) => {
   await app.open('/compare', { seed, plan: 'paid' });
   const [before, after] = [photo(page, 'photo, 1 Jan'), photo(page, 'photo, 20 Jan')];
+  await expect(before).toBeVisible();
+  await app.rest();
   const { width } = (await before.boundingBox())!;
   await button(page, 'Zoom in').click();
   for (const one of [before, after])
@@ -81,12 +83,12 @@ test('both photos zoom as one, and the divider moves over them', async ({ app, p
   await page.getByRole('radio', { name: 'Slider' }).click();
   const divider = page.getByRole('slider', { name: 'Divider' });
   await divider.hover();
-  await swipe(page.getByTestId('wipe'), 'left');
+  await swipe(byId(page, 'wipe'), 'left');
   await expect
     .poll(async () => Number(await divider.getAttribute('aria-valuenow')))
     .toBeLessThan(25);
   const unpinched = (await after.boundingBox())!;
-  await pinchOpen(page.getByTestId('wipe'));
+  await pinchOpen(byId(page, 'wipe'));
   await expect
     .poll(async () => (await after.boundingBox())?.width)
     .toBeGreaterThan(unpinched.width * 2);
@@ -98,10 +100,10 @@ test('both photos zoom as one, and the divider moves over them', async ({ app, p
   await expect(divider).toHaveAttribute('aria-valuenow', '0');
   await divider.press('ArrowRight');
   await expect(divider).toHaveAttribute('aria-valuetext', '10% before, 90% after');
-  await divider.hover();
+  await app.rest();
   const [handle, opening] = [
     (await divider.boundingBox())!,
-    (await page.getByTestId('wipe-window').boundingBox())!,
+    (await byId(page, 'wipe-window').boundingBox())!,
   ];
   expect(opening.x + opening.width).toBeCloseTo(handle.x + handle.width / 2, 0);
   expect((await before.boundingBox())!.x).toBeCloseTo((await after.boundingBox())!.x, 0);

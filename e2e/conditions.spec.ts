@@ -1,5 +1,5 @@
 import { daysAgo, expect, test, TODAY } from './support';
-import { button, passWelcome, saveToday, startDiary, toggle } from './support/steps';
+import { button, byId, passWelcome, saveToday, shown, startDiary, toggle } from './support/steps';
 
 const today = async (app) => (await app.stored()).days.find(({ date }) => date === TODAY);
 
@@ -8,20 +8,28 @@ const WEATHER_ON = {
   controls: { permissions: { location: 'granted' } },
 };
 
+/** The page hears of it a moment later. */
+async function setAirplaneMode(app, airplaneMode) {
+  await app.rest();
+  await app.page.context().setOffline(airplaneMode);
+  await expect.poll(app.controls).toMatchObject({ airplaneMode });
+}
+
 test('acceptance 7: in airplane mode the entry saves, and its weather stays empty', async ({
   app,
   page,
 }) => {
   await app.open('/', WEATHER_ON);
-  await page.context().setOffline(true);
+  await setAirplaneMode(app, true);
   await saveToday(page, 3);
   await page.getByRole('button', { name: 'Day detail' }).click();
   await expect(button(page, 'Delete')).toBeVisible();
-  await expect(page.getByText(/Humidity|UV/)).toHaveCount(0);
+  await expect(shown(page, /Humidity|UV/)).toHaveCount(0);
 
   // Coming back online brings no retry, and no prompt for one.
-  await page.context().setOffline(false);
+  await setAirplaneMode(app, false);
   await app.leaveFor(30);
+  await app.rest();
   expect(await today(app)).toMatchObject({ score: 3, humidityPct: null, uvIndex: null });
   await expect(page.getByRole('dialog')).toHaveCount(0);
   expect(app.requests()).toEqual([]);
@@ -49,7 +57,7 @@ test('weather and sleep, switched on in onboarding, reach today’s entry', asyn
   await button(page, 'Edit').click();
   await saveToday(page, 2);
   await page.getByRole('button', { name: 'Day detail' }).click();
-  await expect(page.getByTestId('conditions')).toContainText(/58%.*Humidity.*4\.2.*Peak UV/);
+  await expect(byId(page, 'conditions')).toContainText(/58%.*Humidity.*4\.2.*Peak UV/);
 
   // The watch syncs later.
   await app.set({ sleepIntervals: [until('03:40'), until('06:05')] });
@@ -61,6 +69,7 @@ test('weather and sleep, switched on in onboarding, reach today’s entry', asyn
 test('a failed weather look-up is silent', async ({ app, page }) => {
   await app.open('/', { ...WEATHER_ON, server: '500' });
   await Promise.all([page.waitForResponse(/\/weather/), saveToday(page, 3)]);
+  await app.rest();
   expect(await today(app)).toMatchObject({ humidityPct: null, uvIndex: null });
   await expect(page.getByRole('alert')).toHaveCount(0);
 });
@@ -76,7 +85,7 @@ test('without their permissions, weather and sleep stay off and say why', async 
   await button(page, 'Open settings').click();
   await expect.poll(async () => (await app.controls()).settingsOpened).toBe(1);
   await toggle(page, 'Sleep').click();
-  await expect(page.getByText('Sleep access is off')).toBeVisible();
+  await expect(shown(page, 'Sleep access is off')).toBeVisible();
   await button(page, 'OK').click();
   expect((await app.stored()).settings).toMatchObject({
     weatherEnabled: false,

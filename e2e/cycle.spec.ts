@@ -1,7 +1,16 @@
 import type { Page } from '@playwright/test';
 import { daysAgo, expect, expectAccessible, test, TODAY } from './support';
 import { started } from './support/cycle';
-import { button, heading, openTab, passWelcome, startDiary, toggle } from './support/steps';
+import {
+  button,
+  byId,
+  heading,
+  openTab,
+  passWelcome,
+  shown,
+  startDiary,
+  toggle,
+} from './support/steps';
 
 const dateField = (page: Page, name: string) => page.getByRole('textbox', { name });
 
@@ -17,14 +26,14 @@ test('acceptance 6: the phase reads “estimated” and matches the formula', as
   await toggle(page, 'Cycle tracking').click();
   await startDiary(page);
   await openTab(page, 'Progress');
-  await page.getByTestId('cycle-card').click();
+  await byId(page, 'cycle-card').click();
   for (const start of ['2026-11-01', '2026-11-29', '2026-12-27']) {
     await button(page, 'Log period').click();
     await savePeriod(page, start);
   }
   await expect(heading(page, 'Follicular (estimated)')).toBeVisible();
-  await expect(page.getByTestId('span-ovulation')).toContainText('8 Jan – 10 Jan');
-  await expect(page.getByText('not for contraception or planning a pregnancy')).toBeVisible();
+  await expect(byId(page, 'span-ovulation')).toContainText('8 Jan – 10 Jan');
+  await expect(shown(page, 'not for contraception or planning a pregnancy')).toBeVisible();
   await expectAccessible(page);
 
   await app.open('/cycle', { now: '2027-01-08T09:41' });
@@ -36,8 +45,8 @@ test('acceptance 6: the phase reads “estimated” and matches the formula', as
   await savePeriod(page, '2027-01-01');
   await button(page, 'Started 29 Nov 2026').click();
   await savePeriod(page, '2026-12-01');
-  await expect(page.getByText('Cycle day 11 of about 31')).toBeVisible();
-  await expect(page.getByTestId('span-ovulation')).toContainText('16 Jan – 18 Jan');
+  await expect(shown(page, 'Cycle day 11 of about 31')).toBeVisible();
+  await expect(byId(page, 'span-ovulation')).toContainText('16 Jan – 18 Jan');
 });
 
 test('impossible dates are refused, and a period is ended and deleted', async ({ app, page }) => {
@@ -68,11 +77,11 @@ test('impossible dates are refused, and a period is ended and deleted', async ({
 test('a late cycle stays luteal, and at twice its length has no phase', async ({ app, page }) => {
   await app.open('/cycle', { seed: started(55) });
   await expect(heading(page, 'Luteal (estimated)')).toBeVisible();
-  await expect(page.getByText('Cycle day 56, later than estimated')).toBeVisible();
+  await expect(shown(page, 'Cycle day 56, later than estimated')).toBeVisible();
 
   await app.open('/cycle', { now: `${daysAgo(-1)}T09:41` });
   await expect(heading(page, 'No phase estimated')).toBeVisible();
-  await expect(page.getByText('Log your latest one')).toBeVisible();
+  await expect(shown(page, 'Log your latest one')).toBeVisible();
 });
 
 test('a long gap is pointed out, and the analysis leaves it out', async ({ app, page }) => {
@@ -83,19 +92,19 @@ test('a long gap is pointed out, and the analysis leaves it out', async ({ app, 
     { date: daysAgo(174), score: 5 as const },
   ];
   await app.open('/cycle', { seed: { ...started(2, 30, 58, 175, 203, 231), entries } });
-  await expect(page.getByText('46 days', { exact: true })).toBeVisible();
-  await expect(page.getByText('117 days between two periods')).toBeVisible();
+  await expect(shown(page, '46 days', { exact: true })).toBeVisible();
+  await expect(shown(page, '117 days between two periods')).toBeVisible();
 
   await button(page, 'Cycle analysis').click();
   await button(page, 'Start free trial').click();
   const bar = (name: string) => page.getByRole('radio', { name });
   await expect(bar('Menstrual')).toHaveAccessibleName(/average 2\.5 over 2 logged days/);
   await expect(bar('Follicular')).toContainText('—');
-  await expect(page.getByText('1 long gap left out')).toBeVisible();
+  await expect(shown(page, '1 long gap left out')).toBeVisible();
   await expectAccessible(page);
   await bar('Luteal').click();
   await button(page, /16 January 2027, score 4/).click();
-  await expect(page.getByText('Chin', { exact: true })).toBeVisible();
+  await expect(shown(page, 'Chin', { exact: true })).toBeVisible();
 
   await button(page, 'Back').click();
   await button(page, 'Back').click();
@@ -109,7 +118,12 @@ test('a long gap is pointed out, and the analysis leaves it out', async ({ app, 
 test('turning the cycle off hides it everywhere and keeps the periods', async ({ app, page }) => {
   const traces = /menstrual|follicular|ovulation|luteal|period day|cycle da(y|ta)|button "Cycle/i;
   const screen = () => page.locator('body').ariaSnapshot();
-  const periodDay = page.getByTestId(`day-${daysAgo(9)}`);
+  async function expectNoTrace(place: string, loaded: string) {
+    await expect.poll(screen, place).toContain(loaded);
+    await app.rest();
+    expect(await screen(), place).not.toMatch(traces);
+  }
+  const periodDay = byId(page, `day-${daysAgo(9)}`);
   const entries = Array.from({ length: 60 }, (_, age) => ({
     date: daysAgo(age + 1),
     score: age % 28 < 10 ? (5 as const) : (1 as const),
@@ -123,10 +137,10 @@ test('turning the cycle off hides it everywhere and keeps the periods', async ({
   await openTab(page, 'Settings');
   await toggle(page, 'Cycle tracking').click();
   await expect(button(page, 'Periods and phases')).toHaveCount(0);
-  for (const tab of ['Calendar', 'Progress']) {
-    await openTab(page, tab);
-    await expect.poll(screen, tab).not.toMatch(traces);
-  }
+  await openTab(page, 'Calendar');
+  await expectNoTrace('Calendar', '12 January 2027, score 5');
+  await openTab(page, 'Progress');
+  await expectNoTrace('Progress', 'of 27 logged days');
   for (const [path, loaded] of [
     [`/day/${daysAgo(9)}`, 'Very intense'],
     ['/reports', '29 of 30 days'],
@@ -135,11 +149,10 @@ test('turning the cycle off hides it everywhere and keeps the periods', async ({
     ['/cycle', 'Cycle tracking is off'],
   ] as const) {
     await app.open(path);
-    await expect.poll(screen, path).toContain(loaded);
-    expect(await screen(), path).not.toMatch(traces);
+    await expectNoTrace(path, loaded);
   }
   expect((await app.stored()).periods).toEqual(periods);
 
   await button(page, 'Turn on').click();
-  await expect(page.getByText('Cycle day 11 of about 28')).toBeVisible();
+  await expect(shown(page, 'Cycle day 11 of about 28')).toBeVisible();
 });

@@ -1,12 +1,12 @@
 import { expect, expectAccessible, test } from './support';
-import { button, heading, noteField, scoreTile } from './support/steps';
+import { answer, button, byId, heading, noteField, scoreTile, shown } from './support/steps';
 import { pinchOpen, swipe } from './support/touch';
 
 test.use({ hasTouch: true });
 
 test('an empty past day is filled in, says so, and is edited', async ({ app, page }) => {
   await app.open('/calendar');
-  const cell = page.getByTestId('day-2027-01-12');
+  const cell = byId(page, 'day-2027-01-12');
   await cell.click();
   await scoreTile(page, 4).click();
   await page.getByRole('checkbox', { name: 'Stress' }).click();
@@ -82,6 +82,7 @@ test('a day shows what was recorded and no more, and steps over unlogged days', 
   });
   await page.mouse.up();
   await expect(page).toHaveURL('/day/2027-01-19');
+  await expect(heading(page, '19 Jan 2027')).toBeVisible();
   await button(page, 'Previous logged day').click();
   await expect(heading(page, '11 Jan 2027')).toBeVisible();
   await button(page, 'Next logged day').click();
@@ -110,15 +111,16 @@ test('Delete asks first, then removes the day and its photo files', async ({ app
     );
   }
 
-  await page.getByTestId('day-2027-01-11').click();
+  await byId(page, 'day-2027-01-11').click();
   await button(page, 'Delete').click();
-  await expect(page.getByText('11 Jan 2027, with 2 photos, will be removed')).toBeVisible();
-  await button(page, 'Cancel').click();
+  await expect(shown(page, '11 Jan 2027, with 2 photos, will be removed')).toBeVisible();
+  await answer(page, 'Delete this day?', 'Cancel');
+  await app.rest();
   expect(await filesPerDay()).toEqual([4, 2]);
 
   await button(page, 'Delete').click();
   await button(page, 'Delete day').click();
-  await expect(page.getByTestId('day-2027-01-11')).toHaveAccessibleName(/no entry$/);
+  await expect(byId(page, 'day-2027-01-11')).toHaveAccessibleName(/no entry$/);
   expect(await filesPerDay()).toEqual([0, 2]);
   expect((await app.stored()).days).toEqual([days[1]]);
 });
@@ -172,8 +174,8 @@ test('a photo that can’t be read leaves a placeholder, and the rest of the day
     path,
   );
 
-  await page.getByTestId('day-2027-01-11').click();
-  await expect(page.getByText('This photo can’t be opened.')).toBeVisible();
+  await byId(page, 'day-2027-01-11').click();
+  await expect(shown(page, 'This photo can’t be opened.')).toBeVisible();
   await expect(button(page, 'Open the left photo').locator('img')).toBeVisible();
   await expect(page.getByRole('main')).toContainText(/Moderate.*Still here/);
 });

@@ -3,7 +3,8 @@ import { daysAgo, expect, expectAccessible, test, TODAY } from './support';
 import { LONG_NAME, MANY_PRODUCTS } from './support/doctor';
 import { WEATHER_DIARY } from './support/patterns';
 import { pdfReady, sharedPdf } from './support/pdf';
-import { button, toggle } from './support/steps';
+import { lightSample } from './support/sample';
+import { button, byId, shown, toggle } from './support/steps';
 
 const MONTH = `${daysAgo(29)}/${TODAY}`;
 
@@ -23,9 +24,10 @@ const DIARY = {
   ],
 };
 
-async function expectOneScreen(page) {
-  const summary = page.getByTestId('visit-summary');
+async function expectOneScreen({ page, rest }) {
+  const summary = byId(page, 'visit-summary');
   await expect(summary.locator('img')).toHaveCount(3);
+  await rest();
   await expect(summary).toBeInViewport({ ratio: 1 });
   const hidden = await summary.evaluate((view) => {
     const scroller = view.closest('[tabindex="0"]');
@@ -50,15 +52,15 @@ test('acceptance 12: the last 90 days fit one screen, and their PDF can be share
   await app.open('/reports', { plan: 'paid', seed: DIARY });
   await app.set({ airplaneMode: true });
   await button(page, 'Visit summary').click();
-  await expectOneScreen(page);
+  await expectOneScreen(app);
   await expectAccessible(page);
 
-  const summary = page.getByTestId('visit-summary');
+  const summary = byId(page, 'visit-summary');
   const chart = await summary.getByRole('img', { name: /8 of 90 days logged$/ }).boundingBox();
-  const course = await page.getByTestId(`course-${daysAgo(44)}`).boundingBox();
+  const course = await byId(page, `course-${daysAgo(44)}`).boundingBox();
   expect(course.x).toBeCloseTo(chart.x + chart.width / 2, 0);
   expect(course.width).toBeCloseTo(chart.width / 2, 0);
-  const shown = squeezed(await summary.textContent());
+  const onScreen = squeezed(await summary.textContent());
 
   await button(page, 'Create PDF').click();
   const pdf = await sharedPdf(app);
@@ -75,7 +77,7 @@ test('acceptance 12: the last 90 days fit one screen, and their PDF can be share
     ['Average', '3.0', 'of 8 scores'],
     ['Good days', '38%', '3 of 8'],
   ]) {
-    expect(shown).toContain(squeezed(value + label + basis));
+    expect(onScreen).toContain(squeezed(value + label + basis));
     expect(first).toContain(squeezed(label + value + basis));
   }
   for (const fact of [
@@ -87,21 +89,23 @@ test('acceptance 12: the last 90 days fit one screen, and their PDF can be share
     'Most intense 22 Nov 2026',
     'Latest 21 Jan 2027',
   ]) {
-    expect(shown).toContain(squeezed(fact));
+    expect(onScreen).toContain(squeezed(fact));
     expect(first).toContain(squeezed(fact));
   }
   expect(pdf.pages[1].text).toContain('Listed on 5 of 6 logged days');
   expect(pdf.pages[1].text).toContain('Clear at last');
   expect(pdf.text).not.toContain('Too early');
-  expect(await app.requests()).toEqual([]);
+  expect(app.requests()).toEqual([]);
 });
 
 test('20 products still fit one screen, and all are a tap away', async ({ app, page }) => {
-  await app.open('/visit-summary', { plan: 'paid', demo: 90, seed: { products: MANY_PRODUCTS } });
-  await expectOneScreen(page);
+  const seed = lightSample(90, { withPhotos: 6 });
+  seed.products.push(...MANY_PRODUCTS);
+  await app.open('/visit-summary', { plan: 'paid', seed });
+  await expectOneScreen(app);
   await button(page, /Show \d+ more products/).click();
   for (const { name } of MANY_PRODUCTS) {
-    await expect(page.getByRole('dialog').getByText(name, { exact: true })).toBeVisible();
+    await expect(shown(page.getByRole('dialog'), name, { exact: true })).toBeVisible();
   }
   await button(page, 'Close').click();
   await button(page, /^Latest/).click();
@@ -117,9 +121,9 @@ test('a pattern of the period is on the screen and in the PDF, in the same words
     photos: index < 3 ? ['front'] : [],
   }));
   await app.open('/visit-summary', { plan: 'paid', seed: { entries, products: MANY_PRODUCTS } });
-  await expectOneScreen(page);
+  await expectOneScreen(app);
   await button(page, /^Pattern: Higher humidity/).click();
-  const finding = page.getByText(/your score averaged 1\.0 \(9 days\)/).filter({ visible: true });
+  const finding = shown(page, /your score averaged 1\.0 \(9 days\)/);
   await expect(finding).toHaveCount(1);
   const sentence = await finding.textContent();
   await button(page, 'Close').click();
@@ -152,7 +156,7 @@ test('text comes out as typed, on numbered Letter pages that none of it overruns
   });
 
   const pdf = await sharedPdf(app);
-  await expect(page.getByText(`${pdf.pages.length} pages · Letter`)).toBeVisible();
+  await expect(shown(page, `${pdf.pages.length} pages · Letter`)).toBeVisible();
   expectFooters(pdf);
   for (const text of [...typed, LONG_NAME]) expect(pdf.text).toContain(text);
   for (const note of long.slice(0, 3)) {
@@ -198,7 +202,7 @@ test('the switches choose what goes in, and a narrative leaves with its sources'
   expect(await parts()).toEqual(['notes', 'cycle', 'ai', 'mark']);
 
   await toggle(page, 'Notes').click();
-  await expect(page.getByText('left out too, as it was written from your notes')).toBeVisible();
+  await expect(shown(page, 'left out too, as it was written from your notes')).toBeVisible();
   expect(await parts()).toEqual(['cycle']);
 });
 
@@ -219,10 +223,10 @@ test('an outdated PDF can’t be shared, and a failed one can be tried again', a
     times: 1,
   });
   await toggle(page, 'Notes').click();
-  await expect(page.getByText('Making the PDF…')).toBeVisible();
+  await expect(shown(page, 'Making the PDF…')).toBeVisible();
   await expect(button(page, 'Share PDF')).toBeDisabled();
   fail();
-  await expect(page.getByText('The PDF couldn’t be made')).toBeVisible();
+  await expect(shown(page, 'The PDF couldn’t be made')).toBeVisible();
   await expect(button(page, 'Share PDF')).toBeDisabled();
 
   await button(page, 'Try again').click();
@@ -242,7 +246,7 @@ test('questions go on page one, and a kept PDF is sealed, reopened and deleted',
   await expect(button(page, 'Save questions')).toBeDisabled();
   await field.fill('Is <this> usual?\n\nWhen do we meet again?');
   await button(page, 'Save questions').click();
-  await expect(page.getByText('2 on page one')).toBeVisible();
+  await expect(shown(page, '2 on page one')).toBeVisible();
   const pdf = await sharedPdf(app);
   expect(pdf.pages[0].text).toContain('1. Is <this> usual? 2. When do we meet again?');
 
@@ -260,7 +264,7 @@ test('questions go on page one, and a kept PDF is sealed, reopened and deleted',
   expect((await sharedPdf(app)).buffer.equals(pdf.buffer)).toBe(true);
   await button(page, 'Delete report').click();
   await button(page, 'Delete').click();
-  await expect(page.getByText('Nothing saved yet')).toBeVisible();
+  await expect(shown(page, 'Nothing saved yet')).toBeVisible();
   await expect.poll(kept).toEqual([]);
 });
 
@@ -269,9 +273,9 @@ test('a period that is too long or empty says so, and other dates can be chosen'
   page,
 }) => {
   await app.open(`/pdf/${daysAgo(10)}/${daysAgo(5)}`, { plan: 'paid', seed: DIARY });
-  await expect(page.getByText('No days were logged in these dates.')).toBeVisible();
+  await expect(shown(page, 'No days were logged in these dates.')).toBeVisible();
   await app.open(`/pdf/${daysAgo(365)}/${TODAY}`);
-  await expect(page.getByText('This period has 366 days. The limit is 365.')).toBeVisible();
+  await expect(shown(page, 'This period has 366 days. The limit is 365.')).toBeVisible();
 
   await button(page, 'Choose other dates').click();
   await page.getByRole('radio', { name: '1 year' }).click();

@@ -1,5 +1,6 @@
+import { expect } from '@playwright/test';
 import type { TestApp } from './app';
-import { button } from './steps';
+import { button, shown } from './steps';
 
 const PASSWORD = 'skinlog2024';
 
@@ -17,6 +18,7 @@ export async function exportFromSettings(app: TestApp) {
   await typeNewPassword(app);
   const file = await app.share(button(app.page, 'Create backup'));
   await button(app.page, 'I’ve saved it').click();
+  await expect(shown(app.page, 'Last backup')).toBeVisible();
   return file;
 }
 

@@ -6,7 +6,7 @@ import type { LaunchOptions } from '../../dev/browser/launch';
 import { settle } from './settle';
 
 /** Long enough to fill ten years of diary on a busy computer. */
-const LAUNCH_TIMEOUT_MS = 100_000;
+export const LAUNCH_TIMEOUT_MS = 100_000;
 
 /** Launches the app in a page and works the stand-ins around it. */
 export async function createDriver(page: Page) {
@@ -24,6 +24,8 @@ export async function createDriver(page: Page) {
     if (outcome !== 'done') throw new Error(`The app didn’t launch: ${outcome}`);
   }
 
+  const stored = () => page.evaluate(() => window.skinDiary.stored());
+
   return {
     page,
     async launch(path: string, options: LaunchOptions = {}) {
@@ -35,6 +37,14 @@ export async function createDriver(page: Page) {
       // After going back, the address follows the screen a moment later.
       await settle(page);
       await launched(page.reload());
+    },
+    /**
+     * Comes before a check that something has not happened, where no sign says that it is too late
+     * for it. Reading the diary takes turns with the app's own reads, however slow the database is.
+     */
+    async rest() {
+      await stored();
+      await settle(page);
     },
     background: () => page.evaluate(() => window.skinDiary.setInForeground(false)),
     foreground: () => page.evaluate(() => window.skinDiary.setInForeground(true)),
@@ -49,12 +59,13 @@ export async function createDriver(page: Page) {
     tapNotification: (id: string) =>
       page.evaluate((sent) => window.skinDiary.controls.tapNotification(sent), id),
     async scanBarcode(digits: string) {
-      await page.getByLabel('Digits to hold up').fill(digits);
-      await page.keyboard.press('Enter');
+      const field = page.getByRole('textbox', { name: 'Digits to hold up' });
+      await field.fill(digits);
+      await field.press('Enter');
     },
 
     /** Every record in the diary. */
-    stored: () => page.evaluate(() => window.skinDiary.stored()),
+    stored,
     /** Runs behind the app's back: screens show a change only after a relaunch. */
     sql: (statement: string, params: SqlValue[] = []) =>
       page.evaluate((sent) => window.skinDiary.sql(sent.statement, sent.params), {

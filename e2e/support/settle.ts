@@ -1,11 +1,10 @@
 import type { Page } from '@playwright/test';
-import { setTimeout as sleep } from 'node:timers/promises';
 
 const QUIET_MS = 120;
 const MOST_LOOKS = 15;
 
-/** The page's markup, or `null` while a picture, font or transition is on its way. */
-function look() {
+/** Whether the markup is as at the last look, with no picture, font or transition on its way. */
+function isStill(watch: { markup: string | null; looksLeft: number }) {
   const isBusy =
     document.fonts.status === 'loading' ||
     [...document.images].some((image) => !image.complete && image.loading !== 'lazy') ||
@@ -15,16 +14,16 @@ function look() {
         ({ playState, effect }) =>
           playState === 'running' && effect?.getTiming().iterations !== Infinity,
       );
-  return isBusy ? null : document.body.innerHTML;
+  const before = watch.markup;
+  watch.markup = isBusy ? null : document.body.innerHTML;
+  return (!isBusy && watch.markup === before) || watch.looksLeft-- === 0;
 }
 
-/** Waits for the screen to stop changing. It gives up on one that never does, such as a spinner. */
+/**
+ * Waits for the screen to stop changing. It gives up on one that never does, such as a spinner. The
+ * page itself times the looks, so one that is starved of the processor doesn't pass for still.
+ */
 export async function settle(page: Page) {
-  let before = await page.evaluate(look);
-  for (let count = 0; count < MOST_LOOKS; count++) {
-    await sleep(QUIET_MS);
-    const now = await page.evaluate(look);
-    if (now !== null && now === before) return;
-    before = now;
-  }
+  const watch = { markup: null, looksLeft: MOST_LOOKS };
+  await page.waitForFunction(isStill, watch, { polling: QUIET_MS, timeout: 0 });
 }
