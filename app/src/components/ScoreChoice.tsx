@@ -1,27 +1,19 @@
-import { Pressable, View } from 'react-native';
-import { SCORE_SCALE, scoreName, SCORES, type Score } from '@/domain/score';
+import { View } from 'react-native';
+import { SCORE_SCALE, SCORES } from '@/domain/score';
+import { ScoreRadio, type ScoreControl } from './ScoreRadio';
 import { Text } from './Text';
 
-interface ScoreChoiceProps {
-  label: string;
-  value: Score | null;
-  onChange(score: Score): void;
-}
-
 /** The five scores in one line, for a row of a list. */
-export function ScoreChoice({ label, value, onChange }: ScoreChoiceProps) {
+export function ScoreChoice({ label, value, onChange }: ScoreControl & { label: string }) {
   return (
     <View role="radiogroup" aria-label={label} className="-mx-0.5 grow flex-row">
       {SCORES.map((score) => {
         const { fill, ink } = SCORE_SCALE[score];
         const chosen = score === value;
         return (
-          <Pressable
+          <ScoreRadio
             key={score}
-            role="radio"
-            aria-label={scoreName(score)}
-            aria-checked={chosen}
-            onPress={() => onChange(score)}
+            {...{ score, value, onChange }}
             className="size-11 grow p-0.5 active:opacity-60"
           >
             <View
@@ -39,7 +31,7 @@ export function ScoreChoice({ label, value, onChange }: ScoreChoiceProps) {
                 <View className="h-0.75 w-4 rounded-full" style={{ backgroundColor: ink }} />
               )}
             </View>
-          </Pressable>
+          </ScoreRadio>
         );
       })}
     </View>

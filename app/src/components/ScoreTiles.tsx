@@ -1,19 +1,15 @@
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { SCORE_SCALE, scoreName, SCORES, type Score } from '@/domain/score';
+import { SCORE_SCALE, SCORES } from '@/domain/score';
+import { ScoreRadio, type ScoreControl } from './ScoreRadio';
 import { Text } from './Text';
 
 /** Five words side by side need a screen this many times as wide as a digit is high. */
 const WIDTH_PER_DIGIT_HEIGHT = 8.5;
 
-interface ScoreTilesProps {
-  value: Score | null;
-  onChange(score: Score): void;
-}
-
 /** All five show their colour until one is chosen. With large text they become a list. */
-export function ScoreTiles({ value, onChange }: ScoreTilesProps) {
+export function ScoreTiles({ value, onChange }: ScoreControl) {
   const { width } = useSafeAreaFrame();
   const [stacked, setStacked] = useState(false);
 
@@ -25,12 +21,9 @@ export function ScoreTiles({ value, onChange }: ScoreTilesProps) {
         const filled = chosen || value === null;
         const inked = filled ? { color: ink } : undefined;
         return (
-          <Pressable
+          <ScoreRadio
             key={score}
-            role="radio"
-            aria-label={scoreName(score)}
-            aria-checked={chosen}
-            onPress={() => onChange(score)}
+            {...{ score, value, onChange }}
             className={`items-center rounded-[20px] bg-surface active:scale-95 ${stacked ? 'flex-row gap-4 px-5' : 'flex-1 gap-1 pt-3 pb-2'}`}
             style={filled ? { backgroundColor: fill } : undefined}
           >
@@ -55,7 +48,7 @@ export function ScoreTiles({ value, onChange }: ScoreTilesProps) {
                 {stacked ? word : word.replace(' ', '\n')}
               </Text>
             </View>
-          </Pressable>
+          </ScoreRadio>
         );
       })}
     </View>
