@@ -60,7 +60,7 @@ export function observationSection(report: PeriodReport, format: Format): Sectio
 }
 
 export function findingSection({ findings }: PeriodReport): Section {
-  return { title: 'Patterns', aside: PATTERNS_CAVEAT, rows: bullets(findings.map(findingText)) };
+  return { title: 'Patterns', aside: PATTERNS_CAVEAT, rows: bullets(findings().map(findingText)) };
 }
 
 export function noteSection(report: PeriodReport, format: Format): Section {

@@ -34,8 +34,8 @@ export interface PeriodReport extends ScoreTally {
   /** In the order they started. */
   courses: Course[];
   conditions: Record<Condition, Average | null>;
-  /** The patterns that stand out within the range alone. */
-  findings: Finding[];
+  /** The patterns that stand out within the range alone. Slow, so worked out when first asked for. */
+  findings(): Finding[];
   photos: KeyPhotos | null;
   /** Always `null` while cycle tracking is off. */
   cycle: CycleFigures | null;
@@ -62,6 +62,7 @@ function averageOf(days: readonly LoggedDay[], condition: Condition): Average | 
 export function periodReport(range: DayRange, records: ReportRecords): PeriodReport {
   const { days, earlier, products, periods } = records;
   const scores = days.map(({ score }) => score);
+  let findings: Finding[] | undefined;
   return {
     ...tally(scores),
     range,
@@ -77,7 +78,7 @@ export function periodReport(range: DayRange, records: ReportRecords): PeriodRep
       uvIndex: averageOf(days, 'uvIndex'),
       sleepMinutes: averageOf(days, 'sleepMinutes'),
     },
-    findings: findPatterns(days).findings,
+    findings: () => (findings ??= findPatterns(days).findings),
     photos: keyPhotosOf(days),
     cycle: cycleFiguresOf(range, periods, days),
   };

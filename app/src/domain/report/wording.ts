@@ -104,7 +104,8 @@ export function courseDatesText(course: Course, range: DayRange, format: Format)
 
 /** The short summary as plain text. It holds no notes, photos or cycle data. */
 export function summaryText(report: PeriodReport, format: Format): string {
-  const { range, logged, spread, tags, courses, findings } = report;
+  const { range, logged, spread, tags, courses } = report;
+  const findings = report.findings();
   const list = (title: string, lines: string[]) =>
     lines.length > 0 ? [title, ...lines.map((line) => `• ${line}`)] : [];
   const scoreLines = spread.map(

@@ -23,7 +23,8 @@ const LOWEST_CHART = 85;
 export function TimelineCard({ report }: { report: PeriodReport }) {
   const format = useFormat();
   const [listing, setListing] = useState(false);
-  const { range, days, findings } = report;
+  const { range, days } = report;
+  const findings = report.findings();
   const lanes = lanesOf(report.courses);
   const rows = findings.length > 0 ? LANE_ROWS - 2 : LANE_ROWS;
   const { shown, more } = fitLanes(lanes, rows);

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
-import type { Finding } from '@/domain/patterns/patterns';
 import { PATTERNS_CAVEAT } from '@/domain/patterns/wording';
+import type { PeriodReport } from '@/domain/report/report';
 import { FindingBrief } from '@/features/patterns/FindingBrief';
 
-export function FindingsCard({ findings }: { findings: readonly Finding[] }) {
+export function FindingsCard({ report }: { report: PeriodReport }) {
+  const findings = report.findings();
   const { navigate } = useNavigation();
   if (findings.length === 0) {
     return (

@@ -40,7 +40,7 @@ export const ShortSummary = memo(function ShortSummary({ report }: { report: Per
       <DoctorTiles range={report.range} />
       <Deferred>
         {report.logged > 0 && <BulletCard title="In short" items={observations} />}
-        {report.logged > 0 && <FindingsCard findings={report.findings} />}
+        {report.logged > 0 && <FindingsCard report={report} />}
         {report.logged > 0 && <SpreadCard report={report} />}
         {report.logged > 0 && <TagsCard report={report} />}
         {report.courses.length > 0 && <ProductsCard report={report} />}
