@@ -4,16 +4,20 @@ import {
   loadComparison,
   type NearestPhoto,
 } from '@/services/photos/comparison';
-import { useDiaryQuery } from './query';
+import { diaryQuery, useDiaryQuery } from './query';
 
-export function useComparison(choice: ComparisonChoice) {
-  return useDiaryQuery({
+export function comparisonQuery(choice: ComparisonChoice) {
+  return diaryQuery({
     key: ['comparison', choice],
     reads: ['entries', 'products'],
     load: (session) => loadComparison(session, choice),
     keepPrevious: true,
     gcTime: 0,
   });
+}
+
+export function useComparison(choice: ComparisonChoice) {
+  return useDiaryQuery(comparisonQuery(choice));
 }
 
 export function useNearestPhotoDay(wanted: NearestPhoto) {

@@ -1,5 +1,6 @@
 import {
   keepPreviousData,
+  notifyManager,
   QueryClient,
   queryOptions,
   useMutation,
@@ -12,6 +13,9 @@ import { requiredContext } from '@/lib/required-context';
 import type { Session } from '@/services/session';
 import type { Diary, Subject } from '@/storage/diary';
 import { useSession } from './context';
+
+// The library's own timer can cost a frame between a read and its picture.
+notifyManager.setScheduler(queueMicrotask);
 
 /** Says whether the screen is in view. It is a function, so that a change redraws nothing. */
 export const InViewContext = createContext((): boolean => true);

@@ -1,21 +1,14 @@
 import SearchIcon from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { IconButton } from '@/components/IconButton';
-import { Loaded } from '@/components/Loaded';
 import { CycleButton } from '@/features/cycle/CycleButton';
 import { Page } from '@/layouts/Page.layout';
-import { useMatches } from '@/stores/calendar.store';
-import { CalendarViews } from './components/CalendarViews';
-import { ActiveFilters } from './components/search/ActiveFilters';
-import { ListHeading } from './components/search/ListHeading';
-import { MatchList } from './components/search/MatchList';
+import { CalendarBody } from './components/CalendarBody';
 import { SearchBar } from './components/search/SearchBar';
 import { useSearch } from './hooks/useSearch';
 
 export function CalendarScreen() {
   const { search, change, start, close } = useSearch();
-  const query = useMatches(search);
-  const result = (search && query.data) ?? null;
 
   return (
     <Page
@@ -33,15 +26,7 @@ export function CalendarScreen() {
       }
     >
       {search && <SearchBar search={search} onChange={change} />}
-      <MatchList result={result}>
-        {search && <ActiveFilters search={search} onChange={change} />}
-        <CalendarViews searching={search !== null} result={result} />
-        {search && (
-          <Loaded query={query}>
-            {() => <ListHeading count={result?.dates.length} onClear={start} />}
-          </Loaded>
-        )}
-      </MatchList>
+      <CalendarBody search={search} onChange={change} onClear={start} />
     </Page>
   );
 }

@@ -1,5 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
+import { Deferred } from '@/components/Deferred';
 import { Loaded } from '@/components/Loaded';
 import type { Day } from '@/domain/day';
 import type { ComparisonChoice } from '@/domain/photos/comparison';
@@ -33,7 +34,9 @@ export function CompareScreen({ route }: StaticScreenProps<{ date?: Day } | unde
                 comparison={comparison}
                 onChoose={(dates) => setChoice({ angle, dates })}
               />
-              <Between comparison={comparison} />
+              <Deferred>
+                <Between comparison={comparison} />
+              </Deferred>
             </>
           ) : (
             <MorePhotosNeeded

@@ -1,4 +1,4 @@
-import { memo, useCallback, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { Segmented } from '@/components/Segmented';
 import type { SearchResult } from '@/domain/search';
@@ -26,7 +26,9 @@ export const CalendarViews = memo(function CalendarViews({
   searching,
   result,
 }: CalendarViewsProps) {
-  const { page, show, setUnit } = useCalendarPage(result);
+  // Typing and the list of matches don't wait for the grid.
+  const marked = useDeferredValue(result);
+  const { page, show, turn, setUnit } = useCalendarPage(marked);
   const [listOnly, setListOnly] = useState(false);
   const view = searching && listOnly ? 'list' : page.unit;
   const count = result?.dates.length;
@@ -54,7 +56,13 @@ export const CalendarViews = memo(function CalendarViews({
         {searching ? <MatchCount count={count} /> : <TodayButton page={page} onShow={show} />}
       </View>
       {view !== 'list' && count !== 0 && (
-        <CalendarPages page={page} searching={searching} dates={result?.dates} onShow={show} />
+        <CalendarPages
+          page={page}
+          searching={searching}
+          dates={searching ? marked?.dates : undefined}
+          onShow={show}
+          onTurn={turn}
+        />
       )}
     </>
   );

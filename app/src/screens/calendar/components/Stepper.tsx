@@ -1,5 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 
@@ -11,7 +12,12 @@ interface StepperProps {
   hasNext?: boolean;
 }
 
-export function Stepper({ unit, onStep, hasPrevious = true, hasNext = true }: StepperProps) {
+export const Stepper = memo(function Stepper({
+  unit,
+  onStep,
+  hasPrevious = true,
+  hasNext = true,
+}: StepperProps) {
   return (
     <View className="flex-row gap-1.5">
       <IconButton
@@ -28,4 +34,4 @@ export function Stepper({ unit, onStep, hasPrevious = true, hasNext = true }: St
       />
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { pageOf, rangeOf, YEAR_LIMITS, type CalendarPage } from '@/domain/calendar';
+import { pageOf, rangeOf, turned, YEAR_LIMITS, type CalendarPage } from '@/domain/calendar';
 import { nearestMatch, type SearchResult } from '@/domain/search';
 import { useToday } from '@/stores/clock';
 
@@ -25,12 +25,17 @@ export function useCalendarPage(result: SearchResult | null) {
     if (nearest) setPage(pageOf(nearest, page.unit));
   }
 
-  const show = useCallback((wanted: CalendarPage) => {
-    if (wanted.year >= YEAR_LIMITS.first && wanted.year <= YEAR_LIMITS.last) setPage(wanted);
-  }, []);
+  const turn = useCallback(
+    (count: number) =>
+      setPage((shown) => {
+        const next = turned(shown, count);
+        return next.year >= YEAR_LIMITS.first && next.year <= YEAR_LIMITS.last ? next : shown;
+      }),
+    [],
+  );
   const setUnit = useCallback(
     (unit: CalendarPage['unit']) => setPage((shown) => ({ ...shown, unit })),
     [],
   );
-  return { page, show, setUnit };
+  return { page, show: setPage, turn, setUnit };
 }

@@ -8,6 +8,6 @@ export function useSearch() {
   const close = useCallback(() => change(null), []);
   useBackButton(search !== null, close);
 
-  const start = () => change({ text: '', ...NO_FILTERS });
+  const start = useCallback(() => change({ text: '', ...NO_FILTERS }), []);
   return { search, change, start, close };
 }

@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Overview } from '@/components/Overview';
@@ -12,12 +11,9 @@ import { meanText, percentText, tally } from '@/domain/score';
 import { RoutineChanges } from '@/features/routine/RoutineChanges';
 import { useFormat } from '@/stores/context';
 
-/** What the diary holds from the one day to the other. It is drawn after the photos above it. */
-export function Between(props: { comparison: Comparison }) {
+/** What the diary holds from the one day to the other. */
+export function Between({ comparison }: { comparison: Comparison }) {
   const format = useFormat();
-  const comparison = useDeferredValue<Comparison | null>(props.comparison, null);
-  if (!comparison) return null;
-
   const { range, days, products, before, after } = comparison;
   const { logged, mean, goodPercent } = tally(days.map(({ score }) => score));
   const basis = `of ${counted(logged, 'day')}`;

@@ -6,10 +6,12 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import type { Day } from '@/domain/day';
+import { useOpenCompare } from '@/features/photo/useOpenCompare';
 import { usePaidOpen } from '@/stores/access';
 
 export function DayActions({ date, onDelete }: { date: Day; onDelete(): void }) {
   const navigation = useNavigation();
+  const openCompare = useOpenCompare();
   return (
     <View className="flex-row flex-wrap items-center gap-2">
       <IconButton
@@ -23,7 +25,7 @@ export function DayActions({ date, onDelete }: { date: Day; onDelete(): void }) 
         label="Compare with…"
         variant="secondary"
         icon={usePaidOpen() ? Columns2 : Lock}
-        onPress={() => navigation.navigate('Compare', { date })}
+        onPress={() => openCompare(date)}
         className="max-w-full grow gap-1.5 px-3"
       />
       <Button

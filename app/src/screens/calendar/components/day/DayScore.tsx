@@ -1,4 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
@@ -9,7 +10,11 @@ import { TAG_NAMES, type LoggedDay } from '@/domain/entry';
 import { SCORE_SCALE, SCORES } from '@/domain/score';
 import { useFormat } from '@/stores/context';
 
-export function DayScore({ day: { score, tags, filledInOn } }: { day: LoggedDay }) {
+export const DayScore = memo(function DayScore({
+  day: { score, tags, filledInOn },
+}: {
+  day: LoggedDay;
+}) {
   const format = useFormat();
   return (
     <Card>
@@ -40,4 +45,4 @@ export function DayScore({ day: { score, tags, filledInOn } }: { day: LoggedDay 
       )}
     </Card>
   );
-}
+});

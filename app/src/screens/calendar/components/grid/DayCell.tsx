@@ -2,16 +2,17 @@ import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { describeCell, type CalendarCell } from '@/domain/calendar';
 import { useFormat } from '@/stores/context';
+import type { DayOpener } from '../../hooks/useOpenDay';
 import { CompactDay, DayNumber, DayTile } from './cell-parts';
 
 type DayCellProps = CalendarCell & {
   compact: boolean;
   height: number | undefined;
-  onOpen(cell: CalendarCell): void;
+  opener: DayOpener;
 };
 
 export const DayCell = memo(function DayCell(cell: DayCellProps) {
-  const { date, score, isToday, upcoming, matches, compact, height, onOpen } = cell;
+  const { date, score, isToday, upcoming, matches, compact, height, opener } = cell;
   const label = `${useFormat().day(date, 'spoken')}, ${describeCell(cell)}`;
   const number = Number(date.slice(8));
 
@@ -23,7 +24,8 @@ export const DayCell = memo(function DayCell(cell: DayCellProps) {
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       disabled={upcoming}
-      onPress={() => onOpen(cell)}
+      onPressIn={() => opener.prepare(cell)}
+      onPress={() => opener.open(cell)}
       className="w-[14.28%] items-center justify-end active:opacity-60"
       style={{ height }}
     >

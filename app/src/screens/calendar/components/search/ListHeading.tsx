@@ -1,10 +1,17 @@
 import SearchIcon from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
+import { memo } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { Heading } from '@/components/Text';
 
 /** Introduces the matches, or says why there are none. */
-export function ListHeading({ count, onClear }: { count: number | undefined; onClear(): void }) {
+export const ListHeading = memo(function ListHeading({
+  count,
+  onClear,
+}: {
+  count: number | undefined;
+  onClear(): void;
+}) {
   if (count === undefined) {
     return (
       <EmptyState
@@ -29,4 +36,4 @@ export function ListHeading({ count, onClear }: { count: number | undefined; onC
       All matches, newest first
     </Heading>
   );
-}
+});
