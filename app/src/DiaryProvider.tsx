@@ -6,7 +6,6 @@ import { useToast } from '@/components/toast';
 import { useConditionsCatchUp } from '@/features/conditions/useConditionsCatchUp';
 import { useScheduleSync } from '@/features/reminders/useScheduleSync';
 import { useEntitlementSync } from '@/features/subscription/useEntitlementSync';
-import { useTabsAhead } from '@/navigation/useTabsAhead';
 import { SessionContext } from '@/stores/context';
 import { createQueryClient, FailureContext } from '@/stores/query';
 import { SettingsContext, settingsStoreOf } from '@/stores/settings.store';
@@ -41,6 +40,5 @@ function BackgroundWork() {
   useEntitlementSync();
   useScheduleSync();
   useConditionsCatchUp();
-  useTabsAhead();
   return null;
 }

@@ -24,3 +24,13 @@ textarea {
   outline: 2px solid var(--accent);
   outline-offset: -1px;
 }
+
+/* A phone detaches the tabs that are out of view. Here they would lie under the open one. */
+[style*='z-index: -1'] main {
+  content-visibility: hidden;
+}
+
+/* Inherited only on the web, where each change of tab would restyle both pages. */
+main {
+  pointer-events: auto;
+}

@@ -6,11 +6,17 @@ import { SettingsScreen } from '@/screens/settings/Settings.screen';
 import { TodayScreen } from '@/screens/today/Today.screen';
 import { ScreenFrame } from './ScreenFrame';
 import { TabBar } from './TabBar';
+import { TabsAhead, WhenDue } from './tabs-ahead';
 
 export const Tabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
-  screenLayout: ({ children }) => <ScreenFrame>{children}</ScreenFrame>,
-  screenOptions: { headerShown: false },
+  layout: ({ children }) => <TabsAhead>{children}</TabsAhead>,
+  screenLayout: ({ route, children }) => (
+    <WhenDue tab={route.name}>
+      <ScreenFrame>{children}</ScreenFrame>
+    </WhenDue>
+  ),
+  screenOptions: { headerShown: false, lazy: false },
   screens: {
     Today: { screen: TodayScreen, linking: '' },
     Calendar: { screen: CalendarScreen, linking: 'calendar' },

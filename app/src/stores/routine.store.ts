@@ -1,18 +1,15 @@
-import { useCallback } from 'react';
 import type { DayRange } from '@/domain/day';
 import type { Product } from '@/domain/routine/product';
 import type { ProductFields } from '@/domain/routine/product-form';
 import type { Routine } from '@/domain/routine/reminder-slots';
 import { deleteCourses, saveProduct } from '@/services/routine/products';
 import { deleteReminder, saveReminder } from '@/services/routine/reminders';
-import { reconcileSchedule } from '@/services/routine/schedule';
 import { countDaysListing, countListings } from '@/storage/queries/products';
 import { readRoutine } from '@/storage/queries/reminders';
 import { listScores } from '@/storage/queries/scores';
-import { useSession } from './context';
-import { useAction, useDiaryQuery, useReadAhead, type DiaryQuery } from './query';
+import { useAction, useDiaryQuery, type DiaryQuery } from './query';
 
-const ROUTINE: DiaryQuery<Routine> = {
+export const routineQuery: DiaryQuery<Routine> = {
   key: ['routine'],
   reads: ['products', 'reminders', 'settings'],
   load: ({ diary }) => diary.read(readRoutine),
@@ -20,17 +17,7 @@ const ROUTINE: DiaryQuery<Routine> = {
 };
 
 export function useRoutine() {
-  return useDiaryQuery(ROUTINE);
-}
-
-/** Reconciles the schedule, then reads the routine ahead so that its screens open without waiting. */
-export function useRoutineRefresh(): () => Promise<void> {
-  const session = useSession();
-  const readAhead = useReadAhead();
-  return useCallback(async () => {
-    await reconcileSchedule(session);
-    await readAhead(ROUTINE);
-  }, [readAhead, session]);
+  return useDiaryQuery(routineQuery);
 }
 
 export function useListings(id: string, range: DayRange) {

@@ -1,20 +1,19 @@
 import { useCallback, useEffect } from 'react';
 import { useToast } from '@/components/toast';
 import { Problem } from '@/domain/problem';
-import { onPlanChange } from '@/services/routine/schedule';
+import { onPlanChange, reconcileSchedule } from '@/services/routine/schedule';
 import { useForeground } from '@/stores/clock';
 import { useSession } from '@/stores/context';
-import { useRoutineRefresh } from '@/stores/routine.store';
 
 /** A diary that can't be read or written is for the screens to report, not for this. */
 export function useReconcile(): () => void {
-  const refresh = useRoutineRefresh();
+  const session = useSession();
   const toast = useToast();
   return useCallback(() => {
-    refresh().catch((error: unknown) => {
+    reconcileSchedule(session).catch((error: unknown) => {
       if (error instanceof Problem) toast(error.message, 'failed');
     });
-  }, [refresh, toast]);
+  }, [session, toast]);
 }
 
 /** Keeps the phone's notifications in step: at launch, on foreground and after each change. */

@@ -8,7 +8,9 @@ import type { Progress } from '@/domain/progress';
 import { reportRangeOf } from '@/domain/report/range';
 import { CycleCard } from '@/features/cycle/CycleCard';
 import { PatternsCard } from '@/features/patterns/PatternsCard';
+import { useOpenCompare } from '@/features/photo/useOpenCompare';
 import { PaidTile } from '@/features/subscription/PaidTile';
+import { useOpened } from '@/lib/useOpened';
 import { usePeriodReport } from '@/stores/report.store';
 import { GoodDaysCard } from './GoodDaysCard';
 import { MonthsCard } from './MonthsCard';
@@ -16,21 +18,26 @@ import { StripCard } from './StripCard';
 
 export const ProgressCards = memo(function ProgressCards({ progress }: { progress: Progress }) {
   const { navigate } = useNavigation();
+  const openCompare = useOpenCompare();
+  // The lower cards work through a year of days, which is too much to do just in case.
+  const opened = useOpened();
   return (
     <>
       <GoodDaysCard progress={progress} />
       <StripCard progress={progress} />
       <ActionTiles>
         <ActionTile icon={ClipboardList} label="Reports" onPress={() => navigate('Reports')} />
-        <PaidTile feature="compare" label="Compare" onPress={() => navigate('Compare')} />
+        <PaidTile feature="compare" label="Compare" onPress={() => openCompare()} />
         <PaidTile feature="timelapse" label="Timelapse" onPress={() => navigate('Timelapse')} />
       </ActionTiles>
-      <Deferred>
-        <MonthsCard months={progress.months} />
-        <PatternsCard />
-        <CycleCard />
-        <SummaryAhead today={progress.range.to} />
-      </Deferred>
+      {opened && (
+        <Deferred>
+          <MonthsCard months={progress.months} />
+          <PatternsCard />
+          <CycleCard />
+          <SummaryAhead today={progress.range.to} />
+        </Deferred>
+      )}
     </>
   );
 });
