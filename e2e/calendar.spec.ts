@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { daysAgo, expect, expectAccessible, test, TODAY } from './support';
-import { button, byId, inView, openTab, saveToday, scoreTile, shown } from './support/steps';
+import { button, byId, openTab, saveToday, scoreTile, shown } from './support/steps';
 import { swipe } from './support/touch';
 
 test.use({ hasTouch: true });
@@ -8,11 +8,8 @@ test.use({ hasTouch: true });
 const cell = (page: Page, date: string) => byId(page, `day-${date}`);
 const title = (page: Page) => byId(page, 'calendar-title');
 
-/** Their row is hidden from screen readers, so it is the grid around it that must be in view. */
-const weekdays = (page: Page) =>
-  inView(page.getByTestId('calendar-weekday').locator('../..')).locator(
-    '> * > [data-testid="calendar-weekday"]',
-  );
+/** Their row is hidden from screen readers, so `byId` wouldn't find them. */
+const weekdays = (page: Page) => page.getByRole('main').getByTestId('calendar-weekday');
 
 /** After a swipe the grid is still easing back, so this looks until both are measured at rest. */
 async function expectUnder(page: Page, date: string, weekday: string) {

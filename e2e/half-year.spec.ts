@@ -3,11 +3,14 @@ import { chooseBackup, enterPassword, exportFromSettings } from './support/backu
 import {
   addPhoto,
   button,
+  byId,
   noteField,
   openTab,
   passWelcome,
   saveToday,
+  shown,
   startDiary,
+  toggle,
 } from './support/steps';
 
 test('half a year: late nights, missed weeks, a new routine, a flight, a lapse and a new phone', async ({
@@ -16,7 +19,6 @@ test('half a year: late nights, missed weeks, a new routine, a flight, a lapse a
 }) => {
   test.slow();
   const chip = (name) => page.getByRole('checkbox', { name });
-  const shown = (text) => page.getByText(text).filter({ visible: true }).first();
   const scores = async () =>
     Object.fromEntries((await app.stored()).days.map(({ date, score }) => [date, score]));
 
@@ -41,7 +43,8 @@ test('half a year: late nights, missed weeks, a new routine, a flight, a lapse a
   await test.step('January, in Auckland', async () => {
     await app.open('/', { fresh: true, zone: 'Pacific/Auckland', now: '2027-01-04T08:00' });
     await passWelcome(page);
-    await page.getByRole('switch', { name: 'App lock' }).click();
+    await toggle(page, 'App lock').click();
+    await expect(toggle(page, 'App lock')).toBeChecked();
     await startDiary(page);
     await addProduct('Foaming wash');
     await openTab(page, 'Today');
@@ -53,7 +56,7 @@ test('half a year: late nights, missed weeks, a new routine, a flight, a lapse a
   await test.step('a log after midnight goes to the day that has just ended', async () => {
     await returnAt('2027-01-06T00:40');
     await button(page, 'Log yesterday instead').click();
-    await expect(shown(/^Yesterday/)).toBeVisible();
+    await expect(shown(page, /^Yesterday/)).toBeVisible();
     await saveToday(page, 5);
   });
 
@@ -61,10 +64,10 @@ test('half a year: late nights, missed weeks, a new routine, a flight, a lapse a
     await returnAt('2027-02-10T21:00');
     await saveToday(page, 3);
     await openTab(page, 'Calendar');
-    await page.getByTestId('day-2027-02-01').click();
+    await byId(page, 'day-2027-02-01').click();
     await page.getByRole('radio', { name: 'Score 4' }).click();
     await button(page, 'Save').click();
-    await expect(page.getByTestId('day-2027-02-01')).toHaveAccessibleName(/score 4/);
+    await expect(byId(page, 'day-2027-02-01')).toHaveAccessibleName(/score 4/);
   });
 
   await test.step('in March one product replaces another', async () => {
@@ -78,6 +81,7 @@ test('half a year: late nights, missed weeks, a new routine, a flight, a lapse a
 
     await returnAt('2027-03-02T19:00');
     await openTab(page, 'Today');
+    await expect(shown(page, /2 March/)).toBeVisible();
     await expect(chip('Milk cleanser')).toBeChecked();
     await expect(chip('Foaming wash')).toBeHidden();
     await addPhoto(page);
@@ -100,13 +104,13 @@ test('half a year: late nights, missed weeks, a new routine, a flight, a lapse a
 
   await test.step('a day logged before flying east across the date line keeps its date', async () => {
     await returnAt('2027-05-27T08:00');
-    await expect(shown(/27 May/)).toBeVisible();
+    await expect(shown(page, /27 May/)).toBeVisible();
     await saveToday(page, 1);
     await returnAt('2027-05-26T22:00', 'America/Los_Angeles');
-    await expect(shown(/26 May/)).toBeVisible();
+    await expect(shown(page, /26 May/)).toBeVisible();
     await saveToday(page, 3);
     await openTab(page, 'Calendar');
-    await expect(page.getByTestId('day-2027-05-27')).toHaveAccessibleName(/score 1/);
+    await expect(byId(page, 'day-2027-05-27')).toHaveAccessibleName(/score 1/);
   });
 
   await test.step('in July the diary moves to a new phone', async () => {
@@ -120,7 +124,7 @@ test('half a year: late nights, missed weeks, a new routine, a flight, a lapse a
     await button(page, 'Replace my diary').click();
 
     await button(page, 'Add photo').click();
-    await expect(shown('Line up with your photo from 2 Mar')).toBeVisible();
+    await expect(shown(page, 'Line up with your photo from 2 Mar')).toBeVisible();
     await button(page, 'Back').click();
     await saveToday(page, 1);
   });
@@ -137,9 +141,8 @@ test('half a year: late nights, missed weeks, a new routine, a flight, a lapse a
     '2027-07-04': 1,
   });
   expect((await app.stored()).settings.lockEnabled).toBe(true);
-  expect((await app.scheduled()).map(({ at }) => new Date(at))).toEqual([
-    new Date('2027-08-18T09:00-07:00'),
-    new Date('2027-09-01T09:00-07:00'),
-  ]);
+  await expect
+    .poll(async () => (await app.scheduled()).map(({ at }) => new Date(at)))
+    .toEqual([new Date('2027-08-18T09:00-07:00'), new Date('2027-09-01T09:00-07:00')]);
   expect(app.requests()).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import { expect, test, TODAY } from './support';
-import { button } from './support/steps';
+import { button, byId, shown } from './support/steps';
 
 const NOTE = 'Itchy along the jaw';
 const LOCKED = {
@@ -48,14 +48,14 @@ test('acceptance 10: after more than 60 s away, the lock comes before any data',
   page,
 }) => {
   await app.open('/', { seed: LOCKED });
-  await expect(page.getByText(NOTE)).toBeVisible();
+  const shownNote = await shown(page, NOTE).elementHandle();
   await app.set({ biometrics: 'wait' });
 
   await app.background();
-  await expect(page.getByTestId('cover')).toBeVisible();
+  await expect(byId(page, 'cover')).toBeVisible();
   expect(await page.evaluate(drawn)).toEqual([]);
   await page.clock.fastForward(61_000);
-  const exposures = await page.getByText(NOTE).evaluateHandle((note) => {
+  const exposures = await shownNote.evaluateHandle((note) => {
     const seen = [];
     new MutationObserver(() =>
       seen.push(note.checkVisibility({ visibilityProperty: true })),
@@ -67,15 +67,15 @@ test('acceptance 10: after more than 60 s away, the lock comes before any data',
   expect(new Set(await exposures.jsonValue())).toEqual(new Set([false]));
 
   await app.set({ biometrics: 'match' });
-  await expect(page.getByText(NOTE)).toBeVisible();
+  await expect(shown(page, NOTE)).toBeVisible();
 });
 
 test('a short absence stays open, unless the clock was set back', async ({ app, page }) => {
   await app.open('/', { seed: LOCKED });
-  await expect(page.getByText(NOTE)).toBeVisible();
+  await expect(shown(page, NOTE)).toBeVisible();
   await app.set({ biometrics: 'wait' });
   await app.leaveFor(50);
-  await expect(page.getByText(NOTE)).toBeVisible();
+  await expect(shown(page, NOTE)).toBeVisible();
 
   await app.background();
   await app.setClock(`${TODAY}T08:00`);
@@ -89,7 +89,7 @@ test('a link at launch builds nothing behind the lock, and three failures offer 
 }) => {
   await app.open(`/day/${TODAY}`, { seed: LOCKED, controls: { biometrics: 'fail' } });
   for (let failures = 1; failures < 3; failures++) {
-    await expect(page.getByText('That didn’t match. Try again.')).toBeVisible();
+    await expect(shown(page, 'That didn’t match. Try again.')).toBeVisible();
     await expect(button(page, 'Use passcode')).toBeHidden();
     await button(page, 'Unlock with Face ID').click();
   }
@@ -98,7 +98,7 @@ test('a link at launch builds nothing behind the lock, and three failures offer 
   await button(page, 'Use passcode').click();
   expect(await page.content()).not.toContain(NOTE);
   await page.getByRole('textbox', { name: 'Passcode' }).pressSequentially('1234');
-  await expect(page.getByText(NOTE).filter({ visible: true })).toBeVisible();
+  await expect(shown(page, NOTE)).toBeVisible();
   await expect(button(page, 'Delete')).toBeVisible();
 });
 
@@ -160,7 +160,7 @@ test('turning the lock on or off takes a successful check', async ({ app, page }
   const toggle = page.getByRole('switch', { name: 'App lock' });
   await app.open('/settings', { controls: { biometrics: 'fail', passcode: 'wrong' } });
   await toggle.click();
-  await expect(page.getByText('the lock is still off')).toBeVisible();
+  await expect(shown(page, 'the lock is still off')).toBeVisible();
   await app.set({ biometrics: 'match' });
   await toggle.click();
   await expect(toggle).toBeChecked();
@@ -168,9 +168,9 @@ test('turning the lock on or off takes a successful check', async ({ app, page }
 
   await app.set({ biometrics: 'fail' });
   await toggle.click();
-  await expect(page.getByText('the lock is still on')).toBeVisible();
+  await expect(shown(page, 'the lock is still on')).toBeVisible();
   await app.background();
-  await expect(page.getByTestId('cover')).toBeVisible();
+  await expect(byId(page, 'cover')).toBeVisible();
   expect(await page.evaluate(drawn)).toEqual([]);
   await app.foreground();
 
@@ -186,11 +186,11 @@ test('without a passcode the lock shuts nobody out, and can’t be turned on', a
 }) => {
   const toggle = page.getByRole('switch', { name: 'App lock' });
   await app.open('/settings', { seed: LOCKED, controls: { hasPasscode: false } });
-  await expect(page.getByText('Works only while this phone has a passcode')).toBeVisible();
+  await expect(shown(page, 'Works only while this phone has a passcode')).toBeVisible();
   await toggle.click();
   await expect(toggle).not.toBeChecked();
   await toggle.click();
-  await expect(page.getByText('Set a passcode first')).toBeVisible();
+  await expect(shown(page, 'Set a passcode first')).toBeVisible();
   await button(page, 'OK').click();
   await expect(toggle).not.toBeChecked();
 });

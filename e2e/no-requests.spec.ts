@@ -1,4 +1,6 @@
 import { daysAgo, expect, test, TODAY } from './support';
+import { pdfReady } from './support/pdf';
+import { shown } from './support/steps';
 
 const RANGE = `${daysAgo(29)}/${TODAY}`;
 const CONSENTED_AT = '2027-01-10T09:00:00.000Z';
@@ -43,6 +45,11 @@ test('a tour of the whole app, with weather off and no AI action, sends nothing'
     if (url.startsWith('http') && !url.startsWith(`${baseURL}/`)) elsewhere.push(url);
   });
   const tap = (name, role = 'button') => page.getByRole(role, { name, exact: true }).click();
+  /** Whatever the screen has put off for later gets its turn before the next launch. */
+  async function linger() {
+    await page.clock.fastForward('01:00');
+    await app.rest();
+  }
 
   // With every consent and permission given, so that only the lack of an action holds data back.
   await app.open('/', {
@@ -66,22 +73,26 @@ test('a tour of the whole app, with weather off and no AI action, sends nothing'
   await tap('Add product');
   await tap('Scan', 'tab');
   await app.scanBarcode('4006381333931');
+  await expect(shown(page, '4006381333931')).toBeVisible();
   await tap('Label', 'tab');
   await tap('Take photo');
   await expect(page.getByRole('button', { name: 'Read this label' })).toBeVisible();
+  await linger();
 
   await app.open('/settings');
   await tap('Add photos');
   await expect(page.getByRole('button', { name: 'Choose photos' })).toBeVisible();
+  await linger();
 
   const { products } = await app.stored();
   for (const path of [`/product/${products[0].id}`, ...SCREENS]) {
     await app.open(path);
     await expect(page.getByRole('heading', { level: 1 }).last()).toBeVisible();
-    await page.waitForLoadState('networkidle');
+    if (path.startsWith('/pdf')) await pdfReady(page);
+    await linger();
     expect(new URL(page.url()).pathname).toBe(path);
   }
-  await expect(page.getByText('Nothing has been sent')).toBeVisible();
+  await expect(shown(page, 'Nothing has been sent')).toBeVisible();
   expect(app.requests()).toEqual([]);
   expect(elsewhere).toEqual([]);
 });

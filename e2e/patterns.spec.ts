@@ -1,12 +1,12 @@
 import { expect, expectAccessible, test } from './support';
 import { diaryOf, QUIET_DIARY, WEATHER_DIARY } from './support/patterns';
-import { button, openTab, saveToday } from './support/steps';
+import { lightSample } from './support/sample';
+import { button, openTab, saveToday, shown } from './support/steps';
 
 const card = (page) => page.getByRole('button', { name: /^Patterns/ });
-const shown = (page, text) => page.getByText(text).filter({ visible: true });
 
 test('a finding shows on Progress and in full, free and offline', async ({ app, page }) => {
-  await app.open('/progress', { demo: 180, controls: { airplaneMode: true } });
+  await app.open('/progress', { seed: lightSample(180), controls: { airplaneMode: true } });
   const sentence =
     /The day after you tagged stress, your score averaged \d\.\d \(\d+ days\); otherwise \d\.\d \(\d+ days\)\./;
   await expect(card(page)).toContainText(sentence);
@@ -20,7 +20,7 @@ test('a finding shows on Progress and in full, free and offline', async ({ app, 
 
   await button(page, 'How patterns are found').click();
   await expect(page.getByRole('dialog')).toContainText('Flares last for days');
-  expect(await app.requests()).toEqual([]);
+  expect(app.requests()).toEqual([]);
 });
 
 test('too early to tell, until the missing day is logged', async ({ app, page }) => {

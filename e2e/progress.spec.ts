@@ -1,5 +1,5 @@
 import { daysAgo, expect, expectAccessible, test } from './support';
-import { button, openTab, saveToday } from './support/steps';
+import { button, byId, openTab, saveToday, shown } from './support/steps';
 
 /** Ten of the last 28 days, four of them good, the oldest on the 28th day. */
 const TEN_DAYS = [1, 2, 3, 2, 4, 3, 1, 5, 3, 4].map((score, index) => ({
@@ -30,39 +30,45 @@ test('acceptance 8: ten entries with four good days show 40%, and no photo until
   await expect(
     page.getByRole('img', { name: 'last 28 days: 40%, 4 of 10 logged days' }),
   ).toBeVisible();
-  await expect(page.getByText('Days logged', { exact: true }).locator('..')).toHaveText(/^10Days/);
+  await expect(shown(page, 'Days logged', { exact: true }).locator('..')).toHaveText(/^10Days/);
   await expectAccessible(page, 'Progress');
 
   const openEditor = () => button(page, 'Share').click();
-  const card = page.getByTestId('share-card');
+  const card = byId(page, 'share-card');
   const toggle = page.getByRole('switch', { name: 'Add before/after photo' });
   const share = button(page, 'Share image');
   await openEditor();
   await expect(card).toContainText('10 days logged');
   await expect(card).toContainText('40%');
   await expect(toggle).not.toBeChecked();
+  await app.rest();
   await expect(card.locator('img')).toHaveCount(0);
   const plain = await app.share(share);
   expect(sizeOf(plain)).toEqual(['PNG', 1080, 1920]);
 
   await toggle.click();
+  await expect(toggle).toBeChecked();
+  await app.rest();
   await expect(card.locator('img')).toHaveCount(0);
   await button(page, 'Choose before').click();
-  await page.getByTestId(`photo-${daysAgo(6)}`).click();
+  await byId(page, `photo-${daysAgo(6)}`).click();
   await expect(share).toBeDisabled();
   await button(page, 'Choose after').click();
-  await expect(page.getByTestId(`photo-${daysAgo(9)}`)).toBeDisabled();
-  await page.getByTestId(`photo-${daysAgo(0)}`).click();
+  await expect(byId(page, `photo-${daysAgo(9)}`)).toBeDisabled();
+  await byId(page, `photo-${daysAgo(0)}`).click();
   await expect(card.locator('img')).toHaveCount(2);
   await expect(card).not.toContainText(/private|Adapalene|period|menstrual|cycle/i);
   const pictured = await app.share(share);
   expect(sizeOf(pictured)).toEqual(['PNG', 1080, 1920]);
   expect(pictured.buffer.length).toBeGreaterThan(1.5 * plain.buffer.length);
-  expect((await app.disk()).filter(({ path }) => path.endsWith('.png'))).toEqual([]);
+  await expect
+    .poll(async () => (await app.disk()).filter(({ path }) => path.endsWith('.png')))
+    .toEqual([]);
 
   await button(page, 'Back').click();
   await openEditor();
   await expect(toggle).not.toBeChecked();
+  await app.rest();
   await expect(card.locator('img')).toHaveCount(0);
 });
 
@@ -83,7 +89,7 @@ test('an empty Progress shows a dash, then it and the summary follow each save',
   ).toBeVisible();
 
   await button(page, 'Reports').click();
-  await expect(page.getByText('21 Jan, scored 2 (mild).')).toBeVisible();
+  await expect(shown(page, '21 Jan, scored 2 (mild).')).toBeVisible();
   await button(page, 'Back').click();
   await openTab(page, 'Today');
   await button(page, 'Edit').click();
@@ -91,5 +97,5 @@ test('an empty Progress shows a dash, then it and the summary follow each save',
   await openTab(page, 'Progress');
   await expect(gauge).toHaveAccessibleName(/ 0%, 0 of 1 logged day$/);
   await button(page, 'Reports').click();
-  await expect(page.getByText('21 Jan, scored 4 (intense).')).toBeVisible();
+  await expect(shown(page, '21 Jan, scored 4 (intense).')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { daysAgo, expect, test, TODAY, type TestApp } from './support';
-import { button, textbox } from './support/steps';
+import { answer, button, shown, textbox } from './support/steps';
 
 const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 const row = (page: Page, name: string) => button(page, new RegExp(`^${name},`));
@@ -17,8 +17,8 @@ test('acceptance 4: a typed product opened today with 6 months shows its expiry 
   await tab(page, 'Type').click();
   await textbox(page, 'Months after opening').fill('37');
   await button(page, 'Save product').click();
-  await expect(page.getByText('Enter a name.')).toBeInViewport();
-  await expect(page.getByText('Enter a whole number of months from 1 to 36.')).toBeVisible();
+  await expect(shown(page, 'Enter a name.')).toBeInViewport();
+  await expect(shown(page, 'Enter a whole number of months from 1 to 36.')).toBeVisible();
 
   await textbox(page, 'Name').fill('Barrier cream');
   await page.getByRole('radio', { name: 'Moisturiser' }).click();
@@ -28,8 +28,9 @@ test('acceptance 4: a typed product opened today with 6 months shows its expiry 
   await button(page, 'Keep editing').click();
   await app.set({ diskFull: true });
   await button(page, 'Save product').click();
-  await expect(page.getByText('Your phone is out of storage')).toBeVisible();
+  await expect(shown(page, 'Your phone is out of storage')).toBeVisible();
   await app.set({ diskFull: false });
+  await expect(button(page, 'Save product')).toBeEnabled();
   await button(page, 'Save product').evaluate((save: HTMLElement) => [save.click(), save.click()]);
 
   await expect(page.getByRole('heading', { name: 'Moisturisers' })).toBeVisible();
@@ -37,7 +38,7 @@ test('acceptance 4: a typed product opened today with 6 months shows its expiry 
   await expect
     .poll(() => alerts(app))
     .toEqual([new Date('2027-07-07T09:00+01:00'), new Date('2027-07-21T09:00+01:00')]);
-  expect((await app.controls()).prompts.notifications).toBe(1);
+  await expect.poll(app.controls).toMatchObject({ prompts: { notifications: 1 } });
 
   await tab(page, 'Today').click();
   await expect(page.getByRole('checkbox', { name: 'Barrier cream' })).toBeChecked();
@@ -51,7 +52,7 @@ test('a new barcode is kept, and scanning it again fills in the same product', a
   await button(page, 'Add product').click();
   await tab(page, 'Scan').click();
   await app.scanBarcode('212345678909');
-  await expect(page.getByText('212345678909')).toBeVisible();
+  await expect(shown(page, '212345678909')).toBeVisible();
   await button(page, 'Type the details').click();
   await textbox(page, 'Name').fill('Gentle cleanser');
   await textbox(page, 'Brand').fill('Fernway');
@@ -69,10 +70,11 @@ test('a new barcode is kept, and scanning it again fills in the same product', a
   await expect(row(page, 'Gentle cleanser')).toContainText('21 Jan 2028');
 
   await button(page, 'Add product').click();
-  for (const barcode of ['212345678909', '2001234567893']) {
-    await tab(page, 'Scan').click();
-    await app.scanBarcode(barcode);
-  }
+  await tab(page, 'Scan').click();
+  await app.scanBarcode('212345678909');
+  await expect(textbox(page, 'Name')).toHaveValue('Gentle cleanser');
+  await tab(page, 'Scan').click();
+  await app.scanBarcode('2001234567893');
   await button(page, 'Type the details').click();
   await expect(textbox(page, 'Name')).toBeEmpty();
   await textbox(page, 'Name').fill('Lip balm');
@@ -96,10 +98,10 @@ test('a label is read behind both consents, and a failure keeps what was entered
   await button(page, 'Read the label').click();
   await button(page, 'Take photo').click();
   await button(page, 'Read this label').click();
-  await button(page, 'Allow').click();
-  await expect(page.getByText('Allow photo analysis?')).toBeVisible();
+  await answer(page, 'Allow AI features?', 'Allow');
+  await expect(shown(page, 'Allow photo analysis?')).toBeVisible();
   expect(app.requests()).toEqual([]);
-  await button(page, 'Allow').click();
+  await answer(page, 'Allow photo analysis?', 'Allow');
   await expect(page.getByRole('alert')).toBeVisible();
   await tab(page, 'Type').click();
   await expect(textbox(page, 'Name')).toHaveValue('Half a na');
@@ -132,7 +134,7 @@ test('expiring and expired products stand out, and a new pack moves the alerts',
   await button(page, 'Open a new pack').click();
   await page.getByRole('radio', { name: '3 months' }).click();
   await button(page, 'Save pack').click();
-  await expect(page.getByText('Alerts at 09:00 on 7 Apr and 21 Apr.')).toBeVisible();
+  await expect(shown(page, 'Alerts at 09:00 on 7 Apr and 21 Apr.')).toBeVisible();
   await expect.poll(() => alerts(app)).toContainEqual(new Date('2027-04-07T09:00+01:00'));
 
   await button(page, 'Edit').click();
@@ -183,10 +185,10 @@ test('a product is stopped, started again and deleted, and past days keep its na
 
   await button(page, 'Delete product').click();
   await button(page, 'Delete every course').click();
-  await expect(page.getByText('No products yet')).toBeVisible();
+  await expect(shown(page, 'No products yet')).toBeVisible();
   await expect.poll(() => repeats(app)).toEqual([]);
   await app.open(`/day/${daysAgo(10)}`);
-  await expect(page.getByText('Night gel').first()).toBeVisible();
+  await expect(shown(page, 'Night gel').first()).toBeVisible();
 });
 
 test('a reminder is added, changed, switched off and deleted', async ({ app, page }) => {
@@ -194,23 +196,23 @@ test('a reminder is added, changed, switched off and deleted', async ({ app, pag
   await button(page, 'Reminders').click();
   await button(page, 'Add reminder').click();
   await button(page, 'Save reminder').click();
-  await expect(page.getByText('Choose a product or medication.')).toBeVisible();
+  await expect(shown(page, 'Choose a product or medication.')).toBeVisible();
   await page.getByRole('radio', { name: 'Gel' }).click();
-  await page.getByLabel('Time', { exact: true }).fill('16:00');
+  await textbox(page, 'Time').fill('16:00');
   await button(page, 'Save reminder').click();
   await expect.poll(() => repeats(app)).toEqual(['daily 16:00']);
 
   await button(page, /^Edit reminder for Gel/).click();
-  await page.getByLabel('Time', { exact: true }).fill('17:50');
+  await textbox(page, 'Time').fill('17:50');
   for (const day of await page.getByRole('checkbox').all()) await day.click();
-  await expect(page.getByText('Choose at least one day.')).toBeVisible();
+  await expect(shown(page, 'Choose at least one day.')).toBeVisible();
   await page.getByRole('checkbox', { name: 'Monday' }).click();
   await button(page, 'Add a time').click();
   await button(page, 'Save reminder').click();
   await expect.poll(() => repeats(app)).toEqual(['1 08:00', '1 17:50']);
 
   await button(page, 'Back').click();
-  await expect(page.getByText('Next on Monday at 08:00')).toBeVisible();
+  await expect(shown(page, 'Next on Monday at 08:00')).toBeVisible();
   await tab(page, 'Today').click();
   await expect(page.getByRole('checkbox', { name: 'Cream' })).toBeChecked();
   await expect(page.getByRole('checkbox', { name: 'Gel' })).not.toBeChecked();
@@ -240,10 +242,11 @@ test('the editor says when notifications are denied, and when a reminder won’t
   await button(page, /^Edit reminder/).click();
   const editor = page.getByRole('dialog');
   await editor.getByRole('button', { name: 'Open settings' }).click();
-  expect((await app.controls()).settingsOpened).toBe(1);
+  await expect.poll(app.controls).toMatchObject({ settingsOpened: 1 });
   await app.set({ permissions: { notifications: 'granted' } });
   await app.leaveFor(10);
-  await expect(page.getByText('Notifications are off')).toHaveCount(0);
+  // In the editor, and on the screen under it.
+  await expect(page.getByText('Notifications are off').visible()).toHaveCount(0);
 
   await page.getByRole('checkbox', { name: 'Friday' }).click();
   await expect(editor.getByText('This reminder won’t fit')).toBeInViewport();
@@ -269,7 +272,7 @@ test('Settings names medication only on request, and the reminder to log follows
   await expect.poll(app.scheduled).toMatchObject([{ body: 'Doxycycline' }]);
 
   await page.getByRole('switch', { name: 'Daily reminder to log' }).click();
-  await page.getByLabel('Remind me at').fill('21:00');
+  await textbox(page, 'Remind me at').fill('21:00');
   await expect.poll(() => repeats(app)).toEqual(['daily 21:00', 'daily 08:00']);
   await app.setZone('America/New_York');
   await app.leaveFor(30);
@@ -294,6 +297,7 @@ test('300 products can be searched and filtered, and only some are drawn', async
   await app.open('/routine', { seed: { products } });
   const rows = button(page, /, .* 202\d/);
   await expect(row(page, 'Lotion 0')).toBeVisible();
+  await app.rest();
   expect(await rows.count()).toBeLessThan(60);
 
   await button(page, 'Search products').click();

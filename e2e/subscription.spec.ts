@@ -1,10 +1,10 @@
 import { daysAgo, expect, expectAccessible, test, TODAY } from './support';
-import { button, saveToday } from './support/steps';
+import { button, saveToday, shown } from './support/steps';
 
 const LONG_REPORT = `/reports?from=${daysAgo(89)}`;
 const seed = { entries: [{ date: daysAgo(1), score: 3, note: 'Kept', photos: ['front', 'left'] }] };
 
-const paywall = (page) => page.getByText('Included in Plus');
+const paywall = (page) => shown(page, 'Included in Plus');
 const longReport = (page) => page.getByRole('heading', { name: 'In short' });
 
 test('a purchase that is cancelled, fails or waits opens nothing until the store confirms it', async ({
@@ -13,12 +13,12 @@ test('a purchase that is cancelled, fails or waits opens nothing until the store
 }) => {
   await app.open(LONG_REPORT, { seed, controls: { purchaseOutcome: 'fail' } });
   const buy = button(page, 'Start free trial');
-  const failure = page.getByText('The store couldn’t complete the purchase.');
+  const failure = shown(page, 'The store couldn’t complete the purchase.');
   await expect(
     page.getByRole('radio', { name: 'Annual, £29.99 a year, save 37%, 7-day free trial' }),
   ).toBeChecked();
   await page.getByRole('radio', { name: 'Monthly' }).click();
-  await expect(page.getByText('Free for 7 days, then £3.99 a month.')).toBeVisible();
+  await expect(shown(page, 'Free for 7 days, then £3.99 a month.')).toBeVisible();
   await expectAccessible(page, 'Paywall');
 
   await buy.click();
@@ -26,11 +26,13 @@ test('a purchase that is cancelled, fails or waits opens nothing until the store
 
   await app.set({ purchaseOutcome: 'cancel' });
   await buy.click();
+  await app.rest();
+  await expect(buy).toBeEnabled();
   await expect(failure).toBeHidden();
 
   await app.set({ purchaseOutcome: 'pending' });
   await buy.click();
-  await expect(page.getByText('Your purchase is waiting for approval.')).toBeVisible();
+  await expect(shown(page, 'Your purchase is waiting for approval.')).toBeVisible();
   await expect(longReport(page)).toHaveCount(0);
 
   await app.approvePurchase();
@@ -45,9 +47,9 @@ test('Settings sells a plan without a trial to a past subscriber, then shows and
   await app.open('/settings', { controls: { trialEligible: false } });
   await button(page, 'Skin Diary Plus').click();
   await expect(
-    page.getByText('£29.99 a year. Renews until you cancel.', { exact: true }),
+    shown(page, '£29.99 a year. Renews until you cancel.', { exact: true }),
   ).toBeVisible();
-  await expect(page.getByText('7-day free trial')).toHaveCount(0);
+  await expect(shown(page, '7-day free trial')).toHaveCount(0);
 
   for (const name of ['Terms', 'Privacy']) {
     await button(page, name).click();
@@ -57,7 +59,7 @@ test('Settings sells a plan without a trial to a past subscriber, then shows and
 
   await button(page, 'Subscribe').click();
   await button(page, 'Done').click();
-  await expect(page.getByText('Annual plan, renews or ends 21 Jan 2028')).toBeVisible();
+  await expect(shown(page, 'Annual plan, renews or ends 21 Jan 2028')).toBeVisible();
   await button(page, 'Manage subscription').click();
   await expect.poll(async () => (await app.controls()).manageOpened).toBe(1);
 });
@@ -67,7 +69,7 @@ test('an unreachable store is named and grants nothing; Restore works once it is
   page,
 }) => {
   await app.open(LONG_REPORT, { seed, controls: { storeReachable: false } });
-  await expect(page.getByText('The store can’t be reached.')).toBeVisible();
+  await expect(shown(page, 'The store can’t be reached.')).toBeVisible();
   await expect(page.getByRole('radio')).toHaveCount(0);
 
   await app.set({ storeReachable: true });
@@ -76,7 +78,7 @@ test('an unreachable store is named and grants nothing; Restore works once it is
 
   const restore = button(page, 'Restore purchases');
   await restore.click();
-  await expect(page.getByText('no subscription to restore')).toBeVisible();
+  await expect(shown(page, 'no subscription to restore')).toBeVisible();
   await app.set({ restorable: { plan: 'annual', expiresAt: '2027-12-01T00:00:00.000Z' } });
   await restore.click();
   await expect(longReport(page)).toBeVisible();
@@ -101,7 +103,7 @@ test('expiry locks the paid views, and leaves the diary whole and open', async (
   const records = async () => ({ ...(await app.stored()), settings: null });
   await app.open(LONG_REPORT, { seed, plan: 'paid' });
   await button(page, 'Save summary').click();
-  await expect(page.getByText('This summary is now under Saved.')).toBeVisible();
+  await expect(shown(page, 'This summary is now under Saved.')).toBeVisible();
   const before = await records();
 
   await app.expireSubscription();
@@ -109,12 +111,12 @@ test('expiry locks the paid views, and leaves the diary whole and open', async (
   expect(await records()).toEqual(before);
 
   await app.open('/saved-reports');
-  await page.getByText('Short summary, saved').click();
-  await expect(page.getByText('1 of 90 days was logged')).toBeVisible();
+  await shown(page, 'Short summary, saved').click();
+  await expect(shown(page, '1 of 90 days was logged')).toBeVisible();
 
   await app.open(`/day/${daysAgo(1)}`);
-  await expect(page.getByText('Kept', { exact: true })).toBeVisible();
-  await expect(page.getByLabel('Left photo').locator('img').first()).toBeVisible();
+  await expect(shown(page, 'Kept', { exact: true })).toBeVisible();
+  await expect(button(page, 'Open the left photo').locator('img').first()).toBeVisible();
 
   await app.open('/');
   await saveToday(page, 2);

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { SCORES } from '@/domain/score';
 import { daysAgo, expect, expectAccessible, test } from './support';
-import { button } from './support/steps';
+import { button, byId } from './support/steps';
 
 const withPhotos = (ages: number[]) => ({
   plan: 'paid' as const,
@@ -15,7 +15,7 @@ const withPhotos = (ages: number[]) => ({
 });
 const lastDays = (count: number) => Array.from({ length: count }, (_, index) => index + 1);
 const timeline = (page: Page) => page.getByRole('slider', { name: 'Timeline' });
-const inView = (page: Page) => page.getByRole('img', { name: 'Front photo' });
+const photo = (page: Page) => page.getByRole('img', { name: 'Front photo' });
 
 test('the photos play to the end, past one that can’t be read', async ({ app, page }) => {
   await app.open('/progress', withPhotos(lastDays(6)));
@@ -23,26 +23,26 @@ test('the photos play to the end, past one that can’t be read', async ({ app, 
     `UPDATE photos SET filePath = 'lost' WHERE entryId = (SELECT id FROM entries WHERE date = '${daysAgo(5)}')`,
   );
   await button(page, 'Timelapse').click();
-  await expect(inView(page)).toHaveAccessibleName('Front photo, 15 Jan 2027');
-  await expect(page.getByTestId('stage').locator('img')).toHaveCount(3);
+  await expect(photo(page)).toHaveAccessibleName('Front photo, 15 Jan 2027');
+  await expect(byId(page, 'stage').locator('img')).toHaveCount(3);
   await expectAccessible(page);
 
   await button(page, 'Play').click();
   await expect(button(page, 'Replay')).toBeVisible();
-  const caption = page.getByTestId('frame-caption');
+  const caption = byId(page, 'frame-caption');
   await expect(caption).toContainText('20 Jan 2027');
   await expect(caption.getByRole('img')).toHaveAccessibleName('Score 2, Mild');
-  await expect(page.getByTestId('stage').locator('img')).toHaveCount(1);
+  await expect(byId(page, 'stage').locator('img')).toHaveCount(1);
 });
 
 test('it scrubs, steps, and pauses when the app is left', async ({ app, page }) => {
   await app.open('/timelapse', withPhotos(lastDays(61)));
-  await expect(inView(page)).toBeVisible();
+  await expect(photo(page)).toBeVisible();
   const { x, y, width } = (await timeline(page).boundingBox())!;
   await page.mouse.move(x + 10, y + 20);
   await page.mouse.down();
   await page.mouse.move(x + width / 2, y + 20, { steps: 6 });
-  await expect(inView(page)).toHaveAccessibleName('Front photo, 21 Dec 2026');
+  await expect(photo(page)).toHaveAccessibleName('Front photo, 21 Dec 2026');
   await page.mouse.move(0, y + 20, { steps: 20 });
   await page.mouse.up();
   await button(page, 'Next photo').click();
@@ -55,6 +55,7 @@ test('it scrubs, steps, and pauses when the app is left', async ({ app, page }) 
   await button(page, 'Play').click();
   await button(page, 'Pause').click();
   await button(page, 'Play').click();
+  await expect(button(page, 'Pause')).toBeVisible();
   await app.background();
   await app.foreground();
   await expect(button(page, 'Play')).toBeVisible();

@@ -2,11 +2,13 @@ import { daysAgo, expect, expectAccessible, test, TODAY } from './support';
 import {
   addPhoto,
   button,
+  byId,
   noteField,
   openTab,
   passWelcome,
   saveToday,
   scoreTile,
+  shown,
   startDiary,
 } from './support/steps';
 
@@ -16,6 +18,7 @@ test('acceptance 1: a first day is logged and shows in the calendar', async ({ a
   await passWelcome(page);
   await expect(button(page, 'Start my diary')).toBeDisabled();
   await startDiary(page);
+  await app.rest();
   expect(new Set(Object.values((await app.controls()).permissions))).toEqual(new Set(['unasked']));
 
   await page.getByRole('checkbox', { name: 'Stress' }).click();
@@ -23,7 +26,7 @@ test('acceptance 1: a first day is logged and shows in the calendar', async ({ a
   await saveToday(page, 3);
 
   await openTab(page, 'Calendar');
-  const cell = page.getByTestId(`day-${TODAY}`);
+  const cell = byId(page, `day-${TODAY}`);
   await expect(cell).toHaveAccessibleName(/score 3/);
   const fills = await cell.evaluate((element) =>
     [element, ...element.querySelectorAll('*')].map(
@@ -33,7 +36,7 @@ test('acceptance 1: a first day is logged and shows in the calendar', async ({ a
   expect(fills).toContain('rgb(220, 145, 42)');
   await cell.click();
   await expect(button(page, 'Delete')).toBeVisible();
-  await expect(page.getByText('Stress').filter({ visible: true })).toHaveCount(1);
+  await expect(shown(page, 'Stress')).toHaveCount(1);
 });
 
 test('acceptance 3: Save waits for a score, and both fit the smallest phone', async ({
@@ -65,11 +68,11 @@ test('a draft survives a kill, and nothing of it is readable on disk', async ({ 
   await saveToday(page, 4);
   await app.relaunch();
 
-  const shown = await page
+  const uri = await page
     .getByRole('img', { name: 'Front photo' })
     .locator('img')
     .getAttribute('src');
-  const base64 = shown.split(',')[1];
+  const base64 = uri.split(',')[1];
   const secrets = [
     'marmalade',
     base64.slice(2000, 2044),
@@ -130,13 +133,16 @@ test('a missed day is one tap away, an edit can be abandoned, and tomorrow is re
   await app.leaveFor(3600);
   await expect(page.getByRole('heading', { name: 'How is your skin today?' })).toBeVisible();
   await button(page, /18 January, not logged/).click();
+  const monday = shown(page, /Monday,? 18 January/);
+  await expect(monday).toBeVisible();
   await app.leaveFor(30);
-  await expect(page.getByText(/Monday,? 18 January/)).toBeVisible();
+  await app.rest();
+  await expect(monday).toBeVisible();
   await openTab(page, 'Today');
   await expect(page.getByRole('heading', { name: 'How is your skin today?' })).toBeVisible();
 
   await app.open(`/log/${daysAgo(-1)}`);
-  await expect(page.getByText('That day hasn’t come yet')).toBeVisible();
+  await expect(shown(page, 'That day hasn’t come yet')).toBeVisible();
   await expect(button(page, 'Save')).toBeHidden();
 });
 
@@ -145,19 +151,19 @@ test('at midnight an untouched form moves on, and a started one stays on its day
   page,
 }) => {
   await app.open('/', { now: '2027-01-21T23:50' });
-  await expect(page.getByText(/Thursday,? 21 January/)).toBeVisible();
+  await expect(shown(page, /Thursday,? 21 January/)).toBeVisible();
   await page.clock.fastForward('40:00');
-  await expect(page.getByText(/Friday,? 22 January/)).toBeVisible();
+  await expect(shown(page, /Friday,? 22 January/)).toBeVisible();
 
   await button(page, 'Log yesterday instead').click();
-  await expect(page.getByText(/Yesterday, Thursday/)).toBeVisible();
+  await expect(shown(page, /Yesterday, Thursday/)).toBeVisible();
   await saveToday(page, 2);
 
   await button(page, /22 January, not logged/).click();
   await scoreTile(page, 4).click();
   await expect(button(page, 'Discard draft')).toBeAttached();
   await page.clock.fastForward('24:00:00');
-  await expect(page.getByText(/Yesterday, Friday/)).toBeVisible();
+  await expect(shown(page, /Yesterday, Friday/)).toBeVisible();
   await saveToday(page, 4);
   expect((await app.stored()).days).toMatchObject([
     { date: '2027-01-21', score: 2 },
@@ -172,5 +178,5 @@ test('the chosen appearance lasts, and the privacy page opens', async ({ app, pa
   await app.relaunch();
   await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(6, 8, 7)');
   await button(page, 'Privacy').click();
-  await expect(page.getByText('Your diary stays on this phone.')).toBeVisible();
+  await expect(shown(page, 'Your diary stays on this phone.')).toBeVisible();
 });

@@ -5,7 +5,7 @@ import { scoreName, type Score } from '@/domain/score';
  * Leaves out what a search by role leaves out. Other tabs, the screens below this one, neighbouring
  * months and a sheet's measuring copy are all in the page, and some of them count as visible.
  */
-export const inView = (locator: Locator) =>
+const inView = (locator: Locator) =>
   locator.locator('xpath=self::*[not(ancestor-or-self::*[@aria-hidden="true"])]').visible();
 
 export const shown = (scope: Page | Locator, text: string | RegExp, options?: { exact: boolean }) =>
