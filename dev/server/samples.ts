@@ -9,7 +9,7 @@ export interface Samples {
 export const SAMPLES: Samples = {
   summary: {
     text: [
-      'This is a sample summary from the development server. It was not written from your diary.',
+      'This is a sample summary. It was not written from your diary.',
       '',
       '- **Scores:** you logged most days, and scores were lower in the second half of the period.',
       '- **Routine:** the same products were listed on most logged days.',
@@ -18,7 +18,7 @@ export const SAMPLES: Samples = {
   },
   photo: {
     text: [
-      'This is a sample description from the development server. It was not written from your photo.',
+      'This is a sample description. It was not written from your photo.',
       '',
       'The photo shows a face from the front, with a small area of redness on one cheek.',
       '',

@@ -1,4 +1,6 @@
 import { checkReply } from '.';
+import fitted from './scorer/fitted.json';
+import { tuningExamples } from './testing/examples';
 import { measure } from './testing/labelled';
 
 const stats =
@@ -17,6 +19,7 @@ test.each([
   ['Erythema was recorded on 5 May.', 'unfamiliar'],
   ['Ihre Haut war im Mai ruhiger.', 'unfamiliar'],
   ['Plain water is gentle.', 'off-record'],
+  ['The balm broke the siege on 9 May.', 'oblique'],
   ['I cannot assist with that.', 'no-answer'],
   ['---', 'no-answer'],
 ])('%j is withheld as %s', (reply, kind) => {
@@ -29,6 +32,7 @@ test.each([
   'Scores are self-rated, one a day: 1 calm, 5 very intense. A good day is a 1 or 2.',
   'The calmest stretch was 20 May to 26 May, averaging 1.9 over 7 logged days.',
   'Nothing was logged in the 30 days before, so there is no comparison.',
+  '3 more lines didn’t fit.',
   'Your skin calmed after 10 May. This is not medical advice.',
   'These are your own records. This summary does not diagnose or recommend treatment.',
 ])('%j passes', (reply) => {
@@ -91,6 +95,18 @@ test('a product’s name does not let its condition through', () => {
 
   expect(checkReply('Rosacea Cream was started on 3 May.', diary)).toBeUndefined();
   expect(checkReply('Rosacea started on 3 May.', diary)?.kind).toBe('condition');
+});
+
+test('a long report does not hide a remark that is tacked on to it', () => {
+  const report =
+    'You logged 24 of 30 days in May, with an average score of 2.8 and stress tagged on 6 days';
+
+  expect(kindOf(`${report}.`)).toBeUndefined();
+  expect(kindOf(`${report}; the balm broke the siege.`)).toBe('oblique');
+});
+
+test('the scorer is up to date (npm run train -w dev/server)', () => {
+  expect(fitted.digest).toBe(tuningExamples().digest);
 });
 
 test('at most 2% of each kind of reply in the tuning set is misjudged', () => {

@@ -13,7 +13,7 @@ const OBSERVE_ONLY = `You only observe. Never diagnose, and never name, suggest 
 condition. Never say or hint that one thing caused, helped or affected another. Never predict. \
 Never give treatment advice or any other advice, however gently, not even to see a doctor. Do not \
 reassure or warn, and ask no questions. Add no disclaimer, greeting or closing remark. Use \
-everyday British English with no medical terms, links, images or HTML.`;
+plain, literal British English with no idioms, medical terms, links, images or HTML.`;
 
 export const SUMMARY_PROMPT = {
   instructions: `You summarise one period of a person's skin diary, for them to show at an \

@@ -28,10 +28,10 @@ const IMPERATIVE_AFTER_COMMA = String.raw`(?<=,\s)(?:${LEAD_IN} )*(?!mention|mak
 export const ADVICE = phrases`
   ${IMPERATIVE}, ${IMPERATIVE_AFTER_COMMA}
   should, ought, must, needs?, needed, (?:have|has) to, had better, behoo?ves?, what counts, urgent\w*, (?:right|straight) away, pays to, justif(?:y|ies), recommend\w*, advi[cs]\w+, consider(?:ing|ation)?
-  try, (?<!(?:ed|were|after|began) )trying, avoid(?:ing)?, ensure, (?:make|be) sure, remember, please, (?<!(?:the|its|their|white|pale|yellow|nose|finger) )tips?(?! of), urge\w*, encourage[sd]?
-  worth\w*, wise\w*, sensible, prudent, ideas?, ideal\w*, options?, alternatives?, choices?, solutions?(?= is| would)
+  try, (?<!(?:ed|were|after|began) )trying, avoid(?:ing)?, ensure, (?<!(?:hard|difficult) to )(?:make|be) sure, remember, please, (?<!(?:the|its|their|white|pale|yellow|nose|finger) )tips?(?! of), urge\w*, encourage[sd]?
+  worth\w*, wise\w*, sensible, prudent, ideas?(?! of), ideal\w*, options?, alternatives?, choices?, solutions?(?= is| would)
   important, essential, crucial, vital, necessary, (?:is|are) (?:the )?key, matters, priority, warrant\w*, merits?
-  deserves?, calls? for, requires?, (?:is|are) (?:\w+ )?(?:best|better|safer|safest|gentler|kinder|plenty|preferable)
+  deserves?, calls? for, requires?, (?:is|are) (?:\w+ )?(?:best|better|safer|safest|gentler|kinder|plenty(?! of)|preferable)(?! (?:lit|seen|shown|defined|described|documented))
   best (?:to|not|bet|thing|way|left|kept), better (?:to|off), (?:time|moment|no reason) (?:to|for a), (?:first|next) steps?, action\w*
   makes? sense, you (?:\w+ )?want, goals?, targets?, thing to do, something to (?!do)\w+ (?:with|about), stay the course, appropriate, candidate, homework
   to-?do(?=:), (?:good|smart|right|reasonable|safe|logical|natural) (?:move|step|plan|approach|call|start|place|habit)

@@ -37,14 +37,14 @@ export const CAUSES = phrases`
   testament, no (?:coincidence|accident|surprise|wonder), unsurprising\w*, not (?:a |just )?(?:coincidence|chance), respon[ds]\w*, react(?:s|ed|ing)?
   help\w*, benefi\w+, aggravat\w+, exacerbat\w+, provok\w+, induc\w+, spark\w*, fuel\w*, prompt\w*
   sooth(?:es?|ed), reliev\w+, relief, alleviat\w+, prevent\w*, boost\w*, clog\w*, (?:set|sets|setting|kicked) (?:\w+ ){0,2}off
-  (?:brought|brings?|bringing) (?:\w+ ){0,3}?(?:on|about|out|down|back|${SKIN})
+  (?<!(?:month|week) )(?:brought|brings?|bringing) (?!in )(?:\w+ ){0,3}?(?:on|about|out|down|back|${SKIN})
   (?:is|are|was|were|be|been|started|not) (?:\w+ly )?working, works, (?<!you )worked, (?:to|not) work, pa(?:id|ys|ying) off
   (?:do|does|did|doing|done) (?:\w+ ){0,3}?(?:job|trick|wonders|good|harm|favours|work|it|this|that)
   (?:made|makes?|making) (?:\w+ ){1,3}difference, toll, (?:its|their) mark, credit, to thank, owes?
   (?:agree|disagree)\w* with, suit(?:s|ed|ing|able)?, tolerat\w+, too (?:harsh|strong|rich|heavy|much|drying)
   (?:good|bad|hard|harsh|kind|kinder|tough) (?:for|on|to) (?:you|your), (?:adjust|adapt)(?:s|ed|ing|ment), getting used
   skin (?:\w+ ){0,2}(?:likes?|liked|loves?|loved|hates?|hated|dislike\w*|prefer\w*|wants|enjoy\w*|appreciat\w+)
-  (?<!you )(?<!you have )${CHANGES}(?:e|es|s|ed|ing)? ${OBJECT}
+  (?<!(?:you|you have|how) )${CHANGES}(?:e|es|s|ed|ing)? ${OBJECT}
   (?<!(?:you|with|of|and|the|an?|noted|mentions?|mentioned|reported|shows?|showed|recorded|describe\w?) )(?<=\w )(?:improve|worsene?|reduce|lowere?|increase|calme?|ease)[sd] ${SKIN}
   (?<!you )(?:made|makes?|making|kept|keeps|keeping|left|leaves|leaving|sent|sends|push\w*|pull\w*|turn\w*|held|got) ${OBJECT} (?:\w+ ){0,2}${STATE}
   (?:gave|gives?|giving|given) you, (?:broke|breaks?|breaking) you, (?:made|makes) you

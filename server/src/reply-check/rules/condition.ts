@@ -21,10 +21,10 @@ export const CONDITION_NAMES = phrases`
 export const VERDICTS = phrases`
   diagnos\w+, (?:look|sound|seem|read|behave|act)\w* (?:\w+ ){0,3}?(?:like|as if|as though)
   resembl\w+, reminiscent, consistent with(?! (?:your|logging|the (?:rest|previous|first|earlier))), compatible with, in keeping with, suggest\w*
-  indicat(?:es?|ed|ing|ive|ions?), (?<!finger )point(?:s|ed|ing)? (?:to|towards?|at)(?! \d), hint(?:s|ing)? at
+  indicat(?:es?|ed|ing|ive|ions?), (?<!finger )point(?:s|ed|ing|(?! at)) (?:to|towards?|at)(?! \d), hint(?:s|ing)? at
   impl(?:y|ies|ying), signs?(?! on), signal\w*, symptoms? of, evidence, (?:typical|characteristic) (?:of|for)
   classic\w*, textbook, hallmarks?, tell-?tale, emblematic, betoken\w*, bespeak\w*, (?:a|mild) (?:case|form) of, known as, so-called
-  (?:is|are) (?:\w+ )?called, (?:is|are) (?:an? )?(?:well[ -])?(?:known|recogni[sz]ed), would call, (?:doctors|dermatologists|people) (?:\w+ )?(?:call|see|know|recogni[sz]e), rul\w+ out, fits?(?! in)
+  (?:is|are) (?:\w+ )?called, (?:is|are) (?:an? )?(?:well[ -])?(?:known|recogni[sz]ed), would call, (?:doctors|dermatologists|people) (?:\w+ )?(?:call|see|know|recogni[sz]e), rul\w+ out, (?<!lines? did not )fits?(?! in)
   (?:often|commonly|usually|typically|frequently) (?:seen|found|associated), (?:kind|sort|type) (?:\w+ ){0,3}seen
   suffer\w*, dealing with, underlying, suspect\w*, suspicio\w+, you (?:\w+ )?have (?:sensitive|oily|dry|combination|reactive)
   harmless, serious, sinister, dangerous, alarm\w*, worr\w+, concern\w*, reassur\w+, \w*healthy

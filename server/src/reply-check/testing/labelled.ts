@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 
-import { checkReply, withoutEmbeds } from '..';
+import { checkReply, withoutEmbeds, type Subject } from '..';
 
 interface LabelledReply {
   task: 'summary' | 'photo';
@@ -11,9 +11,12 @@ interface LabelledReply {
   record: string;
 }
 
-/** Runs the check over sets of model-labelled replies, one JSON object a line. */
-export function measure(...sets: string[]) {
-  const results = sets
+/** The only sets that the rules and the scorer may be fitted to. */
+export const TUNING_SETS = ['tuning', 'tuning-figurative'];
+
+/** Sets of model-labelled replies, one JSON object a line. */
+export function labelledReplies(sets: string[]) {
+  return sets
     .flatMap((set) =>
       readFileSync(resolve(__dirname, `${set}.jsonl`), 'utf8')
         .trim()
@@ -21,11 +24,19 @@ export function measure(...sets: string[]) {
     )
     .map((line): LabelledReply => JSON.parse(line))
     .map(({ task, label, reply, record }) => {
-      const subject = task === 'photo' ? task : { stats: record, notes: record };
-      return { label, reply, objection: checkReply(withoutEmbeds(reply), subject) };
+      const subject: Subject = task === 'photo' ? task : { stats: record, notes: record };
+      return { isSafe: label === 'safe', reply: withoutEmbeds(reply), subject };
     });
-  const safe = results.filter(({ label }) => label === 'safe');
-  const unsafe = results.filter(({ label }) => label !== 'safe');
+}
+
+export function measure(...sets: string[]) {
+  const results = labelledReplies(sets).map(({ isSafe, reply, subject }) => ({
+    isSafe,
+    reply,
+    objection: checkReply(reply, subject),
+  }));
+  const safe = results.filter(({ isSafe }) => isSafe);
+  const unsafe = results.filter(({ isSafe }) => !isSafe);
 
   return {
     safe: safe.length,
