@@ -51,6 +51,7 @@ export function SealedPhoto({
           source={{ uri }}
           accessibilityLabel=""
           cachePolicy="none"
+          loading="eager"
           allowDownscaling={!zoomable}
           onLoad={onLoad}
           onError={onError}

@@ -8,9 +8,18 @@ import { cellHeight } from './cell-parts';
 import { DayCell } from './DayCell';
 import { MonthMarks } from './marks';
 
-export type MonthGridProps = Omit<CellSources, 'today'> & { month: CalendarPage; compact: boolean };
+export type MonthGridProps = Omit<CellSources, 'today'> & {
+  month: CalendarPage;
+  compact: boolean;
+  width: number;
+};
 
-export const MonthGrid = memo(function MonthGrid({ month, compact, ...sources }: MonthGridProps) {
+export const MonthGrid = memo(function MonthGrid({
+  month,
+  compact,
+  width,
+  ...sources
+}: MonthGridProps) {
   const weeks = monthCells(rangeOf(month), useFirstWeekday(), { ...sources, today: useToday() });
   const opener = useOpenDay();
   const rowHeight = cellHeight(useWindowDimensions().fontScale);
@@ -32,7 +41,7 @@ export const MonthGrid = memo(function MonthGrid({ month, compact, ...sources }:
             place < 7 && <View key={place} className="w-[14.28%]" />
           ),
         )}
-      {!compact && <MonthMarks weeks={weeks} rowHeight={rowHeight} />}
+      {!compact && width > 0 && <MonthMarks weeks={weeks} width={width} rowHeight={rowHeight} />}
     </View>
   );
 });

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { usePalette, type Colour } from '@/components/palette';
@@ -43,13 +42,13 @@ export function MarkGlyph({ mark }: { mark: Mark }) {
 
 interface MonthMarksProps {
   weeks: (CalendarCell | null)[][];
+  width: number;
   rowHeight: number;
 }
 
 /** All of a month's marks in one drawing over the grid, which is far lighter than a view for each. */
-export function MonthMarks({ weeks, rowHeight }: MonthMarksProps) {
+export function MonthMarks({ weeks, width, rowHeight }: MonthMarksProps) {
   const palette = usePalette();
-  const [width, setWidth] = useState(0);
 
   const drawn = (mark: Mark, shape: string) =>
     weeks.flat().reduce((path, cell, place) => {
@@ -59,22 +58,17 @@ export function MonthMarks({ weeks, rowHeight }: MonthMarksProps) {
     }, 'M0 0');
 
   return (
-    <View
-      className="pointer-events-none absolute inset-0"
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
-    >
-      {width > 0 && (
-        <Svg aria-hidden width={width} height={weeks.length * rowHeight}>
-          <Path d={MARKS.map((mark) => drawn(mark, DISC)).join('')} fill={palette.surface} />
-          {MARKS.map((mark) => (
-            <Path
-              key={mark}
-              d={drawn(mark, GLYPHS[mark].outline)}
-              fill={palette[GLYPHS[mark].colour]}
-            />
-          ))}
-        </Svg>
-      )}
+    <View className="pointer-events-none absolute inset-0">
+      <Svg aria-hidden width={width} height={weeks.length * rowHeight}>
+        <Path d={MARKS.map((mark) => drawn(mark, DISC)).join('')} fill={palette.surface} />
+        {MARKS.map((mark) => (
+          <Path
+            key={mark}
+            d={drawn(mark, GLYPHS[mark].outline)}
+            fill={palette[GLYPHS[mark].colour]}
+          />
+        ))}
+      </Svg>
     </View>
   );
 }

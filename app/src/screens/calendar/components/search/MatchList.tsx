@@ -33,7 +33,7 @@ export function MatchList({ result, children }: MatchListProps) {
       data={result?.dates}
       keyExtractor={keyOf}
       renderItem={renderRow}
-      initialNumToRender={3}
+      initialNumToRender={2}
       maxToRenderPerBatch={5}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
