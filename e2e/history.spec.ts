@@ -127,6 +127,31 @@ test('a spreadsheet: asks about dates and direction, and lists what it leaves ou
   ]);
 });
 
+test('one mistyped date settles nothing, and neither does a sleep of 7.30', async ({
+  app,
+  page,
+}) => {
+  await app.open('/import');
+  await choose(
+    app,
+    'Date,Itch,Sleep\n03/01/2026,1,7.30\n30/02/2026,2,8\n13/03/2026,2,8\n03/04/2026,3,6.30',
+  );
+  await expect(page.getByText('Choose how the dates are written.')).toBeVisible();
+  await radio(page, 'Month first').click();
+  await expect(page.getByText('Choose how sleep is written.')).toBeVisible();
+  await expect(button(page, 'Continue')).toBeDisabled();
+  await expect(radio(page, 'Decimal hours')).toContainText('7 h 18 min');
+  await radio(page, 'Hours and minutes').click();
+  await goOn(page, 'Match your scores', 'Preview');
+  await expect(page.getByTestId('line-4')).toContainText('the other way round');
+  await button(page, 'Import 2 days').click();
+  await expect(page.getByText('2 days imported')).toBeVisible();
+  expect((await app.stored()).days).toMatchObject([
+    { date: '2026-03-01', sleepMinutes: 450 },
+    { date: '2026-03-04', sleepMinutes: 390 },
+  ]);
+});
+
 test('a library photo is cropped into the draft as the person frames it', async ({ app, page }) => {
   await app.open('/');
   await app.pick(button(page, 'Choose from library'), csvFile('broken.jpg', 'not a picture'));

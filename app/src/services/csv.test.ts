@@ -72,6 +72,15 @@ describe('export, then import on another phone', () => {
       entries: entries.map((entry, index) => ({ ...entry, date: addDays('2024-01-01', index) })),
     });
   });
+
+  test('writes each line break as a line feed, so that a second export is the same file', async () => {
+    const entries = [{ date: '2026-12-01', score: 2, note: '\r\nDry\r\n\r\n- red\rSore\n' }];
+    const [from, to] = [await openTestSession({ seed: { entries } }), await openTestSession()];
+    const file = await createCsv(from, NOW);
+    await importDays(to, readCsv(file.bytes).days, NOW);
+    expect(await entriesOf(to)).toMatchObject([{ note: '\nDry\n\n- red\nSore\n' }]);
+    expect(await createCsv(to, NOW)).toEqual(file);
+  });
 });
 
 test('no exported cell starts a formula, whichever separator a spreadsheet expects', () => {

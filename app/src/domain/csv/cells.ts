@@ -2,10 +2,16 @@ import { folded } from '../text';
 
 const PLAIN = /^[ -~]*$/;
 
+/** So many different values settle how a column is written. Fewer could be typing slips. */
+export const MORE_THAN_SLIPS = 3;
+
 /** With full-width digits and unusual spaces as their ordinary forms. */
 export function plain(cell: string): string {
   return (PLAIN.test(cell) ? cell : cell.normalize('NFKC')).trim();
 }
+
+/** Editors and mail change a file's line ends, in cells too, so only the break itself has meaning. */
+export const withLineFeeds = (text: string) => text.replace(/\r\n?/g, '\n');
 
 /** For comparing names and words: "Poor_Sleep " and "poorSleep" both give "poor sleep". */
 export function keyOf(cell: string): string {
@@ -16,7 +22,7 @@ export function keyOf(cell: string): string {
 
 /** Empty, or one of the ways in which people write that nothing was recorded. */
 export function isBlank(cell: string): boolean {
-  return /^([-–—?]*|n\/?a|null|nan)$/i.test(cell.trim());
+  return /^([-–—?]*|#?n\/?a|#nv|null|nan)$/i.test(cell.trim());
 }
 
 /** A number with a decimal point or a decimal comma. */

@@ -13,6 +13,8 @@ test.each([
   'Sunday, March 1st, 2026 at 9:05\u202fPM',
   '1. März 2026',
   '1 de marzo de 2026',
+  'Sun Mar 01 2026 21:05:12 GMT+0100 (Central European Standard Time)',
+  '1 mars 2026 à 21h05',
   '46082',
 ])('%s is 1 March 2026 in any order', (cell) => {
   expect(Object.values(readDate(cell))).toEqual(Array(3).fill('2026-03-01'));
@@ -36,8 +38,13 @@ test.each([
 ])('%j is no date', (cell) => expect(isDate(cell)).toBe(false));
 
 test.each([
-  [['03/04/2026', '13/04/2026'], 'dmy'],
-  [['3/4/26', '4/13/26', 'Total'], 'mdy'],
+  [['03/04/2026', '13/04/2026', '14/04/2026', '15/04/2026'], 'dmy'],
+  [['3/4/26', '4/13/26', '4/20/26', '4/27/26', 'Total'], 'mdy'],
+  [['04/04/2026', '04/13/2026'], 'mdy'],
+  [['03/01/2026', '03/02/2026', '30/03/2026', '03/04/2026'], null],
+  [['01/03/2026', '02/13/2026', '03/30/2026', '04/03/2026'], null],
+  [['12/01/2026', '13/02/2026', '13/03/2026', '13/04/2026'], null],
+  [['29-04-26', '30-04-26', '31-04-26'], null],
   [['01.01.2026', '2026-04-03'], 'dmy'],
   [['03/04/2026', '05/04/2026'], null],
   [['13/04/2026', '04/14/2026'], null],
@@ -48,7 +55,21 @@ test.each([
   if (!settled) expect(choice.example.cell).toBe(cells[0]);
 });
 
+test.each(['13.3.2026 21.05', '13.3.2026 klo 21.05.00', '13/03/2026 21h05'])(
+  '%s is a day and a time',
+  (cell) => expect([readDate(cell).dmy, readTime(cell)]).toEqual(['2026-03-13', 1265]),
+);
+
 test('times of day', () => {
-  const times = ['21:05', '9:05 pm', '12:10 AM', '12:10\u202fp.m.', 'late'];
-  expect(times.map(readTime)).toEqual([1265, 1265, 10, 730, null]);
+  const times = [
+    '21:05',
+    '9:05 pm',
+    '12:10 AM',
+    '12:10\u202fp.m.',
+    '21.05',
+    '21h05',
+    '21.05.2026',
+    'late',
+  ];
+  expect(times.map(readTime)).toEqual([1265, 1265, 10, 730, 1265, 1265, null, null]);
 });

@@ -1,5 +1,5 @@
 import { addDays, type Day } from '../day';
-import { keyOf, plain } from './cells';
+import { keyOf, MORE_THAN_SLIPS, plain } from './cells';
 
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -23,9 +23,13 @@ const MONTHS = [
   /^(de[cz]|dic)/,
 ];
 
-const LONGEST_DATE = 64;
+const LONGEST_DATE = 80;
 const CLOCK = /(\d\d?):(\d\d)(?::\d\d(?:\.\d+)?)? ?(?:([ap])\.? ?m\b\.?)?/i;
 const ZONED_CLOCK = new RegExp(`t?${CLOCK.source} ?(?:z|utc|gmt)?(?:[+-]\\d\\d?:?\\d*)?`);
+
+/** After the year, Finland and Denmark write a time as "21.05", and France as "21h05". */
+const withColon = (text: string) =>
+  text.replace(/(\D\d{4}\D* \d\d?)(?:\.| ?h ?)(\d\d)(?:\.\d\d)?$/, '$1:$2');
 
 function dayFrom(year = '', month: string | number = '', day = ''): Day | null {
   if (!/^(\d\d){1,2}$/.test(year) || day.length > 2) return null;
@@ -53,7 +57,7 @@ export function readDate(cell: string): DateReadings {
   const iso = /^(\d{4})-?(\d\d)-?(\d\d)$/.exec(cell.trim());
   if (iso) return inEveryOrder(dayFrom(iso[1], iso[2], iso[3]));
 
-  const text = keyOf(cell).replace(ZONED_CLOCK, ' ');
+  const text = withColon(keyOf(cell)).replace(ZONED_CLOCK, ' ');
   // A spreadsheet's count of days, for the years from 1982 to 2064.
   if (/^[345]\d{4}([.,]\d+)?$/.test(text))
     return inEveryOrder(addDays('1899-12-30', parseInt(text, 10)));
@@ -74,9 +78,10 @@ export const hasDay = ({ dmy, mdy, ymd }: DateReadings) => Boolean(dmy ?? mdy ??
 
 export const isDate = (cell: string) => hasDay(readDate(cell));
 
-/** Minutes after midnight, from "21:05" or "9:05 pm". */
+/** Minutes after midnight, from "21:05", "21.05", "21h05" or "9:05 pm". */
 export function readTime(cell: string): number | null {
-  const [, hours, minutes, half] = CLOCK.exec(plain(cell)) ?? [];
+  const text = withColon(plain(cell)).replace(/^(\d\d?)[.h](?=\d\d( ?[ap]|$))/i, '$1:');
+  const [, hours, minutes, half] = CLOCK.exec(text) ?? [];
   if (!hours) return null;
   const hour = half ? (Number(hours) % 12) + (/p/i.test(half) ? 12 : 0) : Number(hours);
   return 60 * hour + Number(minutes);
@@ -94,12 +99,26 @@ export interface OrderChoice {
   example: WrittenDate | null;
 }
 
-/** An order is ruled out only when another reads every date that it does, and more. */
+/**
+ * Whether `one` reads every date that `other` does, and more. Where the choice would move other
+ * rows, it takes several days of the month, since a single "13/03" can be a slip or copies of one.
+ */
+function rulesOut(one: DateOrder, other: DateOrder, dates: readonly WrittenDate[]): boolean {
+  const ownDays = new Set<string>();
+  let movesRows = false;
+  for (const { readings } of dates) {
+    const [day, rival] = [readings[one], readings[other]];
+    if (day === rival) continue;
+    if (!day) return false;
+    if (rival) movesRows = true;
+    else ownDays.add(day.slice(-2));
+  }
+  return ownDays.size >= (movesRows ? MORE_THAN_SLIPS : 1);
+}
+
 export function chooseOrder(dates: readonly WrittenDate[]): OrderChoice {
-  const readsMore = (one: DateOrder, other: DateOrder) =>
-    dates.some(({ readings }) => readings[one] && !readings[other]);
   const [first = 'dmy', ...rivals] = DATE_ORDERS.filter(
-    (order) => !DATE_ORDERS.some((other) => readsMore(other, order) && !readsMore(order, other)),
+    (order) => !DATE_ORDERS.some((other) => rulesOut(other, order, dates)),
   );
   const disputed = dates.filter(({ readings }) =>
     rivals.some((rival) => readings[rival] !== readings[first]),

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import type { SkinEntry } from '../entry';
 import type { Product } from '../routine/product';
+import { withLineFeeds } from './cells';
 
 export const EXPORT_COLUMNS = [
   'date',
@@ -21,7 +22,7 @@ const STRETCH = /[^;\t\r\n]+/g;
 const FORMULA = /^'*[\s"]*[=+\-@＝＋－＠]/;
 
 function asText(text: string): string {
-  return text
+  return withLineFeeds(text)
     .replace(STRETCH, (part) => (FORMULA.test(part) ? `'${part}` : part))
     .replace(/^(?='*[\t\r\n])/, "'");
 }

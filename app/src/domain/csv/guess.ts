@@ -32,8 +32,10 @@ export function guessRoles(table: Table): Roles {
     if (named === 'products' && share(isTick) > 0.5) continue;
     // "Sleep" from 1 to 5 is how well, not how long.
     if (key === 'sleep' && share((cell) => /^([0-5]|\D+)$/.test(cell)) > 0.8) continue;
-    if (ROLES[named].many || ![...roles.values()].includes(named))
-      roles = withRole(roles, index, named);
+    const isMinutes = named === 'sleepHours' && share((cell) => /^\d{3}\b/.test(cell)) > 0.5;
+    const role = isMinutes ? 'sleepMinutes' : named;
+    if (ROLES[role].many || ![...roles.values()].includes(role))
+      roles = withRole(roles, index, role);
   }
 
   function giveToBest(role: Role, merit: (column: (typeof columns)[number]) => number) {

@@ -1,11 +1,13 @@
 import type { SkinEntry } from '../entry';
-import { numberIn } from './cells';
-import type { Role } from './roles';
+import { numberIn, plain } from './cells';
+import { readSleep } from './sleep';
+import type { Mapping, Survey } from './survey';
+import { cellOf, type Column, type Table } from './table';
 
 export type Measures = Pick<SkinEntry, 'humidityPct' | 'uvIndex' | 'sleepMinutes'>;
 
 interface Measure {
-  role: Role;
+  column: Column;
   field: keyof Measures;
   max: number;
   /** Completes "… isn't". */
@@ -13,35 +15,39 @@ interface Measure {
   read(text: string): number | null;
 }
 
-const rounded = (number: number | null, factor = 1) =>
-  number === null ? null : Math.round(number * factor);
-
-/** From "7:30", "7h 30m", "7.5 hours", "450 min", or a bare number of `unit` minutes. */
-function minutesIn(text: string, unit: number): number | null {
-  const [, hours, minutes] =
-    /^(\d\d?)(?::| ?h[a-z]* ?)([0-5]?\d)(?::\d\d| ?m[a-z]*)?$/i.exec(text) ?? [];
-  if (hours) return 60 * Number(hours) + Number(minutes);
-  const [, amount, named = ''] = /^([\d.,]+) ?(h|hrs?|hours?|m|mins?|minutes?)$/i.exec(text) ?? [];
-  if (amount) return rounded(numberIn(amount), /^h/i.test(named) ? 60 : 1);
-  return rounded(numberIn(text), unit);
+/** A spreadsheet keeps 55% as 0.55. Among such values, 1 is 100%. */
+function humidityReader({ rows }: Table, column: Column): Measure['read'] {
+  const hasShares = rows.some((row) => /^0?[.,](?!0*$)\d+$/.test(plain(cellOf(row, column))));
+  return (text) => {
+    const number = numberIn(text.replace(/ ?%$/, ''));
+    if (number === null) return null;
+    return Math.round(hasShares && number <= 1 && !text.endsWith('%') ? 100 * number : number);
+  };
 }
 
-const THOUSAND = /^1[,. '’](?=\d{3}\b)/;
-const SLEEP = { field: 'sleepMinutes', max: 24 * 60, expected: 'a length of sleep' } as const;
-
-export const MEASURES: Measure[] = [
-  {
-    role: 'humidity',
-    field: 'humidityPct',
-    max: 100,
-    expected: 'a humidity from 0 to 100',
-    read(text) {
-      const number = numberIn(text.replace(/ ?%$/, ''));
-      // A spreadsheet keeps 55% as 0.55.
-      return rounded(number, number !== null && number < 1 && !text.endsWith('%') ? 100 : 1);
-    },
-  },
-  { role: 'uv', field: 'uvIndex', max: 30, expected: 'a UV index', read: numberIn },
-  { ...SLEEP, role: 'sleepHours', read: (text) => minutesIn(text, 60) },
-  { ...SLEEP, role: 'sleepMinutes', read: (text) => minutesIn(text.replace(THOUSAND, '1'), 1) },
-];
+/** How to read each column of humidity, UV or sleep. */
+export function measuresOf({ table, columnsFor, sleep }: Survey, { notation }: Mapping): Measure[] {
+  return [
+    ...columnsFor('humidity').map<Measure>((column) => ({
+      column,
+      field: 'humidityPct',
+      max: 100,
+      expected: 'a humidity from 0 to 100',
+      read: humidityReader(table, column),
+    })),
+    ...columnsFor('uv').map<Measure>((column) => ({
+      column,
+      field: 'uvIndex',
+      max: 30,
+      expected: 'a UV index',
+      read: numberIn,
+    })),
+    ...columnsFor('sleepHours', 'sleepMinutes').map<Measure>((column) => ({
+      column,
+      field: 'sleepMinutes',
+      max: 24 * 60,
+      expected: `a length of sleep${notation === 'clock' ? ' in hours and minutes, like 7.30' : ''}`,
+      read: (text) => readSleep(text, sleep, notation),
+    })),
+  ];
+}

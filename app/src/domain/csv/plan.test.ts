@@ -124,9 +124,24 @@ test.each([
   ['sleep (min)', '1,020', { sleepMinutes: 1020 }],
   ['humidity', '61 %', { humidityPct: 61 }],
   ['humidity', '0,55', { humidityPct: 55 }],
+  ['humidity', '1', { humidityPct: 1 }],
+  ['humidity', '#N/A', { humidityPct: null }],
   ['UV', '0', { uvIndex: 0 }],
 ])('%s of %s', (name, value, day) => {
   expect(readCsv(`date;itch;${name}\n2026-12-01;2;${value}`).days).toMatchObject([day]);
+});
+
+test('among humidities kept as shares, 1 is 100%', () => {
+  const { days } = readCsv('date,itch,humidity\n2026-12-01,1,0.85\n2026-12-02,1,1');
+  expect(days).toMatchObject([{ humidityPct: 85 }, { humidityPct: 100 }]);
+});
+
+test('a number that a spreadsheet made a date of is named as one', () => {
+  const { issues } = readCsv('date;itch;uv\n2026-12-01;03-May;1\n2026-12-02;2;01. Mai');
+  expect(issues.map(({ reason }) => reason)).toEqual([
+    '“03-May” isn’t matched to a score. A spreadsheet may have turned it into a date.',
+    '“01. Mai” isn’t a UV index. A spreadsheet may have turned it into a date.',
+  ]);
 });
 
 describe('rows that can’t be taken whole', () => {

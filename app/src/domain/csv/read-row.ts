@@ -4,7 +4,7 @@ import type { Tag } from '../entry';
 import type { Score } from '../score';
 import { isBlank, plain, quoted, remembering } from './cells';
 import { hasDay, isDate, readTime } from './dates';
-import { MEASURES, type Measures } from './measures';
+import { measuresOf, type Measures } from './measures';
 import { noteIn } from './notes';
 import { productChecker, productsIn } from './products';
 import type { Row } from './rows';
@@ -40,10 +40,16 @@ function shapeFault({ line, cells, brokenUntil }: Row, { header }: Table): strin
   return null;
 }
 
+const lacksYear = (cell: string) => isDate(`${cell} 2000`);
+
+/** Excel opens "3/5" as "03-May" and, where decimals follow a comma, "1.5" as "01. Mai". */
+const dateHint = (cell: string) =>
+  /[a-z]{3}/i.test(cell) && lacksYear(cell) ? ' A spreadsheet may have turned it into a date.' : '';
+
 export function dateFault({ cell, readings }: DatedRow): string {
   if (cell === '') return 'It has no date.';
   if (hasDay(readings)) return `${quoted(cell)} has its day and month the other way round.`;
-  if (isDate(`${cell} 2000`)) return `${quoted(cell)} has no year.`;
+  if (lacksYear(cell)) return `${quoted(cell)} has no year.`;
   return `${quoted(cell)} isn’t a date.`;
 }
 
@@ -54,9 +60,7 @@ export function rowReader(survey: Survey, mapping: Mapping, today: Day) {
   const isTitle = ({ key }: Column) => Number(key.includes('title'));
   const noteColumns = columnsFor('note').sort((one, other) => isTitle(other) - isTitle(one));
   const productColumns = columnsFor('products');
-  const measured = MEASURES.flatMap((one) =>
-    columnsFor(one.role).map((column) => ({ ...one, column })),
-  );
+  const measured = measuresOf(survey, mapping);
   const scoreOf = remembering((cell) => mapping.scores.get(scoreKey(cell)));
   const productFault = productChecker();
 
@@ -68,7 +72,7 @@ export function rowReader(survey: Survey, mapping: Mapping, today: Day) {
       if (isBlank(cell)) continue;
       const value = read(cell);
       if (value !== null && value >= 0 && value <= max) measures[field] = value;
-      else flaws.push(`${quoted(cell)} isn’t ${expected}.`);
+      else flaws.push(`${quoted(cell)} isn’t ${expected}.${dateHint(cell)}`);
     }
     const listed = productColumns.flatMap((one) => productsIn(cellOf(row, one), one, table.source));
     const words = wordsIn(row);
@@ -98,7 +102,7 @@ export function rowReader(survey: Survey, mapping: Mapping, today: Day) {
     const value = cellOf(row, scoreColumn);
     if (isBlank(value)) return refuse('It has no score.');
     const score = scoreOf(value);
-    if (!score) return refuse(`${quoted(value)} isn’t matched to a score.`);
+    if (!score) return refuse(`${quoted(value)} isn’t matched to a score.${dateHint(value)}`);
 
     const time = readTime(cellOf(row, timeColumn) || cell) ?? 0;
     return { line: row.line, date, time, score, ...detailsOf(row) };

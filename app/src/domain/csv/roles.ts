@@ -31,7 +31,7 @@ export function withRole(roles: Roles, index: number, role: Role | null): Roles 
 
 export const LIST_NAME = /\b(tags?|activit(y|ies)|triggers?|factors?|labels?)\b/;
 export const NOTE_NAME =
-  /\b(notes?|notas?|notiz(en)?|comments?|remarks?|description|details|memo)\b/;
+  /\b(notes?|notas?|notiz(en)?|notities?|comments?|commentaires?|comentarios?|bemerkung(en)?|remarks?|description|details|memo)\b/;
 
 /** Tried in this order, so that "sleep notes" is a note and "stress level" is no score. */
 const NAMES: [RegExp, Role | null][] = [
@@ -43,12 +43,14 @@ const NAMES: [RegExp, Role | null][] = [
   [LIST_NAME, 'tags'],
   [/\b(products?|treatments?|medications?)\b/, 'products'],
   [/\bhumidity\b/, 'humidity'],
-  [/^(peak |max )?uv( ?index)?$/, 'uv'],
+  [/^(peak |max )?uv([ -]?index)?( \(?(peak|max)\)?)?$/, 'uv'],
+  [/\b(deep|light|rem|to) sleep\b|\bsleep (latency|onset|goal|debt)\b/, null],
+  [/^(?=.*\b(sleep|slept)\b).*\b(hh?|hrs?|hours?)\b/, 'sleepHours'],
   [/^(?=.*\b(sleep|slept)\b).*\bmin/, 'sleepMinutes'],
-  [/^sleep$|^(?=.*\b(sleep|slept)\b).*\b(h|hrs?|hours?|duration)\b/, 'sleepHours'],
+  [/^sleep$|^(?=.*\b(sleep|slept)\b).*\bduration\b/, 'sleepHours'],
   [/\b(sleep|slept)\b/, null],
   [
-    /\b(score|severity|rating|skin|itch\w*|acne|eczema|rosacea|redness|flare|mood|level|grade)\b/,
+    /\b(score|severity|rating|skin|itch\w*|acne|eczema|rosacea|redness|flare|mood|level|grade)\b|^(haut|peau|piel|pell?e|huid)\b/,
     'score',
   ],
 ];

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import { Problem } from '../problem';
+import { withLineFeeds } from './cells';
 import { isDate } from './dates';
 
 const ROW_LIMIT = 100_000;
@@ -49,8 +50,19 @@ function tidied(text: string, delimiter: string): string {
   );
 }
 
+/** A spreadsheet that expects another separator opens a whole row as one cell, and saves it quoted. */
+function unwrapped(cells: string[], delimiter: string): string[] {
+  const [only = '', ...others] = cells;
+  if (others.length > 0 || !only.includes(delimiter)) return cells;
+  const { data, errors } = Papa.parse<string[]>(only, { delimiter, newline: '\n' });
+  return (errors.length === 0 && data.length === 1 && data[0]) || cells;
+}
+
+/** Such a spreadsheet also pads every line with semicolons, if a note had one. */
+const unpadded = (text: string) => (/^.*;\n/.test(text) ? text.replace(/;{1,20}$/gm, '') : text);
+
 function split(source: string, delimiter: string): Row[] {
-  const text = tidied(source, delimiter);
+  const text = tidied(delimiter === ',' ? unpadded(source) : source, delimiter);
   const rows: Row[] = [];
   let line = 1;
   let start = 0;
@@ -62,7 +74,8 @@ function split(source: string, delimiter: string): Row[] {
       const next = line + countLines(text.slice(start, meta.cursor - 1)) + 1;
       if (errors.length > 0) rows.push({ line, cells, brokenUntil: next - 1 });
       else if (meta.cursor - start > ROW_LENGTH_LIMIT) throw tooLong(line);
-      else if (cells.some((cell) => cell.trim() !== '')) rows.push({ line, cells });
+      else if (cells.some((cell) => cell.trim() !== ''))
+        rows.push({ line, cells: unwrapped(cells, delimiter) });
       if (rows.length > ROW_LIMIT) throw tooManyRows();
       line = next;
       start = meta.cursor;
@@ -83,7 +96,7 @@ function tidiness(rows: readonly Row[]): number {
 
 /** The rows that hold anything, whichever separator and line ends the file uses. */
 export function readRows(source: string): Row[] {
-  const text = source.replace(/\r\n?/g, '\n').replaceAll('\0', '');
+  const text = withLineFeeds(source).replaceAll('\0', '');
   checkLines(text);
   const [hint, named = ''] = /^"?sep=(.)"?(?=\n)/i.exec(text) ?? [];
   if (hint && SEPARATORS.includes(named)) return split(text.slice(hint.length), named);

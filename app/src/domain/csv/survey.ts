@@ -19,6 +19,7 @@ import {
   type Scale,
   type ScoreValue,
 } from './scores';
+import { sleepColumnOf, type Notation, type SleepColumn } from './sleep';
 import { cellOf, type Column, type Table } from './table';
 import { suggestTag, wordReader, wordsOf, type CountedWord, type Word } from './tags';
 
@@ -27,10 +28,11 @@ export type DatedRow = WrittenDate & { row: Row };
 /** What a table holds, given the roles of its columns. */
 export interface Survey {
   table: Table;
-  columnsFor(role: Role): Column[];
+  columnsFor(...roles: Role[]): Column[];
   wordsIn(row: Row): Word[];
   rows: DatedRow[];
   order: OrderChoice;
+  sleep: SleepColumn;
   values: ScoreValue[];
   scales: Scale[];
   words: CountedWord[];
@@ -39,6 +41,7 @@ export interface Survey {
 /** What the person has said. The rest is guessed. */
 export interface Answers {
   order?: DateOrder;
+  notation?: Notation;
   scale?: Scale;
   direction?: Direction;
   scores?: ReadonlyMap<string, Score | null>;
@@ -52,7 +55,8 @@ export interface Answers {
 export type Mapping = ReturnType<typeof mappingOf>;
 
 export function surveyOf(table: Table, roles: Roles): Survey {
-  const columnsFor = (role: Role) => table.columns.filter(({ index }) => roles.get(index) === role);
+  const columnsFor = (...wanted: Role[]) =>
+    table.columns.filter(({ index }) => wanted.some((role) => roles.get(index) === role));
   const [[date], [year], [score]] = [columnsFor('date'), columnsFor('year'), columnsFor('score')];
   const rows = table.rows.map((row) => {
     const cell = cellOf(row, date).trim();
@@ -67,12 +71,18 @@ export function surveyOf(table: Table, roles: Roles): Survey {
   };
   const values = scoreValuesOf(dated, score);
   const wordsIn = wordReader(dated, columnsFor('tags'));
+  const [sleep] = columnsFor('sleepHours', 'sleepMinutes');
+  const sleepUnit = columnsFor('sleepMinutes').length > 0 ? 'minutes' : 'hours';
   return {
     table,
     columnsFor,
     wordsIn,
     rows,
     order: chooseOrder(rows),
+    sleep: sleepColumnOf(
+      dated.rows.map((row) => cellOf(row, sleep)),
+      sleepUnit,
+    ),
     values,
     scales: isOurScore(table, score) ? [{ min: 1, max: 5 }] : scalesFor(values, score?.key ?? ''),
     words: wordsOf(dated.rows.flatMap(wordsIn)),
@@ -83,7 +93,7 @@ function isOurScore({ source }: Table, column: Column | undefined): boolean {
   return source === 'skin-diary' && column?.key === 'score';
 }
 
-/** The answers, completed with guesses. `order` and `direction` are `null` until they are known. */
+/** The answers, completed with guesses. `order`, `notation` and `direction` are `null` until known. */
 export function mappingOf(survey: Survey, answers: Answers) {
   const [column] = survey.columnsFor('score');
   const scale = answers.scale ?? survey.scales[0];
@@ -96,6 +106,7 @@ export function mappingOf(survey: Survey, answers: Answers) {
   const tags = survey.words.map(({ key }) => [key, suggestTag(key)] as const);
   return {
     order: answers.order ?? survey.order.settled,
+    notation: answers.notation ?? survey.sleep.settled,
     scale,
     direction,
     scores: new Map([...scores, ...(answers.scores ?? [])]),

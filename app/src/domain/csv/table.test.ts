@@ -33,6 +33,8 @@ test.each([
     'with day counts for dates',
     CLEAN.replace('2026-12-13', '46369').replace('2026-12-14', '46370.5'),
   ],
+  ['with Dutch ticks', CLEAN.replace(',no,', ',ONWAAR,').replace('yes', 'WAAR')],
+  ['with Spanish ticks', CLEAN.replace(',no,', ',FALSO,').replace('yes', 'VERDADERO')],
   ['with American dates', CLEAN.replace(/2026-12-(..)/g, '12/$1/26')],
 ])('a spreadsheet reads the same %s', (_, file) => {
   expect(readCsv(file)).toMatchObject({
@@ -70,6 +72,7 @@ test.each([
   ['one column', 'Dear diary\nToday was fine'],
   ['no rows', 'date,score\n'],
   ['line 1 have a stray quotation mark', 'date,"score\n2026-12-13,3\n'],
+  ['dates run across line 1', 'Date,2026-12-01,2026-12-02,2026-12-03\nItch,1,2,3'],
   ['100 columns', `date${',3'.repeat(100)}`],
   ['Line 2 has more than 100,000 characters', `date,note\n1,${'"'.repeat(100_001)}`],
   ['Line 2 has more than 100,000 characters', `date,note\n1,"${'a\n'.repeat(50_001)}"`],
@@ -84,6 +87,7 @@ test.each([
     [null, 'date', null, 'score', null, 'tags'],
   ],
   ['Timestamp,Date,Skin,Sleep\n2026-12-14 09:00,2026-12-13,2,4', [null, 'date', 'score', null]],
+  ['Datum;Schlaf;Haut;Bemerkung\n13.12.2026;7;4;trocken', ['date', null, 'score', 'note']],
   ['Päivä;Iho;Muuta\n13.12.2026;4;kuiva', ['date', 'score', null]],
   ['2026-12-13,mild,Dry\n2026-12-14,severe,', ['date', 'score', null]],
   [
@@ -102,6 +106,17 @@ test('quotation marks typed by hand stay in the note', () => {
   const { days } = readCsv('date,itch,note\n2026-12-13,1,"Gentle" soap\n2026-12-14,2,A 2" patch');
   expect(days).toMatchObject([{ note: '"Gentle" soap' }, { note: 'A 2" patch' }]);
 });
+
+test.each(['', ';'])(
+  'rows that Excel opened as one cell each, and saved with %j after it',
+  (end) => {
+    const lines = ['date,itch,note', '"2026-12-13,1,""Red, sore"""', '2026-12-14,2,Dry'];
+    expect(readCsv(lines.map((line) => `${line}${end}\r\n`).join(''))).toMatchObject({
+      days: [{ note: 'Red, sore' }, { note: 'Dry' }],
+      issues: [],
+    });
+  },
+);
 
 test('a file without a header keeps its first row', () => {
   expect(readCsv('2026-12-13,mild\n2026-12-14,severe').days).toMatchObject([

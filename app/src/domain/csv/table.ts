@@ -10,6 +10,8 @@ import { readRows, type Row } from './rows';
 export const BYTE_LIMIT = 20_000_000;
 const COLUMN_LIMIT = 100;
 
+const ROW_PER_DAY = 'It needs a row for each day, not a column.';
+
 const HEADER_SEARCH_ROWS = 30;
 const DAYLIO_KEYS = ['full date', 'weekday', 'mood', 'activities', 'note title'];
 
@@ -60,12 +62,19 @@ function usedIndexes(rows: readonly Row[]): number[] {
   for (const { cells } of rows) {
     cells.forEach((cell, index) => {
       if (cell !== '' && used.add(index).size > COLUMN_LIMIT)
-        throw new Problem(
-          `This file has more than ${COLUMN_LIMIT} columns. It needs a row for each day, not a column.`,
-        );
+        throw new Problem(`This file has more than ${COLUMN_LIMIT} columns. ${ROW_PER_DAY}`);
     });
   }
   return [...used].sort((one, other) => one - other);
+}
+
+/** The one row that holds all of the table's dates, if they run across it. */
+function rowOfDays(rows: readonly Row[]): Row | undefined {
+  const top = rows.slice(0, HEADER_SEARCH_ROWS);
+  const [row, ...others] = top.filter((one) => filled(one).some(isDate));
+  if (!row || others.length > 0 || row === top.at(-1)) return undefined;
+  const [, ...days] = filled(row);
+  return days.length > 2 && days.filter(isDate).length >= days.length - 1 ? row : undefined;
 }
 
 function sourceOf(columns: readonly Column[]): Table['source'] {
@@ -89,6 +98,9 @@ export function readTable(bytes: Uint8Array): Table {
       'This file has only one column. It needs a date and a score, with a comma, semicolon or tab between them.',
     );
   }
+
+  const across = rowOfDays(all);
+  if (across) throw new Problem(`This file’s dates run across line ${across.line}. ${ROW_PER_DAY}`);
 
   const header = findHeader(all) ?? null;
   if (header?.brokenUntil)

@@ -4,8 +4,9 @@ import { LIST_NAME } from './roles';
 import type { Row } from './rows';
 import { cellOf, type Column, type Table } from './table';
 
-const YES = /^(y|yes|true|1([.,]0+)?|x|[✓✔✅☑]\ufe0f?|ja|wahr|oui|vrai|s[iíì])$/i;
-const NO = /^(n|no|none|false|0([.,]0+)?|nein|falsch|non|faux)$/i;
+const YES =
+  /^(y|yes|true|1([.,]0+)?|x|[✓✔✅☑]\ufe0f?|ja|wahr|waar|oui|vrai|s[iíì]|sim|vero|verdadei?ro)$/i;
+const NO = /^(n|no|none|false|0([.,]0+)?|nein|nee|falsch|onwaar|non|faux|n[aã]o|falso)$/i;
 
 const TAG_WORDS: Record<Tag, RegExp> = {
   stress: /^((high|work|very) )?stress(ed|ful)?( day| level)?\??(: (very )?high)?$/,

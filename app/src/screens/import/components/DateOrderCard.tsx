@@ -1,11 +1,8 @@
-import { View } from 'react-native';
-import { Card } from '@/components/Card';
-import { ListSection } from '@/components/List';
 import { quoted } from '@/domain/csv/cells';
 import { DATE_ORDERS, type DateOrder } from '@/domain/csv/dates';
 import { useFormat } from '@/stores/context';
 import type { StepProps } from '../hooks/useCsvImport';
-import { ChoiceRow } from './ChoiceRow';
+import { ReadingCard } from './ReadingCard';
 
 const ORDER_NAMES: Record<DateOrder, string> = {
   dmy: 'Day first',
@@ -20,27 +17,18 @@ export function DateOrderCard({ flow: { survey, mapping, answer } }: StepProps) 
   const { cell, readings } = example;
 
   return (
-    <Card
-      title={`Which day is ${quoted(cell)}?`}
-      caption={
-        settled
-          ? 'Chosen to fit the other dates in the file'
-          : 'The dates in this file can be read in more than one way'
-      }
-    >
-      <View role="radiogroup" aria-label="Order of day and month">
-        <ListSection nested>
-          {DATE_ORDERS.filter((order) => order !== 'ymd' || readings.ymd).map((order) => (
-            <ChoiceRow
-              key={order}
-              title={ORDER_NAMES[order]}
-              description={readings[order] ? format.day(readings[order]) : 'No such day'}
-              selected={mapping.order === order}
-              onPress={() => answer({ order })}
-            />
-          ))}
-        </ListSection>
-      </View>
-    </Card>
+    <ReadingCard
+      question={`Which day is ${quoted(cell)}?`}
+      label="Order of day and month"
+      values="dates"
+      settled={settled !== null}
+      ways={DATE_ORDERS.filter((order) => order !== 'ymd' || readings.ymd).map((order) => ({
+        way: order,
+        title: ORDER_NAMES[order],
+        reading: readings[order] ? format.day(readings[order]) : 'No such day',
+      }))}
+      chosen={mapping.order}
+      onChoose={(order) => answer({ order })}
+    />
   );
 }

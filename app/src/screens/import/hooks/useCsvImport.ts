@@ -42,6 +42,7 @@ export function useCsvImport() {
     if (role === (roles.get(index) ?? null)) return;
     setRoles(withRole(roles, index, role));
     if (role === 'date') answer({ order: undefined });
+    if (role === 'sleepHours' || role === 'sleepMinutes') answer({ notation: undefined });
     if (role === 'score') answer({ scale: undefined, direction: undefined, scores: undefined });
   }
 

@@ -7,6 +7,7 @@ import { counted } from '@/domain/format';
 import { ColumnRow } from '../components/ColumnRow';
 import { Continue } from '../components/Continue';
 import { DateOrderCard } from '../components/DateOrderCard';
+import { SleepNotationCard } from '../components/SleepNotationCard';
 import { StepPage } from '../components/StepPage';
 import type { StepProps } from '../hooks/useCsvImport';
 import { RoleSheet } from '../Role.sheet';
@@ -24,11 +25,12 @@ function missingFrom({ survey, mapping }: StepProps['flow']) {
     return `Line ${first.row.line}: ${dateFault(first)} Choose another column, or save the file with full dates.`;
   if (survey.columnsFor('score').length === 0) return 'Choose the column that holds the score.';
   if (!mapping.order) return 'Choose how the dates are written.';
+  if (!mapping.notation) return 'Choose how sleep is written.';
 }
 
 export function ColumnsStep({ flow }: StepProps) {
   const [open, setOpen] = useState<Column | null>(null);
-  const { table, order } = flow.survey;
+  const { table, order, sleep } = flow.survey;
   const line = table.header?.line ?? 1;
 
   return (
@@ -39,6 +41,7 @@ export function ColumnsStep({ flow }: StepProps) {
       footer={<Continue missing={missingFrom(flow)} onPress={flow.next} />}
     >
       {!order.settled && <DateOrderCard flow={flow} />}
+      {!sleep.settled && <SleepNotationCard flow={flow} />}
       <ListSection
         footnote={
           line > 1
@@ -57,6 +60,7 @@ export function ColumnsStep({ flow }: StepProps) {
         ))}
       </ListSection>
       {order.settled && <DateOrderCard flow={flow} />}
+      {sleep.settled && <SleepNotationCard flow={flow} />}
       {open && (
         <RoleSheet
           name={open.name}
