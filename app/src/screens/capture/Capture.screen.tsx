@@ -6,13 +6,16 @@ import {
 } from '@react-navigation/native';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { View } from 'react-native';
+import { FutureDay } from '@/components/FutureDay';
 import { IconButton } from '@/components/IconButton';
+import { Loaded } from '@/components/Loaded';
 import { Segmented } from '@/components/Segmented';
 import type { Day } from '@/domain/day';
 import { ANGLE_OPTIONS, ANGLES, type Angle } from '@/domain/photos/photo';
 import { CameraAccess } from '@/features/camera/CameraAccess';
 import { Page } from '@/layouts/Page.layout';
 import { usePaidOpen } from '@/stores/access';
+import { useToday } from '@/stores/clock';
 import { useFormat } from '@/stores/context';
 import { useDayForm } from '@/stores/draft.store';
 import { Camera } from './components/Camera';
@@ -22,7 +25,11 @@ export function CaptureScreen({ route }: StaticScreenProps<{ date: Day; angle: A
   const navigation = useNavigation();
   const sidesOpen = usePaidOpen();
   const inView = useIsFocused();
-  const taken = useDayForm(date).data?.values.photos ?? [];
+  const header = { title: 'Photo', subtitle: useFormat().day(date, 'heading') };
+  const form = useDayForm(date);
+  // After a flight west, a day that is already logged can lie ahead. It still takes photos.
+  const isAhead = date > useToday() && !form.data?.saved;
+  const taken = form.data?.values.photos ?? [];
   const missing = ANGLES.find(
     (other) => other !== angle && !taken.some((shot) => shot.angle === other),
   );
@@ -37,10 +44,16 @@ export function CaptureScreen({ route }: StaticScreenProps<{ date: Day; angle: A
     navigation.dispatch(StackActions.pop(cameras?.length));
   };
 
+  if (isAhead) {
+    return (
+      <Page {...header}>
+        <Loaded query={form}>{() => <FutureDay onBack={leave} />}</Loaded>
+      </Page>
+    );
+  }
   return (
     <Page
-      title="Photo"
-      subtitle={useFormat().day(date, 'heading')}
+      {...header}
       scroll={false}
       actions={
         <IconButton
@@ -63,6 +76,7 @@ export function CaptureScreen({ route }: StaticScreenProps<{ date: Day; angle: A
           />
           {inView && (
             <Camera
+              key={date}
               date={date}
               angle={angle}
               next={sidesOpen ? missing : undefined}
