@@ -1,24 +1,48 @@
-import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import {
+  ImageManipulator,
+  SaveFormat,
+  type ImageManipulatorContext,
+  type ImageRef,
+} from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import type { Images } from '@/ports/images';
+import type { Images, Picture } from '@/ports/images';
 import { files, takeFile } from './files';
+
+/** A new JPEG file in the cache. */
+async function redraw(
+  uri: string,
+  quality: number,
+  edit: (context: ImageManipulatorContext) => void,
+): Promise<Picture> {
+  const context = ImageManipulator.manipulate(uri);
+  let image: ImageRef | undefined;
+  try {
+    edit(context);
+    image = await context.renderAsync();
+    return await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+  } finally {
+    // Each holds a whole bitmap, too much to leave until the next garbage collection.
+    image?.release();
+    context.release();
+  }
+}
+
+/** Replaces the picture's file with one that is turned clockwise. */
+export function turned(picture: Picture, degrees: number): Promise<Picture> {
+  return redraw(picture.uri, 1, (context) => context.rotate(degrees)).finally(() =>
+    images.discard(picture),
+  );
+}
 
 export const images: Images = {
   async toJpeg(uri, { crop, size, quality }) {
-    const context = ImageManipulator.manipulate(uri);
-    let image: ImageRef | undefined;
-    try {
+    const saved = await redraw(uri, quality, (context) => {
       if (crop) {
         context.crop({ originX: crop.x, originY: crop.y, width: crop.width, height: crop.height });
       }
-      image = await context.resize({ width: size.width, height: size.height }).renderAsync();
-      const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
-      return await takeFile(saved.uri);
-    } finally {
-      // Each holds a whole bitmap, too much to leave until the next garbage collection.
-      image?.release();
-      context.release();
-    }
+      context.resize({ width: size.width, height: size.height });
+    });
+    return takeFile(saved.uri);
   },
 
   async pick(limit) {

@@ -15,6 +15,12 @@ jest.mock('expo-crypto', () => ({
   getRandomValues: jest.requireActual('node:crypto').randomFillSync,
 }));
 jest.mock('react-native-pdf', () => 'Pdf');
+// Under Jest, Reanimated would look for a browser's sensors.
+jest.mock('react-native-reanimated', () => {
+  const actual = jest.requireActual('react-native-reanimated');
+  const sensor = actual.makeMutable({ x: 0, y: -9.8, z: 0 });
+  return { __esModule: true, ...actual, useAnimatedSensor: jest.fn(() => ({ sensor })) };
+});
 
 jest.mock('@lodev09/react-native-true-sheet', () =>
   jest.requireActual('@lodev09/react-native-true-sheet/mock'),

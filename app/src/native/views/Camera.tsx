@@ -3,7 +3,9 @@ import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Permission } from '@/ports/permission';
 import type { BarcodeScannerProps, ViewfinderProps } from '@/ports/views';
+import { turned } from '../images';
 import { permissionState } from '../permission';
+import { NEEDS_EXIF, useTilt } from './tilt';
 
 const RETAIL_BARCODES: BarcodeSettings = { barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e'] };
 
@@ -12,21 +14,31 @@ export const cameraPermission: Permission = {
   request: () => Camera.requestCameraPermissionsAsync().then(permissionState),
 };
 
-export function Viewfinder({ ref, facing, onReady, onError }: ViewfinderProps) {
+export function Viewfinder(props: ViewfinderProps) {
+  // iOS reports that it is ready only when a session starts, not when the camera changes.
+  return <CameraSession key={props.facing} {...props} />;
+}
+
+function CameraSession({ ref, facing, onReady, onError }: ViewfinderProps) {
   const camera = useRef<CameraView>(null);
+  const readTilt = useTilt(facing);
 
   useImperativeHandle(ref, () => ({
     async capture() {
-      const picture = await camera.current?.takePictureAsync({ shutterSound: false });
+      const turnBack = readTilt();
+      const picture = await camera.current?.takePictureAsync({
+        shutterSound: false,
+        exif: NEEDS_EXIF,
+      });
       if (!picture) throw new Error('The camera is not running.');
-      return { uri: picture.uri, width: picture.width, height: picture.height };
+      const degrees = turnBack(picture);
+      const { uri, width, height } = degrees === 0 ? picture : await turned(picture, degrees);
+      return { uri, width, height };
     },
   }));
 
   return (
     <CameraView
-      // iOS reports that it is ready only when a session starts, not when the camera changes.
-      key={facing}
       ref={camera}
       style={StyleSheet.absoluteFill}
       facing={facing}
