@@ -9,6 +9,7 @@ import {
   stringToBuffer,
   toArrayBuffer,
 } from 'react-native-quick-crypto';
+import { lengthOf } from '@/lib/bytes';
 import type { Crypto } from '@/ports/crypto';
 
 const CIPHER = 'aes-256-gcm';
@@ -19,8 +20,8 @@ const BYTES_BETWEEN_PAUSES = 4 * 1024 * 1024;
 let bytesSincePause = 0;
 
 /** The cipher runs on the JavaScript thread, so a long run of it stops now and then for taps. */
-async function pace(data: Uint8Array): Promise<void> {
-  bytesSincePause += data.length;
+async function pace(length: number): Promise<void> {
+  bytesSincePause += length;
   if (bytesSincePause < BYTES_BETWEEN_PAUSES) return;
   bytesSincePause = 0;
   await new Promise((resolve) => setTimeout(resolve));
@@ -36,15 +37,17 @@ export const crypto: Crypto = {
   randomBytes: (length) => getRandomValues(new Uint8Array(length)),
 
   async encrypt({ key, nonce, data, associated }) {
-    await pace(data);
+    await pace(lengthOf(data));
     const cipher = createCipheriv(CIPHER, key, nonce);
     if (associated) cipher.setAAD(asBuffer(associated));
-    return asBytes(Buffer.concat([cipher.update(data), cipher.final(), cipher.getAuthTag()]));
+    const body = data.map((part) => cipher.update(part));
+    cipher.final();
+    return [...body, cipher.getAuthTag()].map(asBytes);
   },
 
   async decrypt({ key, nonce, data, associated }) {
     if (data.length < TAG_LENGTH) return null;
-    await pace(data);
+    await pace(data.length);
     const decipher = createDecipheriv(CIPHER, key, nonce);
     if (associated) decipher.setAAD(asBuffer(associated));
     decipher.setAuthTag(asBuffer(data.subarray(-TAG_LENGTH)));

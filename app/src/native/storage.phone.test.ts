@@ -1,4 +1,5 @@
 import { nodeCrypto } from '@skin-diary/stand-ins/node/crypto';
+import { joined } from '@/lib/bytes';
 import { native, on, secureItems, sqlite } from '../../../dev/phone/testing';
 import { crypto } from './crypto';
 import { files } from './files';
@@ -142,13 +143,14 @@ describe('crypto', () => {
 
   test.each([0, 1, 5000])('seals %i bytes as Node does, and opens them again', async (length) => {
     const data = view(length);
-    const sealed = await crypto.encrypt({ ...input, data });
-    expect(sealed).toStrictEqual(await nodeCrypto.encrypt({ ...input, data }));
+    const parts = [data.subarray(0, 7), data.subarray(7)];
+    const sealed = joined(await crypto.encrypt({ ...input, data: parts }));
+    expect(sealed).toStrictEqual(joined(await nodeCrypto.encrypt({ ...input, data: [data] })));
     expect(await crypto.decrypt({ ...input, data: sealed })).toStrictEqual(data.slice());
   });
 
   test('opens nothing that is altered, cut off or under another name', async () => {
-    const data = await crypto.encrypt({ ...input, data: view(40) });
+    const data = joined(await crypto.encrypt({ ...input, data: [view(40)] }));
     const altered = data.map((byte, index) => (index === 7 ? byte ^ 1 : byte));
     expect(await crypto.decrypt({ ...input, data: altered })).toBeNull();
     expect(await crypto.decrypt({ ...input, data: data.subarray(0, 15) })).toBeNull();

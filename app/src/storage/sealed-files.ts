@@ -7,7 +7,8 @@ const BODY_START = 1 + NONCE_LENGTH;
 
 export interface SealedFiles {
   read(name: string): Promise<Uint8Array>;
-  write(name: string, bytes: Uint8Array): Promise<void>;
+  /** Seals the parts, in order, as one file. */
+  write(name: string, ...parts: Uint8Array[]): Promise<void>;
   remove(name: string): Promise<void>;
   /** Bytes on disk. */
   size(name: string): Promise<number>;
@@ -28,10 +29,10 @@ export function createSealedFiles(
 ): SealedFiles {
   const encoder = new TextEncoder();
   return {
-    async write(name, data) {
+    async write(name, ...data) {
       const nonce = crypto.randomBytes(NONCE_LENGTH);
       const body = await crypto.encrypt({ key, nonce, data, associated: encoder.encode(name) });
-      await files.write(`${folder}/${name}`, Uint8Array.of(FORMAT, ...nonce), body);
+      await files.write(`${folder}/${name}`, Uint8Array.of(FORMAT, ...nonce), ...body);
     },
     async read(name) {
       const sealed = await files.read(`${folder}/${name}`);

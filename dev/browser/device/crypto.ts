@@ -1,3 +1,4 @@
+import { joined } from '@/lib/bytes';
 import type { CipherInput, Crypto } from '@/ports/crypto';
 
 /** The port's bytes are never on a shared buffer, which is all that the DOM's types rule out. */
@@ -12,7 +13,7 @@ async function aesGcm(use: 'encrypt' | 'decrypt', { key, nonce, data, associated
 
 export const webCrypto: Crypto = {
   randomBytes: (length) => crypto.getRandomValues(new Uint8Array(length)),
-  encrypt: (input) => aesGcm('encrypt', input),
+  encrypt: async (input) => [await aesGcm('encrypt', { ...input, data: joined(input.data) })],
   decrypt: (input) => aesGcm('decrypt', input).catch(() => null),
   async deriveKey(password, salt, iterations) {
     const { subtle } = crypto;

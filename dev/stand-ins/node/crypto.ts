@@ -13,7 +13,9 @@ export const nodeCrypto: Crypto = {
   async encrypt({ key, nonce, data, associated }) {
     const cipher = createCipheriv('aes-256-gcm', key, nonce);
     if (associated) cipher.setAAD(associated);
-    return plain(Buffer.concat([cipher.update(data), cipher.final(), cipher.getAuthTag()]));
+    const body = data.map((part) => cipher.update(part));
+    cipher.final();
+    return [...body, cipher.getAuthTag()].map(plain);
   },
   async decrypt({ key, nonce, data, associated }) {
     const decipher = createDecipheriv('aes-256-gcm', key, nonce, { authTagLength: TAG_LENGTH });

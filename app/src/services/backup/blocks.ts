@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { Problem } from '@/domain/problem';
+import { joined } from '@/lib/bytes';
 import { BackupError } from './backup-error';
 import { uint32, uint32At } from './bytes';
 import type { FrameReader, FrameWriter } from './frames';
@@ -25,7 +26,7 @@ async function writeBlock(stream: FrameWriter, bytes: Uint8Array, limit: number,
 }
 
 async function readBlock(stream: FrameReader, limit: number) {
-  const length = uint32At(await stream.read(4), 0);
+  const length = uint32At(joined(await stream.read(4)), 0);
   if (length > limit) throw new BackupError('damaged');
   return stream.read(length);
 }
@@ -42,7 +43,7 @@ export async function writeJson<T>(
 }
 
 export async function readJson<T>(stream: FrameReader, schema: z.ZodType<T>): Promise<T> {
-  const bytes = await readBlock(stream, JSON_LIMIT);
+  const bytes = joined(await readBlock(stream, JSON_LIMIT));
   try {
     return schema.parse(JSON.parse(new TextDecoder().decode(bytes)));
   } catch {
@@ -55,9 +56,9 @@ export async function writeItem(stream: FrameWriter, { record, files }: Item) {
   for (const file of files) await writeBlock(stream, file, FILE_LIMIT, nameOf(record));
 }
 
-export async function readItem(stream: FrameReader): Promise<Item> {
+export async function readItem(stream: FrameReader): Promise<Item<Uint8Array[]>> {
   const record = await readJson(stream, recordSchema);
-  const files: Uint8Array[] = [];
+  const files: Uint8Array[][] = [];
   while (files.length < fileCount(record)) files.push(await readBlock(stream, FILE_LIMIT));
   return { record, files };
 }

@@ -1,3 +1,4 @@
+import { lengthOf } from '@/lib/bytes';
 import type { Crypto } from '@/ports/crypto';
 import type { FileReader, FileWriter } from '@/ports/files';
 import { BackupError } from './backup-error';
@@ -25,10 +26,10 @@ export function writeFrames(crypto: Crypto, file: FileWriter, key: FrameKey) {
 
   async function flush(isLast: boolean) {
     const nonce = nonceOf(index++, isLast);
-    const sealed = await crypto.encrypt({ ...key, nonce, data: frame.subarray(0, filled) });
+    const sealed = await crypto.encrypt({ ...key, nonce, data: [frame.subarray(0, filled)] });
     filled = 0;
-    size += sealed.length;
-    await file.write(sealed);
+    size += lengthOf(sealed);
+    for (const part of sealed) await file.write(part);
   }
 
   return {
@@ -66,26 +67,18 @@ export function readFrames(crypto: Crypto, file: FileReader, key: FrameKey) {
     return plain;
   }
 
-  async function upTo(length: number) {
-    if (frame.length === 0 && length > 0) frame = await nextFrame();
-    const part = frame.subarray(0, length);
-    frame = frame.subarray(part.length);
-    return part;
-  }
-
   return {
-    /** Exactly `length` bytes. */
+    /** Exactly `length` bytes, as a view into each frame that holds some of them. */
     async read(length: number) {
-      const first = await upTo(length);
-      if (first.length === length) return first;
-      const bytes = new Uint8Array(length);
-      bytes.set(first);
-      for (let offset = first.length; offset < length;) {
-        const part = await upTo(length - offset);
-        bytes.set(part, offset);
-        offset += part.length;
+      const parts: Uint8Array[] = [];
+      for (let missing = length; missing > 0;) {
+        if (frame.length === 0) frame = await nextFrame();
+        const part = frame.subarray(0, missing);
+        frame = frame.subarray(part.length);
+        missing -= part.length;
+        parts.push(part);
       }
-      return bytes;
+      return parts;
     },
     isAtEnd: () => unread === 0 && frame.length === 0,
     shareRead: () => 1 - (unread + frame.length) / file.size,

@@ -1,3 +1,4 @@
+import { joined } from '@/lib/bytes';
 import type { Crypto } from '@/ports/crypto';
 import type { FileReader } from '@/ports/files';
 import { BackupError } from './backup-error';
@@ -35,8 +36,8 @@ export async function createHeader(crypto: Crypto, password: string): Promise<Fr
   header.set(crypto.randomBytes(AT.check - AT.salt), AT.salt);
   const key = await deriveKey(crypto, password, header);
   const associated = header.subarray(0, AT.check);
-  const data = new Uint8Array();
-  header.set(await crypto.encrypt({ key, nonce: CHECK_NONCE, data, associated }), AT.check);
+  const check = await crypto.encrypt({ key, nonce: CHECK_NONCE, data: [], associated });
+  header.set(joined(check), AT.check);
   header.set(await crypto.sha256(header.subarray(0, AT.checksum)), AT.checksum);
   return { key, associated: header };
 }

@@ -11,6 +11,7 @@ import { readHeader, unlockHeader } from './header';
 import { createCheckpoint, requireSpace, type Job } from './job';
 import { manifestSchema, type Manifest } from './records';
 import { unpack } from './unpack';
+import { withWriteBehind } from './write-behind';
 
 /** A backup that was verified to its last byte and unpacked beside the current diary. */
 export interface OpenedBackup extends Manifest {
@@ -26,15 +27,17 @@ function breaksConstraint(error: unknown): boolean {
   return /constraint failed/i.test(String(cause));
 }
 
-async function fill(session: Session, stream: FrameReader, job: Job) {
+async function fill({ device, diary }: Session, stream: FrameReader, job: Job) {
   const checkpoint = createCheckpoint(job);
   while (!stream.isAtEnd()) {
     const batch = noRows();
-    for (let count = 0; count < RECORDS_PER_BATCH && !stream.isAtEnd(); count++) {
-      await unpack(session, await readItem(stream), batch);
-      await checkpoint(stream.shareRead());
-    }
-    await session.diary.write([], (db) => insertRows(db, batch));
+    await withWriteBehind(diary.files, async (write) => {
+      for (let count = 0; count < RECORDS_PER_BATCH && !stream.isAtEnd(); count++) {
+        await unpack(device.crypto, write, await readItem(stream), batch);
+        await checkpoint(stream.shareRead());
+      }
+    });
+    await diary.write([], (db) => insertRows(db, batch));
   }
   await checkpoint(1);
 }

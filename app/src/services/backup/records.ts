@@ -44,9 +44,9 @@ export type Manifest = z.infer<typeof manifestSchema>;
 export type BackupRecord = z.infer<typeof recordSchema>;
 
 /** A record with the files that follow it: each photo and then its thumbnail, or a report's PDF. */
-export interface Item {
+export interface Item<File = Uint8Array> {
   record: BackupRecord;
-  files: Uint8Array[];
+  files: File[];
 }
 
 export function fileCount({ data }: BackupRecord): number {

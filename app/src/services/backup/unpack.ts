@@ -1,16 +1,22 @@
 import type { Shot } from '@/domain/photos/photo';
+import type { Crypto } from '@/ports/crypto';
 import { newId } from '@/storage/ids';
 import type { Rows } from '@/storage/queries/backup';
 import { thumbnailOf } from '@/storage/sealed-files';
-import type { Session } from '../session';
 import type { Item } from './records';
+import type { StartWrite } from './write-behind';
 
 /** Seals an item's files under new, random names, and adds its rows to `batch`. */
-export async function unpack({ device, diary }: Session, { record, files }: Item, batch: Rows) {
-  async function seal([file, thumbnail]: Uint8Array[]) {
-    const name = newId(device.crypto);
-    if (file) await diary.files.write(name, file);
-    if (thumbnail) await diary.files.write(thumbnailOf(name), thumbnail);
+export async function unpack(
+  crypto: Crypto,
+  write: StartWrite,
+  { record, files }: Item<Uint8Array[]>,
+  batch: Rows,
+) {
+  async function seal([file, thumbnail]: Uint8Array[][]) {
+    const name = newId(crypto);
+    if (file) await write(name, file);
+    if (thumbnail) await write(thumbnailOf(name), thumbnail);
     return name;
   }
 
