@@ -3,7 +3,7 @@ import { File } from 'expo-file-system';
 import { shareAsync, type SharingOptions } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 import type { SharedFileType, Sharing } from '@/ports/sharing';
-import { files, OUTBOX } from './files';
+import { emptyInbox, files, OUTBOX } from './files';
 
 const TYPES: Record<SharedFileType, SharingOptions> = {
   png: { mimeType: 'image/png', UTI: 'public.png' },
@@ -47,6 +47,8 @@ export const sharing: Sharing = {
   async pickFile() {
     // Any type: storage providers label backups and CSV files unpredictably.
     const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    // What can't be removed now goes at the next launch.
+    await emptyInbox().catch(() => {});
     const asset = assets?.[0];
     // The size is the copy's, since a provider needn't report one.
     return asset ? { uri: asset.uri, name: asset.name, size: new File(asset.uri).size } : null;

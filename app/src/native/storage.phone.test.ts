@@ -1,9 +1,12 @@
 import { nodeCrypto } from '@skin-diary/stand-ins/node/crypto';
+import { File, Paths } from 'expo-file-system';
+import { explain } from '@/domain/problem';
 import { joined } from '@/lib/bytes';
 import { native, on, secureItems, sqlite } from '../../../dev/phone/testing';
 import { crypto } from './crypto';
 import { files } from './files';
 import { keychain } from './keychain';
+import { sharing } from './sharing';
 import { sql } from './sql';
 
 const bytes = (...values) => Uint8Array.from(values);
@@ -72,6 +75,21 @@ describe('files', () => {
     await expect(files.write(uri, bytes(4, 5))).rejects.toThrow('Can’t sync 4,5');
   });
 
+  test.each([
+    [3_000_000, 'out of storage'],
+    [3_000_000_000, 'That didn’t work'],
+  ])('with %i bytes free, a refusal in any language says “%s”', async (free, words) => {
+    const spies = [
+      jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(free),
+      jest.spyOn(File.prototype, 'open').mockImplementation(() => {
+        throw new Error('Die Datei existiert nicht.');
+      }),
+    ];
+    const told = await files.write(`${folder}/refused`, bytes(1)).catch(explain);
+    spies.forEach((spy) => spy.mockRestore());
+    expect(told).toContain(words);
+  });
+
   test('streams in parts, with a short read only at the end', async () => {
     const writer = await files.openWriter(`${folder}/stream`);
     await writer.write(bytes(1, 2));
@@ -104,6 +122,20 @@ describe('files', () => {
     await files.clearScratch();
     expect(await files.list(cache)).toEqual([]);
     expect(await files.read(`${files.documents}/kept`)).toEqual(bytes(7));
+  });
+
+  on('ios', () => {
+    test.each([
+      ['picking a file', sharing.pickFile],
+      ['clearing scratch', files.clearScratch],
+    ])('%s removes the system’s own copy of a picked file', async (_, act) => {
+      const inbox = 'file:///mock/tmp/app.skindiary-Inbox';
+      await files.write(`${inbox}/My moods.csv`, bytes(1));
+      await files.write('file:///mock/tmp/WebKit/in-use', bytes(2));
+      await act();
+      expect(await files.list(inbox)).toEqual([]);
+      expect(await files.list('file:///mock/tmp/WebKit')).toEqual(['in-use']);
+    });
   });
 });
 
