@@ -1,8 +1,13 @@
-import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import {
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  NetworkStateType,
+  type NetworkState,
+} from 'expo-network';
 import type { Network } from '@/ports/network';
 
-// Not knowing counts as online: the request itself will tell.
-const isOnline = ({ isConnected }: NetworkState) => isConnected !== false;
+// Not knowing counts as online: the request itself will tell. Android's `isConnected` is false then.
+const isOnline = ({ type }: NetworkState) => type !== NetworkStateType.NONE;
 
 export function createNetwork(apiUrl: string): Network {
   return {

@@ -2,8 +2,14 @@ import Constants from 'expo-constants';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { getCalendars, getLocales, Weekday } from 'expo-localization';
 import { hide } from 'expo-splash-screen';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { System } from '@/ports/system';
+
+/**
+ * On iOS, Hermes passes Intl's `calendar` option on under a name that Foundation doesn't know, and a
+ * Thai or Persian phone would name other years and months. It does keep a calendar that is in the tag.
+ */
+const TAG_SUFFIX = Platform.OS === 'ios' ? '-u-ca-gregory' : '';
 
 export const system: System = {
   appVersion: Constants.expoConfig?.version ?? '',
@@ -12,7 +18,7 @@ export const system: System = {
     const [{ languageTag, regionCode }] = getLocales();
     const first = getCalendars()[0].firstWeekday ?? Weekday.MONDAY;
     return {
-      tag: languageTag,
+      tag: languageTag.includes('-u-') ? languageTag : languageTag + TAG_SUFFIX,
       region: regionCode,
       firstWeekday: first === Weekday.SUNDAY ? 7 : first - 1,
     };

@@ -84,7 +84,7 @@ export const expoModules = {
   ExpoDocumentPicker: { getDocumentAsync: replying({ canceled: true, assets: null }) },
   ExpoSharing: { shareAsync: replying() },
   ExpoPrint: { printToFileAsync: jest.fn(async () => cached('Print', 'pdf', '%PDF-1.4')) },
-  ExpoNetwork: { getNetworkStateAsync: replying({ isConnected: true }) },
+  ExpoNetwork: { getNetworkStateAsync: replying({ type: 'WIFI', isConnected: true }) },
   ExpoHaptics: { selectionAsync: replying(), notificationAsync: replying() },
   ExpoSplashScreen: { preventAutoHideAsync: replying(true), hide: jest.fn() },
   DiskSync: { syncFile: replying() },
