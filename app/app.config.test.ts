@@ -69,6 +69,11 @@ test('both phones build SQLite with SQLCipher', () => {
   expect(JSON.parse(read('ios/Podfile.properties.json'))['expo.sqlite.useSQLCipher']).toBe('true');
 });
 
+test('neither phone mirrors the layout for a right-to-left language', () => {
+  expect(infoPlist).toContain('<key>ExpoLocalization_supportsRTL</key><false/>');
+  expect(read('android/app/src/main/res/values/strings.xml')).toMatch(/_supportsRTL"[^>]*>false</);
+});
+
 test('nothing of the development client is configured', () => {
   expect(infoPlist + JSON.stringify(manifest)).not.toMatch(/exp\+|_expo\._tcp|Dev Launcher/);
 });
@@ -82,6 +87,7 @@ describe('iOS', () => {
       'HealthShare',
       'HealthUpdate',
       'LocationWhenInUse',
+      'PhotoLibraryAdd',
       'PhotoLibrary',
     ]);
     for (const [, , words] of usage) expect(words).toMatch(/^Skin Diary /);

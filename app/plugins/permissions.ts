@@ -11,6 +11,8 @@ export const USAGE = {
     'Skin Diary sends your position, rounded to about 11 km, to its server to look up the day’s ' +
     'humidity and UV.',
   photos: 'Skin Diary adds the photos that you pick to your diary. It sees no others.',
+  // The share sheet's “Save Image” runs as this app, which iOS would end for want of these words.
+  savePhoto: 'Skin Diary saves a picture to your library only when you choose Save Image.',
 };
 
 const android = (names: string[]) => names.map((name) => `android.permission.${name}`);

@@ -63,7 +63,8 @@ const PLUGINS: ExpoConfig['plugins'] = [
       dark: { image: asset('splash-icon.png'), backgroundColor: PAGE.dark },
     },
   ],
-  'expo-localization',
+  // The app is in English. Mirroring would move a chart's labels and leave its drawing as it is.
+  ['expo-localization', { supportsRTL: false }],
   'react-native-quick-crypto',
 ];
 
@@ -88,6 +89,7 @@ export function phoneConfig({ name = 'Skin Diary', id = 'app.skindiary' } = {}):
         CFBundleAllowMixedLocalizations: true,
         NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: false },
         NSLocationDefaultAccuracyReduced: true,
+        NSPhotoLibraryAddUsageDescription: USAGE.savePhoto,
       },
     },
     android: {
