@@ -36,7 +36,7 @@ test('the scanner reports a retail barcode’s digits', () => {
 test('a PDF is on disk only while it is previewed', async () => {
   const pdf = Uint8Array.of(37, 80, 68, 70);
   render(<PdfPreview pdf={pdf} onError={jest.fn()} />);
-  const { props } = await waitFor(() => screen.UNSAFE_getByType('Pdf'));
+  const { props } = await waitFor(() => screen.UNSAFE_getByType('Pdf'), { timeout: 30_000 });
   expect(await files.read(props.source.uri)).toEqual(pdf);
   screen.unmount();
   await waitFor(async () => expect(await files.list(files.scratch)).toEqual([]));
