@@ -13,6 +13,13 @@ const refuse = (message: string) => (): never => {
   throw new Problem(message);
 };
 
+/** Offline, a store answers from its own copy, which can't have heard of a renewal. Only its yes counts. */
+async function trusted({ device }: Session, asked: Promise<StoreEntitlement>) {
+  const answer = await asked;
+  if (answer.isPro || (await device.network.isOnline())) return answer;
+  throw new Problem(UNREACHABLE);
+}
+
 let questions = 0;
 const latestAnswered = new WeakMap<Diary, number>();
 
@@ -29,7 +36,8 @@ async function cacheAnswer(session: Session, answer: Promise<StoreEntitlement>):
 
 /** Whether the store confirmed a subscription. When it can't be asked, the cache stays as it is. */
 export function refreshEntitlement(session: Session): Promise<boolean> {
-  return cacheAnswer(session, session.device.billing.getEntitlement()).catch(() => false);
+  const answer = trusted(session, session.device.billing.getEntitlement());
+  return cacheAnswer(session, answer).catch(() => false);
 }
 
 export function loadPlans({ device }: Session): Promise<Plan[]> {
@@ -47,7 +55,9 @@ export async function purchasePlan(session: Session, plan: PlanType): Promise<Pu
 /** Whether the store account has a subscription. */
 export async function restorePurchases(session: Session): Promise<boolean> {
   // Signing in leaves the app, and the check made on return must not outrank this answer.
-  const answer = await session.device.billing.restore().catch(refuse(UNREACHABLE));
+  const answer = await trusted(session, session.device.billing.restore()).catch(
+    refuse(UNREACHABLE),
+  );
   return cacheAnswer(session, Promise.resolve(answer));
 }
 
