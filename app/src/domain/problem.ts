@@ -11,7 +11,7 @@ export function checked<Output>(schema: z.ZodType<Output>, value: unknown): Outp
 }
 
 const DISK_FULL =
-  /SQLITE_FULL|disk is full|ENOSPC|no space left|not enough space|out of space|quota/i;
+  /SQLITE_FULL|disk is full|ENOSPC|no space left|(not|isn.t) enough space|out of space|quota/i;
 
 export function isDiskFull(error: unknown): boolean {
   return (

@@ -1,7 +1,7 @@
 import { dayOf, type Day } from '@/domain/day';
 import { obstacleOf, takenAtOf, type DayState, type Placement } from '@/domain/photos/library';
 import { withShot, type Angle } from '@/domain/photos/photo';
-import { Problem } from '@/domain/problem';
+import { isDiskFull, Problem } from '@/domain/problem';
 import type { LibraryPicture, Rect } from '@/ports/images';
 import { newId } from '@/storage/ids';
 import { putDraft } from '@/storage/queries/drafts';
@@ -18,7 +18,9 @@ export interface PickedPictures {
 /** Opens the phone's photo picker. Nothing at all is picked when the person cancels. */
 export async function pickPictures({ device }: Session, limit: number): Promise<PickedPictures> {
   const failure = new Problem('That couldn’t be opened as a photo. Try another one.');
-  const picked = await device.images.pick(limit).catch(() => Promise.reject(failure));
+  const picked = await device.images
+    .pick(limit)
+    .catch((error: unknown) => Promise.reject(isDiskFull(error) ? error : failure));
   const pictures = picked.filter(({ width, height }) => width >= 3 && height >= 4);
   const unreadable = picked.filter((picture) => !pictures.includes(picture));
   for (const picture of unreadable) await device.images.discard(picture);
