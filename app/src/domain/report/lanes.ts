@@ -1,8 +1,8 @@
 import type { DayRange } from '../day';
 import { counted, type Format } from '../format';
-import type { Product } from '../routine/product';
+import { isOnlyImported, type Product } from '../routine/product';
 import type { Course } from './courses';
-import { dayText } from './wording';
+import { courseDatesText, dayText } from './wording';
 
 /** One product's row under the chart, with a bar for each of its courses. */
 export interface Lane {
@@ -47,6 +47,7 @@ export function laneDatesText({ courses }: Lane, range: DayRange, format: Format
   const [course] = courses;
   if (!course || courses.length > 1) return counted(courses.length, 'course');
   const { from, to, started, stopped, product } = course;
+  if (isOnlyImported(product)) return courseDatesText(course, range, format);
   const start = started ? dayText(from, range, format) : format.day(product.startDate);
   return stopped || to < range.to ? `${start} – ${dayText(to, range, format)}` : `Since ${start}`;
 }

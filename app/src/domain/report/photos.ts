@@ -13,8 +13,10 @@ export function keyPhotosOf(days: readonly LoggedDay[]): KeyPhotos | null {
   const all = days.flatMap(({ date, score, photos }) =>
     photos.map((photo) => ({ ...photo, date, score })),
   );
-  const angle = ANGLES.find((candidate) => all.some((photo) => photo.angle === candidate));
-  const [first, ...later] = all.filter((photo) => photo.angle === angle);
+  const byAngle = ANGLES.map((angle) => all.filter((photo) => photo.angle === angle));
+  // A lone front photo shows no change, so it gives way to a side that does.
+  const [first, ...later] =
+    byAngle.find(({ length }) => length > 1) ?? byAngle.find(({ length }) => length > 0) ?? [];
   if (!first) return null;
   // The ends come last, so that a tie shows a third photo where there is one.
   const mostIntense = [...later, first].reduce((highest, photo) =>
