@@ -34,3 +34,8 @@ textarea {
 main {
   pointer-events: auto;
 }
+
+/* The toasts' full-screen layer asks for this by a class that Tailwind doesn't have. */
+.pointer-events-box-none {
+  pointer-events: none;
+}
