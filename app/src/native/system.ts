@@ -11,6 +11,11 @@ import type { System } from '@/ports/system';
  */
 const TAG_SUFFIX = Platform.OS === 'ios' ? '-u-ca-gregory' : '';
 
+const OUTCOMES = {
+  success: NotificationFeedbackType.Success,
+  error: NotificationFeedbackType.Error,
+};
+
 export const system: System = {
   appVersion: Constants.expoConfig?.version ?? '',
 
@@ -27,8 +32,7 @@ export const system: System = {
   openSettings: () => Linking.openSettings(),
 
   haptic(kind) {
-    const feedback =
-      kind === 'select' ? selectionAsync() : notificationAsync(NotificationFeedbackType.Success);
+    const feedback = kind === 'select' ? selectionAsync() : notificationAsync(OUTCOMES[kind]);
     feedback.catch(() => {});
   },
 

@@ -12,6 +12,6 @@ export interface System {
   locale(): Locale;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
-  haptic(kind: 'select' | 'success'): void;
+  haptic(kind: 'select' | 'success' | 'error'): void;
   hideSplash(): void;
 }

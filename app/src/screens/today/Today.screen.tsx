@@ -19,7 +19,7 @@ export function TodayScreen() {
   const { date, show } = useShownDay();
   const query = useDayForm(date);
   const [editing, setEditing] = useState<Day | null>(null);
-  const entry = useEntryForm(query.data, () => setEditing(null));
+  const entry = useEntryForm(query.data, () => editing && setEditing(null));
 
   const day = query.data;
   const logged = day && !day.hasDraft && editing !== day.values.date ? day.saved : null;

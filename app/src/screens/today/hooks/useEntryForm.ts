@@ -57,7 +57,9 @@ export function useEntryForm(day: DayForm | undefined, onClosed: () => void) {
     aheadOfDraft.current = change;
     if (failedSave) setFailedSave(null);
     keep(change.date, fields).then(() => {
-      if (aheadOfDraft.current === change) aheadOfDraft.current = null;
+      // An earlier write can finish after a later one has failed.
+      if (aheadOfDraft.current !== change) return;
+      aheadOfDraft.current = null;
       setKeepError(null);
     }, setKeepError);
   });
@@ -92,8 +94,10 @@ export function useEntryForm(day: DayForm | undefined, onClosed: () => void) {
             system.haptic('success');
             close();
           },
-          onError: (error, { date }) =>
-            setFailedSave({ date, error, tries: (failed?.tries ?? 0) + 1 }),
+          onError(error, { date }) {
+            system.haptic('error');
+            setFailedSave({ date, error, tries: (failed?.tries ?? 0) + 1 });
+          },
           onSettled: () => (saving.current = false),
         },
       );
