@@ -146,6 +146,44 @@ test('a missed day is one tap away, an edit can be abandoned, and tomorrow is re
   await expect(button(page, 'Save')).toBeHidden();
 });
 
+test('the reminder to log and “Log today” open today, whichever day was left open', async ({
+  app,
+  page,
+}) => {
+  await app.open('/', {
+    seed: { settings: { logReminderTime: '21:00' } },
+    controls: { permissions: { notifications: 'granted' } },
+  });
+  await expect.poll(app.scheduled).not.toEqual([]);
+  const ways = [
+    async () => app.tapNotification((await app.scheduled())[0].id),
+    () => openTab(page, 'Progress').then(() => button(page, 'Log today').click()),
+  ];
+  for (const goToToday of ways) {
+    await button(page, /18 January, not logged/).click();
+    await expect(page.getByRole('heading', { name: 'How was your skin?' })).toBeVisible();
+    await goToToday();
+    await expect(page.getByRole('heading', { name: 'How is your skin today?' })).toBeVisible();
+  }
+});
+
+test('a draft left before midnight is offered the next morning', async ({ app, page }) => {
+  await app.open('/', { now: '2027-01-21T23:30' });
+  await scoreTile(page, 4).click();
+  await expect(button(page, 'Discard draft')).toBeAttached();
+  await app.open('/', { now: '2027-01-22T08:00' });
+  await button(page, 'Open the draft').click();
+  await expect(shown(page, /Yesterday, Thursday/)).toBeVisible();
+  await expect(scoreTile(page, 4)).toBeChecked();
+});
+
+test('yesterday is offered until 04:00', async ({ app, page }) => {
+  await app.open('/', { now: '2027-01-22T03:55' });
+  await expect(button(page, 'Log yesterday instead')).toBeVisible();
+  await page.clock.fastForward('05:00');
+  await expect(button(page, 'Log yesterday instead')).toBeHidden();
+});
+
 test('at midnight an untouched form moves on, and a started one stays on its day', async ({
   app,
   page,

@@ -6,6 +6,7 @@ import {
 import { useEffect, useMemo, useState } from 'react';
 import { useConcealed } from '@/components/concealment';
 import { usePalette } from '@/components/palette';
+import { goToToday } from '@/features/today/go-to-today';
 import { useDevice } from '@/stores/context';
 import { RecoveryStack } from './RecoveryStack';
 import { RootStack, useHasStarted } from './RootStack';
@@ -40,7 +41,7 @@ export function Navigation({ startsAfresh }: { startsAfresh: boolean }) {
     return notifications.onOpen((target) => {
       if (target.screen === 'product')
         navigator.navigate('Product', { productId: target.productId });
-      else navigator.navigate('Tabs', { screen: 'Today' }, { pop: true });
+      else goToToday(navigator);
     });
   }, [ready, hasStarted, navigator, notifications]);
 

@@ -9,6 +9,7 @@ import type { Patterns } from '@/domain/patterns/patterns';
 import { MIN_LOGGED } from '@/domain/patterns/readiness';
 import { VERDICT_TITLES, verdictText } from '@/domain/patterns/wording';
 import { VERDICT_ICONS } from '@/features/patterns/icons';
+import { goToToday } from '@/features/today/go-to-today';
 import { useToday } from '@/stores/clock';
 import { useFormat } from '@/stores/context';
 
@@ -18,7 +19,7 @@ interface NoFindingProps {
 }
 
 export function NoFinding({ verdict, patterns }: NoFindingProps) {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const format = useFormat();
   const today = useToday();
   const { logged, range } = patterns;
@@ -40,10 +41,7 @@ export function NoFinding({ verdict, patterns }: NoFindingProps) {
         <ProgressBar label={`${logged} of ${MIN_LOGGED} days logged`} value={logged / MIN_LOGGED} />
       )}
       {verdict === 'early' && range?.to !== today && (
-        <Button
-          label="Log today"
-          onPress={() => navigate('Tabs', { screen: 'Today' }, { pop: true })}
-        />
+        <Button label="Log today" onPress={() => goToToday(navigation)} />
       )}
     </Card>
   );

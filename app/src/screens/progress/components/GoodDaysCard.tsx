@@ -10,6 +10,7 @@ import { counted } from '@/domain/format';
 import { RECENT_DAYS, type Progress } from '@/domain/progress';
 import { goodDaysBasis } from '@/domain/report/wording';
 import { meanText, percentText } from '@/domain/score';
+import { goToToday } from '@/features/today/go-to-today';
 
 export function GoodDaysCard({ progress }: { progress: Progress }) {
   const navigation = useNavigation();
@@ -43,11 +44,7 @@ export function GoodDaysCard({ progress }: { progress: Progress }) {
         </Text>
       </View>
       {logged === 0 && (
-        <Button
-          label="Log today"
-          icon={Plus}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Today' })}
-        />
+        <Button label="Log today" icon={Plus} onPress={() => goToToday(navigation)} />
       )}
       <Overview
         items={[
