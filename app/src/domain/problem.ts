@@ -21,8 +21,11 @@ export function isDiskFull(error: unknown): boolean {
 }
 
 /** What to tell the person. Other errors can quote diary text, so their words are never shown. */
-export function explain(error: unknown): string {
+export function explain(
+  error: unknown,
+  otherwise = 'That didn’t work, and nothing was changed. Please try again.',
+): string {
   if (error instanceof Problem) return error.message;
   if (isDiskFull(error)) return 'Your phone is out of storage. Free some space, then try again.';
-  return 'That didn’t work, and nothing was changed. Please try again.';
+  return otherwise;
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Problem } from '@/domain/problem';
+import { explain, Problem } from '@/domain/problem';
 import { useCapture } from '@/features/camera/useCapture';
 import { useHeld } from '@/lib/useHeld';
 import type { Picture } from '@/ports/images';
@@ -21,8 +21,10 @@ export function useLabelPicture() {
       setPickError(null);
       try {
         setPicked((await images.pick(1))[0] ?? null);
-      } catch {
-        setPickError(new Problem('That photo couldn’t be opened. Try another one.'));
+      } catch (cause) {
+        setPickError(
+          new Problem(explain(cause, 'That photo couldn’t be opened. Try another one.')),
+        );
       }
     },
     retake() {

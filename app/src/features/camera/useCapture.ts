@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { Problem } from '@/domain/problem';
+import { explain, Problem } from '@/domain/problem';
 import type { Picture } from '@/ports/images';
 import type { ViewfinderHandle } from '@/ports/views';
 import { useDevice } from '@/stores/context';
@@ -41,9 +41,9 @@ export function useCapture() {
         const taken = await ref.current.capture();
         if (ref.current) setPicture(taken);
         else await images.discard(taken);
-      } catch {
+      } catch (cause) {
         setReady(true);
-        setError(new Problem('The photo couldn’t be taken. Please try again.'));
+        setError(new Problem(explain(cause, 'The photo couldn’t be taken. Please try again.')));
       }
     },
     /** Keeps the picture's file until `work` has ended, even if the screen is left first. */

@@ -5,7 +5,7 @@ import { useDevice } from '@/stores/context';
 import { useAskForNotifications, useNotificationPermission } from './useNotificationPermission';
 
 /** Says so for as long as the phone wouldn't show a notification. */
-export function PermissionBanner({ savingAsks = false }: { savingAsks?: boolean }) {
+export function PermissionBanner() {
   const { system } = useDevice();
   const state = useNotificationPermission();
   const ask = useAskForNotifications();
@@ -20,7 +20,7 @@ export function PermissionBanner({ savingAsks = false }: { savingAsks?: boolean 
       />
     );
   }
-  return state === 'unasked' && !savingAsks ? (
+  return state === 'unasked' ? (
     <Notice
       icon={Bell}
       text="Reminders and expiry alerts need your permission to appear."

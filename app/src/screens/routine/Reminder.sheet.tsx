@@ -43,7 +43,7 @@ export function ReminderSheet({ routine, initial, onClose }: ReminderSheetProps)
         </>
       }
     >
-      <PermissionBanner savingAsks />
+      <PermissionBanner />
       <ProductChoice control={control} products={routine.products.filter(isInUse)} />
       <TimesField control={control} />
       <WeekdaysField control={control} />
