@@ -42,6 +42,7 @@ export interface Replaced {
   contents: DiaryContents;
   /** Its logged days that the backup has no entry for. */
   daysLost: number;
+  cycleEnabled: boolean;
 }
 
 /** What restoring would cost, or `null` if nothing. `replaced` is `null` for a diary that won't open. */

@@ -28,7 +28,7 @@ export function AiReport({ saved }: { saved: SavedReport }) {
             <Narrative text={saved.summaryText} />
           </Card>
           {saved.sources.includes('photos') && report.photos && (
-            <Card title="Photos">
+            <Card title="Photos" caption="The first and latest in your diary as it is now">
               <EndPhotos photos={endPhotos(report, format)} />
             </Card>
           )}

@@ -15,6 +15,7 @@ export async function describeReplaced(current: Diary, backup: OpenedBackup): Pr
   return {
     contents: await current.read(countContents),
     daysLost: dates.filter((date) => !kept.has(date)).length,
+    cycleEnabled: (await current.read(readSettings)).cycleEnabled,
   };
 }
 

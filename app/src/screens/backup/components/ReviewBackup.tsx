@@ -43,7 +43,7 @@ export function ReviewBackup({ backup, replaced, busy, error, onReplace }: Revie
         aside={<IconWell icon={ShieldCheck} round />}
       >
         <ContentsTable
-          showsCycle={backup.settings.cycleEnabled}
+          showsCycle={backup.settings.cycleEnabled || replaced?.cycleEnabled === true}
           backup={backup.contents}
           phone={replaced?.contents ?? null}
         />

@@ -20,7 +20,7 @@ export function useDayRemoval() {
     const withPhotos = photos.length > 0 ? `, with ${counted(photos.length, 'photo')},` : '';
     const sure = await confirm({
       title: 'Delete this day?',
-      text: `Your entry for ${format.day(date)}${withPhotos} will be removed from this phone. This can’t be undone.`,
+      text: `Your entry for ${format.day(date)}${withPhotos} will be removed from this phone. This can’t be undone. Reports that you have saved stay as they are.`,
       icon: Trash,
       tone: 'danger',
       confirm: 'Delete day',

@@ -12,9 +12,9 @@ const deleting = (label: string, answer: 'course' | 'all') =>
   ({ label, variant: 'danger-soft', answer }) as const;
 
 function warning(listedDays: number, canStop: boolean): string {
-  const loss = 'Deleting removes its dates from your record, and can’t be undone.';
-  if (listedDays === 0) return loss;
+  if (listedDays === 0) return 'Deleting removes it from your record, and can’t be undone.';
   const kept = `It is listed on ${counted(listedDays, 'logged day')}, which will keep its name.`;
+  const loss = 'Reports for those days still show it. It leaves your routine for good.';
   return `${kept} ${loss}${canStop ? ' Stopping it keeps everything.' : ''}`;
 }
 
