@@ -53,6 +53,18 @@ test.each([
     ['First', 'Latest'],
   ],
   [
+    [1, 1, 1],
+    ['First', 'Latest'],
+  ],
+  [
+    [3, 3, 1, 3],
+    ['First', 'Latest'],
+  ],
+  [
+    [4, 4, 2],
+    ['First', 'Most intense', 'Latest'],
+  ],
+  [
     [5, 3, 2],
     ['First, most intense', 'Latest'],
   ],

@@ -25,17 +25,16 @@ export function titledPhotos(photos: KeyPhotos | null): TitledPhoto[] {
   const { first, mostIntense, latest } = photos;
   if (first.id === latest.id) return [{ ...first, title: 'Only photo' }];
 
+  // Beside photos of the same score, none is the most intense.
+  const peak = mostIntense.score > Math.min(first.score, latest.score) ? mostIntense : null;
   const end = (photo: DatedPhoto, title: string) => ({
     ...photo,
-    title:
-      photo.id === mostIntense.id && first.score !== latest.score
-        ? `${title}, most intense`
-        : title,
+    title: photo.id === peak?.id ? `${title}, most intense` : title,
   });
-  const isBetween = mostIntense.id !== first.id && mostIntense.id !== latest.id;
+  const isBetween = peak && peak.id !== first.id && peak.id !== latest.id;
   return [
     end(first, 'First'),
-    ...(isBetween ? [{ ...mostIntense, title: 'Most intense' }] : []),
+    ...(isBetween ? [{ ...peak, title: 'Most intense' }] : []),
     end(latest, 'Latest'),
   ];
 }
