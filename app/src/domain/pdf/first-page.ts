@@ -17,8 +17,8 @@ import { LANE_HEIGHT, markRows, productRow, scoreChart } from './timeline';
 
 const TITLE = { size: 20, width: 310 };
 
-/** A third of the page, and a gap. */
-const PHOTO_STEP = (COLUMN + 10) / 3;
+/** Keeps a photo's date and score on one line. */
+const CAPTION_WIDTH = 110;
 
 /** The parts that give way, so that the page always holds everything. */
 interface Sizes {
@@ -102,13 +102,19 @@ function timeline(report: PeriodReport, sizes: Sizes, format: Format): Section {
 function photoSection(photos: readonly PrintedPhoto[], height: number, format: Format): Section {
   const width = height * PHOTO_ASPECT;
   const size = markup`width:${width}pt;height:${height}pt`;
-  const cells = photos.map(({ uri, title, date, score }): [number, Block] => {
+  // Three photos reach from margin to margin.
+  const last = Math.max(width, CAPTION_WIDTH);
+  const step = (COLUMN - last) / 2;
+  const cells = photos.map(({ uri, title, date, score }, index): [number, Block] => {
     const picture =
       uri === null
         ? markup`<small class="photo panel" style="${size};padding:8pt">This photo can’t be opened.</small>`
         : markup`<img class="photo" style="${size}" alt="${title}" src="${uri}">`;
     const caption = markup`<p class="strong">${title}</p><small class="lines">${format.day(date)} · score ${score}</small>`;
-    return [PHOTO_STEP, block(height + 5 + BODY.line + SMALL.line, [picture, caption])];
+    return [
+      index < 2 ? step : last,
+      block(height + 5 + BODY.line + SMALL.line, [picture, caption]),
+    ];
   });
   const [first] = photos;
   return {
