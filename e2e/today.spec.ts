@@ -184,6 +184,13 @@ test('yesterday is offered until 04:00', async ({ app, page }) => {
   await expect(button(page, 'Log yesterday instead')).toBeHidden();
 });
 
+test('after midnight, yesterday is still offered once today is logged', async ({ app, page }) => {
+  await app.open('/', { now: '2027-01-21T00:30' });
+  await saveToday(page, 2);
+  await button(page, 'Log yesterday too').click();
+  await expect(shown(page, /Yesterday, Wednesday/)).toBeVisible();
+});
+
 test('at midnight an untouched form moves on, and a started one stays on its day', async ({
   app,
   page,

@@ -30,17 +30,17 @@ export function Nudges({ shown, onShow }: NudgesProps) {
       />
     );
   }
-  return isNight && shown === today ? (
-    <YesterdayNudge date={addDays(today, -1)} onShow={onShow} />
-  ) : null;
+  return isNight && shown === today ? <YesterdayNudge shown={shown} onShow={onShow} /> : null;
 }
 
-function YesterdayNudge({ date, onShow }: { date: Day; onShow(date: Day): void }) {
-  return useDay(date).data === null ? (
+function YesterdayNudge({ shown, onShow }: NudgesProps) {
+  const yesterday = addDays(shown, -1);
+  const label = useDay(shown).data ? 'Log yesterday too' : 'Log yesterday instead';
+  return useDay(yesterday).data === null ? (
     <Notice
       icon={MoonStar}
       text="It’s past midnight, and yesterday has no entry."
-      action={{ label: 'Log yesterday instead', onPress: () => onShow(date) }}
+      action={{ label, onPress: () => onShow(yesterday) }}
     />
   ) : null;
 }
