@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { counted } from '@/domain/format';
@@ -8,13 +9,17 @@ import { useFormat } from '@/stores/context';
 
 const POINT_HEIGHT = 18;
 
+/** On a narrower screen, six counts with their unit run into each other. */
+const ROOMY_WIDTH = 360;
+
 /** Shown once there are two months to set side by side. */
 export function MonthsCard({ months }: { months: Progress['months'] }) {
   const format = useFormat();
+  const beforeUnit = useSafeAreaFrame().width < ROOMY_WIDTH ? '\n' : ' ';
   if (months.filter(({ logged }) => logged > 0).length < 2) return null;
 
   return (
-    <Card title="Month by month" caption="Average score of the days logged. Lower is calmer.">
+    <Card title="Month by month" caption="Average of the days logged. Lower is calmer.">
       <View className="flex-row items-end">
         {months.map(({ from, mean, logged }, index) => (
           <View
@@ -34,8 +39,11 @@ export function MonthsCard({ months }: { months: Progress['months'] }) {
             <Text maxFontSizeMultiplier={1.3} className="font-medium text-[12px] leading-[16px]">
               {format.day(from, 'monthShort')}
             </Text>
-            <Text allowFontScaling={false} className="text-[11px] leading-[14px] text-muted">
-              {counted(logged, 'day')}
+            <Text
+              allowFontScaling={false}
+              className="text-center text-[11px] leading-[14px] text-muted"
+            >
+              {counted(logged, 'day').replace(' ', beforeUnit)}
             </Text>
           </View>
         ))}
