@@ -18,6 +18,14 @@
 }
 
 .device-picker {
+  position: relative;
+  color: var(--foreground);
+  font:
+    1rem Figtree_400Regular,
+    sans-serif;
+}
+
+.device-picker input {
   width: 100%;
   min-width: 0;
   min-height: 48px;
@@ -25,10 +33,20 @@
   border: 1px solid var(--field-border);
   border-radius: 16px;
   background: var(--field-background);
-  color: var(--foreground);
-  font:
-    1rem Figtree_400Regular,
-    sans-serif;
+}
+
+.device-picker:not(:focus-within) input::-webkit-datetime-edit {
+  opacity: 0;
+}
+
+.device-picker:not(:focus-within)::after {
+  position: absolute;
+  inset: 0 calc(13px + 1.25em) 0 13px;
+  overflow: hidden;
+  align-content: center;
+  content: attr(data-text) / '';
+  white-space: nowrap;
+  pointer-events: none;
 }
 
 .dark .device-picker {

@@ -1,7 +1,6 @@
 import { version } from '@skin-diary/app/package.json';
 import { createStandIns, withFaults, type Controls } from '@skin-diary/stand-ins';
 import type { Device } from '@/ports/device';
-import type { Locale } from '@/ports/system';
 import { lockSheets } from '../system/LockSheet';
 import { hideSplash } from '../system/Splash';
 import { BarcodeScanner } from '../views/BarcodeScanner';
@@ -10,23 +9,12 @@ import { Picker } from '../views/Picker';
 import { createViewfinder } from '../views/Viewfinder';
 import { webCrypto } from './crypto';
 import { images } from './images';
+import { locale } from './locale';
 import { createLocation } from './location';
 import { createNetwork } from './network';
 import { render } from './render';
 import { createSharing } from './sharing';
 import { storage } from './storage';
-
-function locale(): Locale {
-  // Chromium without a system locale reports "en-US@posix".
-  const found: Intl.Locale & { getWeekInfo?(): { firstDay: number } } = new Intl.Locale(
-    navigator.language.replace(/@.*/, ''),
-  );
-  return {
-    tag: found.baseName,
-    region: found.region ?? null,
-    firstWeekday: found.getWeekInfo?.().firstDay ?? 1,
-  };
-}
 
 export async function createBrowserDevice(controls: Controls): Promise<Device> {
   const disk = withFaults(controls, storage);

@@ -1,5 +1,7 @@
 import { useEffect, useRef } from 'react';
+import { createFormat } from '@/domain/format';
 import type { PickerProps } from '@/ports/views';
+import { locale } from '../device/locale';
 
 /** Like a phone's picker, it reports only whole values within its limits. */
 export function Picker({ mode, label, value, min, max, onChange }: PickerProps) {
@@ -10,16 +12,21 @@ export function Picker({ mode, label, value, min, max, onChange }: PickerProps) 
   };
   useEffect(showValue, [value]);
 
+  // The input writes its value in the browser's own language, so at rest this text covers it.
+  const format = createFormat(locale().tag);
+  const text = mode === 'date' ? format.day(value) : format.time(value);
+
   return (
-    <input
-      ref={input}
-      className="device-picker"
-      type={mode}
-      aria-label={label}
-      min={min ?? (mode === 'date' ? '1900-01-01' : undefined)}
-      max={max ?? (mode === 'date' ? '2999-12-31' : undefined)}
-      onChange={({ target }) => target.value && target.validity.valid && onChange(target.value)}
-      onBlur={showValue}
-    />
+    <div className="device-picker" data-text={text}>
+      <input
+        ref={input}
+        type={mode}
+        aria-label={label}
+        min={min ?? (mode === 'date' ? '1900-01-01' : undefined)}
+        max={max ?? (mode === 'date' ? '2999-12-31' : undefined)}
+        onChange={({ target }) => target.value && target.validity.valid && onChange(target.value)}
+        onBlur={showValue}
+      />
+    </div>
   );
 }
