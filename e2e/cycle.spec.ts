@@ -108,7 +108,7 @@ test('a long gap is pointed out, and the analysis leaves it out', async ({ app, 
 
   await button(page, 'Back').click();
   await button(page, 'Back').click();
-  await button(page, 'Add a missed period').click();
+  await button(page, 'Log a period in this gap').click();
   await expect(dateField(page, 'Start date')).toHaveValue(daysAgo(147));
   await savePeriod(page);
   await button(page, 'Cycle analysis').click();

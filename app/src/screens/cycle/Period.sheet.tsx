@@ -1,4 +1,7 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { View } from 'react-native';
 import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
 import { ListSection, SwitchRow } from '@/components/List';
 import { ErrorNotice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
@@ -43,7 +46,23 @@ export function PeriodSheet({ periods, initial, onClose }: PeriodSheetProps) {
       footer={
         <>
           <ErrorNotice error={form.failure} />
-          <Button label="Save period" disabled={!form.canSave} onPress={form.submit} />
+          <View className="flex-row items-center gap-2">
+            {initial.id !== null && (
+              <IconButton
+                icon={Trash}
+                label="Delete period"
+                colour="danger"
+                className="size-12"
+                onPress={form.remove}
+              />
+            )}
+            <Button
+              label="Save period"
+              className="flex-1"
+              disabled={!form.canSave}
+              onPress={form.submit}
+            />
+          </View>
         </>
       }
     >
@@ -63,9 +82,6 @@ export function PeriodSheet({ periods, initial, onClose }: PeriodSheetProps) {
         />
       </ListSection>
       {fields.endDate !== null && dateField('endDate', 'End date', fields.endDate)}
-      {initial.id !== null && (
-        <Button label="Delete period" variant="danger-soft" onPress={form.remove} />
-      )}
     </Sheet>
   );
 }

@@ -51,7 +51,7 @@ export function Estimates({ cycles, place: { cycle, number, phase }, onAdd }: Es
             title={`${gap.length} days between two periods`}
             text={`The gap from ${format.day(gap.start)} to ${format.day(nextAfter(gap))} is over twice your usual one, and it lengthens the estimate.`}
             action={{
-              label: 'Add a missed period',
+              label: 'Log a period in this gap',
               onPress: () => onAdd(missedStart(cycles, gap)),
             }}
           />

@@ -38,7 +38,7 @@ export function PhaseAverages({
       {gaps.length > 0 && (
         <Notice
           title={`${counted(gaps.length, 'long gap')} left out`}
-          text={`${gaps.join(', ')}. That is over twice your usual gap, so a period may be missing.`}
+          text={`${gaps.join(', ')}. That is over twice your usual gap, so a period may not have been logged.`}
         />
       )}
     </>

@@ -9,8 +9,8 @@ export function PhaseDates({ cycle, current }: { cycle: Cycle; current: Phase })
   const format = useFormat();
   const colourOf = usePhaseColours();
   return (
-    <View className="-mx-2">
-      <Text variant="overline" className="px-2 pb-1">
+    <View className="-mx-2 mt-2">
+      <Text variant="overline" className="px-2 pb-2">
         Estimated phases
       </Text>
       {phaseSpans(cycle).map(({ phase, from, to }) => (
