@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { daysAgo, expect, expectAccessible, test, TODAY } from './support';
 import { started } from './support/cycle';
 import {
+  answer,
   button,
   byId,
   heading,
@@ -72,6 +73,20 @@ test('impossible dates are refused, and a period is ended and deleted', async ({
   await button(page, 'Delete').click();
   await expect(heading(page, 'No periods logged yet')).toBeVisible();
   expect((await app.stored()).periods).toEqual([]);
+});
+
+test('a question over a sheet takes the focus, and gives it back', async ({ app, page }) => {
+  await app.open('/cycle', { seed: started(10) });
+  await button(page, 'Log period').click();
+  await dateField(page, 'Start date').fill(daysAgo(40));
+  await button(page, 'Close').click();
+  await expect(heading(page, 'Discard your changes?')).toBeFocused();
+  await expect(dateField(page, 'Start date')).toHaveCount(0);
+  await expectAccessible(page);
+
+  await answer(page, 'Discard your changes?', 'Keep editing');
+  await expect(button(page, 'Close')).toBeFocused();
+  await expect(dateField(page, 'Start date')).toHaveValue(daysAgo(40));
 });
 
 test('a late cycle stays luteal, and at twice its length has no phase', async ({ app, page }) => {

@@ -20,9 +20,18 @@ textarea {
   padding: 47px 0 24px !important;
 }
 
+/* A sheet's footer reads the safe area for itself. */
+[data-framed] [role='dialog'] [style*='safe-area-inset-bottom'] {
+  padding-bottom: 24px !important;
+}
+
 :is(input, textarea):focus-visible {
   outline: 2px solid var(--accent);
   outline-offset: -1px;
+}
+
+.border-danger:focus-visible {
+  outline-color: var(--danger);
 }
 
 /* A phone detaches the tabs that are out of view. Here they would lie under the open one. */

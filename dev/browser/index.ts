@@ -5,9 +5,11 @@ import { registerRootComponent } from 'expo';
 import { Frame } from './frame/Frame';
 import { Phone } from './Phone';
 import { installBackButton } from './system/back-button';
+import { installFocusEvents } from './system/focus';
 
 const isWide = matchMedia('(width >= 900px)').matches;
 
 document.documentElement.toggleAttribute('data-framed', frameElement !== null);
 installBackButton();
+installFocusEvents();
 registerRootComponent(isWide && !frameElement ? Frame : Phone);

@@ -1,6 +1,6 @@
 import { daysAgo, test } from '../support';
 import { started } from '../support/cycle';
-import { button } from '../support/steps';
+import { button, textbox } from '../support/steps';
 
 test('cycle, full', async ({ app, page, shoot }) => {
   await app.open('/progress', { demo: 150, plan: 'paid' });
@@ -35,8 +35,11 @@ test('cycle with a long gap', async ({ app, page, shoot }) => {
   });
   await shoot('cycle-gap');
   await button(page, 'Log an earlier period').click();
-  await page.getByRole('textbox', { name: 'Start date' }).fill(daysAgo(29));
+  await textbox(page, 'Start date').fill(daysAgo(29));
+  await textbox(page, 'Start date').blur();
   await shoot('cycle-overlap');
+  await button(page, 'Close').click();
+  await shoot('cycle-discard');
   await app.open('/cycle-analysis');
   await shoot('cycle-analysis-gap');
 });

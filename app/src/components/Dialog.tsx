@@ -1,7 +1,7 @@
 import { Dialog as HeroDialog } from 'heroui-native/dialog';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { AccessibilityInfo, ScrollView, View, type Text } from 'react-native';
 import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type ButtonProps } from './Button';
@@ -9,7 +9,8 @@ import { useConcealed } from './concealment';
 import { IconWell, type WellTone } from './Icon';
 import { TapGuard } from './TapGuard';
 
-const FADE = { entering: FadeIn.duration(150), exiting: FadeOut.duration(150) };
+const FADE_MS = 150;
+const FADE = { entering: FadeIn.duration(FADE_MS), exiting: FadeOut.duration(FADE_MS) };
 
 /** With less height than this, the icon makes way for the details. */
 const ROOMY_HEIGHT = 580;
@@ -44,7 +45,7 @@ export function Dialog({
 
   const hasRoom = !details || maxHeight >= ROOMY_HEIGHT;
   const buttons = actions.map((action) => (
-    <Button key={action.label} className={consent ? 'min-w-[45%] grow' : undefined} {...action} />
+    <Button key={action.label} className={consent ? 'min-w-[48%] grow' : undefined} {...action} />
   ));
   return (
     <HeroDialog isOpen onOpenChange={onDismiss} className="absolute">
@@ -54,12 +55,12 @@ export function Dialog({
         <HeroDialog.Content
           animation={FADE}
           isSwipeable={false}
-          className="gap-5"
+          className="gap-5 dark:border dark:border-border"
           style={{ maxHeight }}
         >
           <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerClassName="gap-3">
             {icon && hasRoom && <IconWell icon={icon} tone={tone} size={48} round />}
-            <HeroDialog.Title className="font-bold text-xl">{title}</HeroDialog.Title>
+            <Title text={title} />
             <HeroDialog.Description>{text}</HeroDialog.Description>
             {details}
             {consent && <TapGuard className="mt-1 flex-row flex-wrap gap-2">{buttons}</TapGuard>}
@@ -68,5 +69,22 @@ export function Dialog({
         </HeroDialog.Content>
       </HeroDialog.Portal>
     </HeroDialog>
+  );
+}
+
+/** Takes a screen reader's focus once the dialog has faded in. */
+function Title({ text }: { text: string }) {
+  const title = useRef<Text>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      if (title.current) AccessibilityInfo.sendAccessibilityEvent(title.current, 'focus');
+    }, FADE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+
+  return (
+    <HeroDialog.Title ref={title} className="font-bold text-xl">
+      {text}
+    </HeroDialog.Title>
   );
 }

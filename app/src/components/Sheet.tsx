@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useConfirm } from './ask';
+import { useConfirm, useIsAsking } from './ask';
 import { concealing, useConcealed } from './concealment';
 import { IconButton } from './IconButton';
 import { Heading } from './Text';
@@ -27,6 +27,7 @@ export function Sheet({ title, onClose, tall, unsaved, footer, children }: Sheet
   const scroller = useRef<ScrollView>(null);
   const confirm = useConfirm();
   const concealed = useConcealed();
+  const isAsking = useIsAsking();
   const belowStatusBar = useSafeAreaFrame().height - useSafeAreaInsets().top - 8;
 
   // Unmounting alone leaves iOS showing a frozen picture of the sheet, with the app stuck behind it.
@@ -51,6 +52,12 @@ export function Sheet({ title, onClose, tall, unsaved, footer, children }: Sheet
     if (leave) await sheet.current?.dismiss();
   }
 
+  // Under a dialog it stays in sight, but a screen reader must skip it as it does the page.
+  const part = (className?: string) => ({
+    ...concealing(concealed || isAsking),
+    className: concealing(concealed, className).className,
+  });
+
   return (
     <BottomSheet
       ref={sheet}
@@ -68,25 +75,21 @@ export function Sheet({ title, onClose, tall, unsaved, footer, children }: Sheet
       accessibilityOptions={{ paneTitle: concealed ? '' : title }}
       style={tall ? { flex: 1 } : { flexShrink: 1 }}
       header={
-        <View {...concealing(concealed, 'flex-row items-center gap-3 px-5 pt-6 pb-3')}>
+        <View {...part('flex-row items-center gap-3 px-5 pt-6 pb-3')}>
           <Heading variant="section" maxFontSizeMultiplier={1.5} className="flex-1">
             {title}
           </Heading>
           <IconButton icon={X} label="Close" onPress={close} />
         </View>
       }
-      footer={
-        footer ? (
-          <View {...concealing(concealed, 'gap-2 bg-overlay px-5 pt-3 pb-4')}>{footer}</View>
-        ) : undefined
-      }
+      footer={footer ? <View {...part('gap-2 bg-overlay px-5 py-3')}>{footer}</View> : undefined}
     >
       <ScrollView
         ref={scroller}
-        {...concealing(concealed)}
+        {...part()}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-4 px-5 pt-1 pb-5"
+        contentContainerClassName={`gap-4 px-5 pt-1 ${footer ? 'pb-3' : 'pb-5 web:pb-safe-offset-5'}`}
       >
         {children}
       </ScrollView>

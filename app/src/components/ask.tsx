@@ -1,4 +1,12 @@
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { Keyboard, View } from 'react-native';
 import { requiredContext } from '@/lib/required-context';
 import type { ButtonProps } from './Button';
@@ -15,6 +23,11 @@ type Ask = <const Answer>(question: Question<Answer>) => Promise<Answer | null>;
 
 const [AskContext, useAsk] = requiredContext<Ask>('AskProvider');
 export { useAsk };
+
+const AskingContext = createContext(false);
+
+/** True while a dialog is open. */
+export const useIsAsking = () => use(AskingContext);
 
 export function AskProvider({ children }: { children: ReactNode }) {
   const [dialog, setDialog] = useState<DialogProps | null>(null);
@@ -47,7 +60,7 @@ export function AskProvider({ children }: { children: ReactNode }) {
   return (
     <AskContext value={ask}>
       <View aria-hidden={dialog !== null} collapsable={false} className="flex-1">
-        {children}
+        <AskingContext value={dialog !== null}>{children}</AskingContext>
       </View>
       {dialog && <Dialog {...dialog} />}
     </AskContext>
