@@ -1,4 +1,5 @@
 import { daysAgo, expect, test, TODAY } from '../support';
+import { shown } from '../support/steps';
 
 const summaryOf = (days) => `/ai-summary/${daysAgo(days - 1)}/${TODAY}`;
 const BOTH = {
@@ -79,7 +80,7 @@ test('photo description', async ({ app, page, shoot }) => {
   await tap(page, 'Cancel');
   await page.unrouteAll();
   await tap(page, 'Describe this photo');
-  await expect(page.getByText('This is a sample description')).toBeVisible();
+  await expect(shown(page, 'This is a sample description')).toBeVisible();
   await shoot('ai-describe-result', LARGE);
   await tap(page, 'Close');
   await app.set({ airplaneMode: true });

@@ -40,7 +40,7 @@ export function ConsentTerms({ sent, kept }: ConsentTermsProps) {
           </View>
         ))}
       </View>
-      <Text variant="caption">Withdraw it at any time in Settings.</Text>
+      <Text variant="caption">You can turn this off again in Settings.</Text>
     </>
   );
 }

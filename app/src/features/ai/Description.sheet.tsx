@@ -24,9 +24,16 @@ export function DescriptionSheet(props: DescriptionSheetProps) {
   const { photo, text, error, online, onRetry, onClose } = props;
   const { accent } = usePalette();
   const name = `${ANGLE_NAMES[photo.angle]} photo`;
+  const isWaiting = text === undefined && !error;
+
+  const footer = error ? (
+    <Button label="Try again" disabled={!online} onPress={onRetry} />
+  ) : (
+    isWaiting && <Button label="Cancel" variant="tertiary" onPress={onClose} />
+  );
 
   return (
-    <Sheet tall title="Photo description" onClose={onClose}>
+    <Sheet title="Photo description" footer={footer} onClose={onClose}>
       <View className="items-center gap-2">
         <SealedPhoto
           filePath={photo.filePath}
@@ -35,17 +42,13 @@ export function DescriptionSheet(props: DescriptionSheetProps) {
           className="w-1/2 rounded-3xl"
         />
         <Text variant="caption" className="text-center">
-          {name}, {useFormat().day(photo.date)} · Answer not saved
+          {name}, {useFormat().day(photo.date)}
+          {!error && '\nThe description isn’t kept in your diary.'}
         </Text>
       </View>
       {text !== undefined && <Narrative text={text} />}
-      {error && (
-        <>
-          <AiTrouble online={online} error={error} />
-          <Button label="Try again" disabled={!online} onPress={onRetry} />
-        </>
-      )}
-      {text === undefined && !error && (
+      {error && <AiTrouble online={online} error={error} />}
+      {isWaiting && (
         <>
           <View className="flex-row items-center gap-3">
             <ActivityIndicator aria-hidden color={accent} />
@@ -54,7 +57,6 @@ export function DescriptionSheet(props: DescriptionSheetProps) {
             </Text>
           </View>
           <WritingLines />
-          <Button label="Cancel" variant="tertiary" onPress={onClose} />
         </>
       )}
     </Sheet>

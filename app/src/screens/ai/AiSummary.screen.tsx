@@ -24,7 +24,7 @@ export function AiSummaryScreen({ route }: StaticScreenProps<DayRange>) {
           <EmptyState
             icon={CalendarSearch}
             title="Nothing to summarise"
-            text="No days were logged in these dates."
+            text="No days were logged in this period."
             action={{
               label: 'Choose other dates',
               onPress: () => navigation.navigate('Reports', undefined, { pop: true }),

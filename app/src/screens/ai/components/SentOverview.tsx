@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
-import { Chip, ChipGroup } from '@/components/Chip';
 import { Overview } from '@/components/Overview';
+import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
 import { disclosureSchema, type Disclosure } from '@/domain/ai/disclosure';
 import { useSettings } from '@/stores/settings.store';
@@ -39,17 +39,16 @@ export function SentOverview({ counts, shown, onShow }: SentOverviewProps) {
         </Text>
       </Card>
       {sent.length > 1 && (
-        <ChipGroup label="Show" role="radiogroup">
-          {[undefined, ...sent].map((kind) => (
-            <Chip
-              key={kind ?? 'all'}
-              role="radio"
-              label={kind ? CONTENTS[kind].many : 'All'}
-              selected={shown === kind}
-              onPress={() => onShow(kind)}
-            />
-          ))}
-        </ChipGroup>
+        <Segmented
+          label="Show"
+          role="radio"
+          options={[
+            { value: undefined, label: 'All' },
+            ...sent.map((kind) => ({ value: kind, label: CONTENTS[kind].many })),
+          ]}
+          value={shown}
+          onChange={onShow}
+        />
       )}
     </View>
   );

@@ -31,7 +31,7 @@ export const SentRow = memo(function SentRow({ disclosure, first, last }: SentRo
           <Text variant="label" className="shrink">
             {FEATURE_NAMES[disclosure.feature]}
           </Text>
-          <Text variant="small" className="shrink">
+          <Text variant="small" className="shrink text-muted">
             {one}
           </Text>
         </View>

@@ -11,7 +11,7 @@ import { dayText } from '@/domain/report/wording';
 import { useFormat } from '@/stores/context';
 import { useSettings } from '@/stores/settings.store';
 
-const NONE = 'None in these dates';
+const NONE = 'None for these dates';
 
 interface SummarySwitchesProps {
   report: PeriodReport;

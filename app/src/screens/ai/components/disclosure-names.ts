@@ -13,5 +13,5 @@ export const FEATURE_NAMES: Record<Disclosure['feature'], string> = {
 export const CONTENTS = {
   text: { icon: FileText, one: 'Text', many: 'Text' },
   photo: { icon: Image, one: 'Photo', many: 'Photos' },
-  position: { icon: MapPin, one: 'Rounded position', many: 'Positions' },
+  position: { icon: MapPin, one: 'Rough location', many: 'Locations' },
 } satisfies Record<Disclosure['content'], unknown>;
