@@ -7,7 +7,6 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconWell } from '@/components/Icon';
 import { ListSection } from '@/components/List';
-import { Text } from '@/components/Text';
 import { TickMark } from '@/components/TickMark';
 import { TitledText } from '@/components/TitledText';
 import { DISCLAIMER_POINTS } from '@/domain/disclaimer';
@@ -24,6 +23,8 @@ const POINTS = [
   { icon: Stethoscope, ...DISCLAIMER_POINTS.doctor },
 ];
 
+const ACKNOWLEDGED = 'This is a diary, not medical advice';
+
 /** The disclaimer, which must be acknowledged, and the optional features. */
 export function Setup({ onBack }: { onBack(): void }) {
   const [understood, setUnderstood] = useState(false);
@@ -34,14 +35,13 @@ export function Setup({ onBack }: { onBack(): void }) {
       <Pressable
         role="checkbox"
         aria-label="I understand"
+        accessibilityHint={ACKNOWLEDGED}
         aria-checked={understood}
         onPress={() => setUnderstood(!understood)}
         className="min-h-11 flex-row items-center gap-3 px-2 active:opacity-70"
       >
         <TickMark checked={understood} className="size-6 rounded-lg" />
-        <Text variant="label" className="flex-1">
-          I understand
-        </Text>
+        <TitledText title="I understand" text={ACKNOWLEDGED} />
       </Pressable>
       <Button
         label="Start my diary"

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { Swipe } from '@/components/Swipe';
 import { Heading, Text } from '@/components/Text';
@@ -27,9 +27,13 @@ const SLIDES = [
   },
 ] as const;
 
+/** The most of the screen's height that a picture takes. */
+const PICTURE_SHARE = 0.46;
+
 export function Welcome({ onDone }: { onDone(): void }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const { height } = useSafeAreaFrame();
   const [index, setIndex] = useState(0);
   const { Picture, title, text } = SLIDES[index] ?? SLIDES[0];
   const next = () => (index + 1 < SLIDES.length ? setIndex(index + 1) : onDone());
@@ -49,7 +53,10 @@ export function Welcome({ onDone }: { onDone(): void }) {
           onNext={next}
           onPrevious={() => setIndex(Math.max(0, index - 1))}
         >
-          <View className="max-h-96 min-h-40 grow overflow-hidden rounded-3xl bg-accent-soft">
+          <View
+            className="min-h-40 grow overflow-hidden rounded-3xl bg-accent-soft"
+            style={{ maxHeight: height * PICTURE_SHARE }}
+          >
             <Animated.View
               key={title}
               entering={FadeIn.duration(200)}
@@ -60,7 +67,7 @@ export function Welcome({ onDone }: { onDone(): void }) {
           </View>
           <View aria-live="polite" className="gap-1">
             <Heading className="text-center font-bold text-2xl">{title}</Heading>
-            <Text className="text-center text-muted">{text}</Text>
+            <Text className="max-w-80 self-center text-center text-muted">{text}</Text>
           </View>
           <View
             accessible

@@ -3,7 +3,8 @@ import Svg, { Circle, Ellipse, G, Path, Rect, Text } from 'react-native-svg';
 import { usePalette } from '@/components/palette';
 import { SCORE_SCALE, SCORES, type Score } from '@/domain/score';
 
-const EASING_WEEKS: Score[] = [4, 5, 4, 4, 3, 4, 3, 3, 3, 2, 3, 2, 2, 3, 2, 2, 1, 2, 1, 1, 1];
+/** Ups and downs: a steady fall would promise that keeping a diary clears the skin. */
+const SAMPLE_WEEKS: Score[] = [2, 1, 2, 3, 3, 4, 5, 4, 3, 2, 2, 1, 1, 2, 2, 3, 4, 3, 2, 2, 1];
 
 function Canvas({ children }: { children: ReactNode }) {
   const { accent } = usePalette();
@@ -21,7 +22,7 @@ export function TwoTaps() {
     <Canvas>
       <Rect x={50} y={30} width={220} height={134} rx={20} fill={palette.surface} />
       <Rect x={66} y={46} width={64} height={8} rx={4} fill={palette['surface-tertiary']} />
-      {EASING_WEEKS.map((score, day) => (
+      {SAMPLE_WEEKS.map((score, day) => (
         <Rect
           key={day}
           x={65 + (day % 7) * 28}
@@ -132,7 +133,7 @@ export function PrivateRecord() {
       />
       <Rect x={74} y={30} width={172} height={216} rx={20} fill={palette.surface} />
       <Rect x={92} y={50} width={76} height={10} rx={5} fill={palette.accent} />
-      {EASING_WEEKS.filter((_, day) => day % 2 === 1).map((score, bar) => (
+      {SAMPLE_WEEKS.filter((_, day) => day % 2 === 1).map((score, bar) => (
         <Rect
           key={bar}
           x={92 + bar * 14}
