@@ -37,7 +37,7 @@ export function SleepRow() {
       ...REFUSALS[answer](sleep.storeName),
       icon: BedDouble,
       tone: 'warning',
-      choices: [{ label: 'OK', variant: 'tertiary', answer: null }],
+      choices: [{ label: 'OK', variant: 'primary', answer: null }],
     });
   }
 
@@ -47,8 +47,8 @@ export function SleepRow() {
       title="Sleep"
       description={
         enabled && !hasAccess
-          ? `Left empty until you allow access in ${sleep.storeName}.`
-          : `The night’s hours from ${sleep.storeName}, read on this phone.`
+          ? `Left empty until you allow access in ${sleep.storeName}`
+          : `The night’s hours from ${sleep.storeName}, read on this phone`
       }
       value={enabled}
       onChange={(on) =>

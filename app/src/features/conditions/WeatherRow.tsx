@@ -21,7 +21,7 @@ export function WeatherRow() {
       icon: MapPinOff,
       tone: 'warning',
       title: 'Location is off',
-      text: 'Weather needs your rough position, so it stays off. You can allow location for Skin Diary in your phone’s settings.',
+      text: 'Weather can’t be looked up without your rough location. You can allow it for Skin Diary in your phone’s settings.',
       confirm: 'Open settings',
       cancel: 'Not now',
     });
@@ -32,7 +32,7 @@ export function WeatherRow() {
     <SwitchRow
       icon={CloudSun}
       title="Weather"
-      description="Humidity and peak UV. Sends your position, rounded to about 11 km."
+      description="Humidity and peak UV. Sends your location, rounded to about 11 km."
       value={enabled}
       onChange={(on) => (on ? turnOn.mutate(undefined, { onSuccess: explain }) : turnOff.mutate())}
     />

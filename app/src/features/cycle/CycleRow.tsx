@@ -16,8 +16,8 @@ export function CycleRow() {
         title="Cycle tracking"
         description={
           enabled && hasStarted
-            ? 'Turning it off hides your periods and keeps them.'
-            : 'Period dates and estimated phases beside your scores.'
+            ? 'Turning it off hides your periods without deleting them'
+            : 'Period dates and estimated phases beside your scores'
         }
         value={enabled}
         onChange={(cycleEnabled) => update.mutate({ cycleEnabled })}

@@ -1,6 +1,8 @@
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import type { LegalText } from './Legal.screen';
 
 export const ATTRIBUTIONS: LegalText = {
+  icon: HeartHandshake,
   title: 'Attributions',
   lead: 'Skin Diary is built on open data and open-source work.',
   sections: [

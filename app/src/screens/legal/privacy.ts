@@ -1,6 +1,8 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { LegalText } from './Legal.screen';
 
 export const PRIVACY: LegalText = {
+  icon: ShieldCheck,
   title: 'Privacy',
   lead: 'Your diary stays on this phone. There is no account, no advertising, no analytics and no sale of data.',
   sections: [
@@ -14,7 +16,7 @@ export const PRIVACY: LegalText = {
     },
     {
       title: 'Weather',
-      text: 'With weather on, saving today’s entry sends your position, rounded to about 11 km, to the Skin Diary server. It asks a weather service for that area’s humidity and UV, and does not record who asked.',
+      text: 'With weather on, saving today’s entry sends your location, rounded to about 11 km, to the Skin Diary server. It asks a weather service for that area’s humidity and UV, and does not record who asked.',
     },
     {
       title: 'Sleep',
@@ -22,7 +24,7 @@ export const PRIVACY: LegalText = {
     },
     {
       title: 'What the server knows',
-      text: 'Each request carries a random code that stands for this installation, and comes from your network address. To limit misuse, the server counts requests under a scrambled form of both, and the counts expire. Its logs hold no text, photo, code, address or position. Settings lists what has left your phone.',
+      text: 'Each request carries a random code that stands for this installation, and comes from your network address. To limit misuse, the server counts requests under a scrambled form of both, and the counts expire. Its logs hold no text, photo, code, address or location. Settings lists what has left your phone.',
     },
     {
       title: 'What you share',

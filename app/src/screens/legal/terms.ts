@@ -1,13 +1,17 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { DISCLAIMER, DISCLAIMER_POINTS } from '@/domain/disclaimer';
 import type { LegalText } from './Legal.screen';
 
 export const MEDICAL_NOTICE: LegalText = {
+  icon: Stethoscope,
   title: 'Not a medical device',
   lead: DISCLAIMER,
   sections: Object.values(DISCLAIMER_POINTS),
 };
 
 export const TERMS: LegalText = {
+  icon: FileText,
   title: 'Terms of use',
   lead: 'Skin Diary is a personal journal. What you write and photograph belongs to you.',
   sections: [

@@ -30,8 +30,8 @@ export function SettingsScreen() {
       <AiSection />
       <BackupSection />
       <HistorySection />
-      <AboutSection />
       <DeleteAllSection />
+      <AboutSection />
     </Page>
   );
 }

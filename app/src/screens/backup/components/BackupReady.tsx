@@ -29,7 +29,7 @@ export function BackupReady({ backup }: { backup: BackupFile }) {
       <Hero
         icon={PackageCheck}
         title="Your backup is ready"
-        text="Keep it off this phone, in cloud storage or on a computer. Only your password opens it."
+        text="Keep it somewhere other than this phone, such as a cloud drive. Only your password opens it."
       >
         <FileRow file={backup} />
       </Hero>

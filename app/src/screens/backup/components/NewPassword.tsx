@@ -51,7 +51,7 @@ export function NewPassword({ form, onSubmit }: NewPasswordProps) {
       <Notice
         tone="warning"
         icon={KeyRound}
-        text="Keep it somewhere safe. Nobody can reset it, and the backup won’t open without it."
+        text="Keep this password safe. Nobody can reset it, and nothing else opens the backup."
       />
     </Card>
   );

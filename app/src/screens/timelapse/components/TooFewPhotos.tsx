@@ -18,7 +18,7 @@ export function TooFewPhotos({ found, angle, onWiden }: TooFewPhotosProps) {
     <MorePhotosNeeded
       have={found}
       needed={FEWEST_FRAMES}
-      text={`A timelapse takes at least ${FEWEST_FRAMES} ${angle} photos, and this period has ${found || 'none'}.`}
+      text={`A timelapse needs at least ${FEWEST_FRAMES} photos from the ${angle}. This period has ${found || 'none'}.`}
       action={
         ends && total >= FEWEST_FRAMES
           ? {
