@@ -46,7 +46,7 @@ async function writeSheet(browser: Browser, name: string, pictures: Picture[]) {
   await page.close();
 }
 
-/** `shoot` pictures the screen in both themes and two sizes, and checks it with axe. */
+/** `shoot` pictures the screen in both themes and three sizes, and checks it with axe. */
 export function createShooter({ page, setScreen }: TestApp, browser: Browser) {
   const setTextSize = (size: string) =>
     page.evaluate((value) => void (document.documentElement.style.fontSize = value), size);
@@ -88,6 +88,8 @@ export function createShooter({ page, setScreen }: TestApp, browser: Browser) {
     await setScreen(320);
     await take('dark');
     await page.emulateMedia({ colorScheme: 'light' });
+    await take('light');
+    await setScreen(430);
     await take('light');
     await setScreen(390);
     if (largeText) {
