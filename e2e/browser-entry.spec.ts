@@ -85,3 +85,19 @@ test('a picked photo is upright, keeps its time and is redrawn without its metad
   expect(redrawn).toContain('JFIF');
   expect(redrawn).not.toContain('2026:03:01');
 });
+
+test('a sheet stays on the bottom edge when a control in it is scrolled to', async ({
+  app,
+  page,
+}) => {
+  await app.open('/reports');
+  await page.getByRole('radio', { name: 'Custom' }).click();
+  const action = page.getByRole('button', { name: 'Show period' });
+  const roomBelow = () =>
+    action.evaluate((element) => {
+      element.scrollIntoView();
+      return innerHeight - element.getBoundingClientRect().bottom;
+    });
+  await expect(action).toBeInViewport({ ratio: 1 });
+  await expect.poll(roomBelow).toBeLessThan(60);
+});

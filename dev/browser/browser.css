@@ -25,6 +25,11 @@ textarea {
   padding-bottom: 24px !important;
 }
 
+/* Hidden overflow can still be scrolled by focus, which would lift a sheet off the bottom edge. */
+[data-vaul-detached-wrapper] {
+  overflow: clip !important;
+}
+
 :is(input, textarea):focus-visible {
   outline: 2px solid var(--accent);
   outline-offset: -1px;
