@@ -8,7 +8,7 @@ export const PRIVACY: LegalText = {
   sections: [
     {
       title: 'What is stored',
-      text: 'Your entries, photos, products, periods and reports are encrypted with a key kept in this phone’s keychain. We have no copy and can’t read or recover them, so a backup is your only spare.',
+      text: 'Your entries, photos, products, periods and reports are encrypted with a key kept in this phone’s keychain. We have no copy and can’t read or recover them, so a backup is your only spare. An iPhone also puts the encrypted diary and its key into its own iCloud or computer backups, if you make them.',
     },
     {
       title: 'AI features',
@@ -36,7 +36,7 @@ export const PRIVACY: LegalText = {
     },
     {
       title: 'Deleting everything',
-      text: '“Delete all data” in Settings removes the diary, its photos, its key and its reminders from this phone. Files that you exported stay where you put them.',
+      text: '“Delete all data” in Settings removes the diary, its photos, its key and its reminders from this phone. Files that you exported, and an iPhone’s own backups, stay as they are.',
     },
   ],
 };

@@ -30,7 +30,7 @@ export const TERMS: LegalText = {
     },
     {
       title: 'Your records',
-      text: 'The diary exists only on your phone and in the backups that you make. We can’t restore a lost diary or a forgotten backup password.',
+      text: 'The diary exists only on your phone and in the backups that you or your iPhone make. We can’t restore a lost diary or a forgotten backup password.',
     },
   ],
 };

@@ -34,7 +34,7 @@ export function SentOverview({ counts, shown, onShow }: SentOverviewProps) {
         />
         <Text variant="small" className="text-muted">
           Every request to the Skin Diary server is listed, whether or not it was answered. Files
-          that you share yourself are not.
+          that you share yourself are not. Importing a backup replaces this list.
           {position && ` The last weather look-up was for ${position}.`}
         </Text>
       </Card>
