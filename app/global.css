@@ -14,7 +14,8 @@
   --field-radius: 16px;
   --field-border-width: 1px;
 
-  /* The warning ink is too dark to give a clean tint. */
+  /* The warning ink is too dark to give a clean fill or tint. */
+  --color-warning-fill: #f0a828;
   --color-warning-soft: #f0a8282e;
 
   --text-2xs: 0.6875rem;

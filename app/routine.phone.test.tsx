@@ -30,7 +30,7 @@ test('a product’s alerts and reminder reach the system, and leave when it is s
   await tap('button', 'Save reminder');
   await expectArmed('2027-01-08T08:00', '2027-06-23T09:00', '2027-07-07T09:00');
 
-  await tap('button', 'Stop using');
+  await tap('button', 'Mark as stopped');
   await tap('button', 'Stop product');
   await find('button', 'Start again');
   await expectArmed();

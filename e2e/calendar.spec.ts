@@ -48,9 +48,9 @@ test('a month speaks each day’s score and marks, and stands beside the month b
   expect((await cell(page, '2027-01-07').boundingBox())!.width).toBeGreaterThanOrEqual(44);
 
   const figures = byId(page, 'calendar-figures');
-  await expect(figures).toContainText(/3\s*Days logged\s*Dec: 1/);
-  await expect(figures).toContainText(/1\.7\s*Average\s*Dec: 5\.0/);
-  await expect(figures).toContainText(/2\s*Good days\s*Dec: 0/);
+  await expect(figures).toContainText(/3\s*Days logged\s*1 in Dec/);
+  await expect(figures).toContainText(/1\.7\s*Average\s*5\.0 in Dec/);
+  await expect(figures).toContainText(/2\s*Good days\s*0 in Dec/);
   await expect(figures).toContainText('67% good, of 3 logged days');
   await expectAccessible(page);
 

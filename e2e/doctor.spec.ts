@@ -99,7 +99,7 @@ test('acceptance 12: the last 90 days fit one screen, and their PDF can be share
 });
 
 test('20 products still fit one screen, and all are a tap away', async ({ app, page }) => {
-  const seed = lightSample(90, { withPhotos: 6 });
+  const seed = lightSample(90, { withPhotos: 16 });
   seed.products.push(...MANY_PRODUCTS);
   await app.open('/visit-summary', { plan: 'paid', seed });
   await expectOneScreen(app);
@@ -273,7 +273,7 @@ test('a period that is too long or empty says so, and other dates can be chosen'
   page,
 }) => {
   await app.open(`/pdf/${daysAgo(10)}/${daysAgo(5)}`, { plan: 'paid', seed: DIARY });
-  await expect(shown(page, 'No days were logged in these dates.')).toBeVisible();
+  await expect(shown(page, 'No days were logged in this period.')).toBeVisible();
   await app.open(`/pdf/${daysAgo(365)}/${TODAY}`);
   await expect(shown(page, 'This period has 366 days. The limit is 365.')).toBeVisible();
 

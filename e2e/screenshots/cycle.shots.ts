@@ -49,4 +49,7 @@ test('cycle, late', async ({ app, shoot }) => {
   await shoot('cycle-late');
   await app.open('/cycle', { now: '2027-03-01T09:41' });
   await shoot('cycle-no-phase');
+  await button(page, /20 Dec/).click();
+  await button(page, 'Delete period').click();
+  await shoot('cycle-delete');
 });

@@ -91,6 +91,9 @@ test('library photos', async ({ app, page, shoot }) => {
   await app.pick(button(page, 'Choose photos'), [...times, null].map(face));
   await scoreTile(page.getByRole('group', { name: '4 Jan' }), 3).click();
   await shoot('library-place', { largeText: true, scrolls: 2 });
+  await button(page, 'Back').click();
+  await shoot('library-leave');
+  await button(page, 'Stay here').click();
   const last = page.getByRole('group', { name: '15 Jan' });
   await button(last, 'Crop').click();
   await button(page, 'Zoom in').click();

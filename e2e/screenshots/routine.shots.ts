@@ -77,6 +77,9 @@ test('the routine and its reminders', async ({ app, page, shoot }) => {
   await shoot('reminders', { largeText: true });
   await press(page, /^Edit reminder for Gentle/);
   await shoot('reminder-editor', { largeText: true });
+  await press(page, 'Delete reminder');
+  await shoot('reminder-delete');
+  await press(page, 'Cancel');
   await press(page, 'Close');
   await app.set({ permissions: { notifications: 'denied' } });
   await press(page, 'Add reminder');
@@ -136,7 +139,7 @@ test('a product in use', async ({ app, page, shoot }) => {
   for (const [control, name] of [
     ['Edit', 'edit'],
     ['Open a new pack', 'new-pack'],
-    ['Stop using', 'stop'],
+    ['Mark as stopped', 'stop'],
   ] as const) {
     await press(page, control);
     await shoot(`product-${name}`, { largeText: true });

@@ -1,5 +1,13 @@
 import { test } from '../support';
-import { button, noteField, passWelcome, saveToday, scoreTile, startDiary } from '../support/steps';
+import {
+  button,
+  noteField,
+  passWelcome,
+  saveToday,
+  scoreTile,
+  startDiary,
+  toggle,
+} from '../support/steps';
 
 test('onboarding', async ({ app, page, shoot }) => {
   await app.open('/', { fresh: true });
@@ -51,4 +59,7 @@ test('settings', async ({ app, page, shoot }) => {
     await shoot(`settings-${title.toLowerCase().replaceAll(' ', '-')}`);
     await button(page, 'Back').click();
   }
+  await app.set({ answers: { sleep: 'denied' } });
+  await toggle(page, 'Sleep').click();
+  await shoot('settings-sleep-refused');
 });

@@ -42,7 +42,7 @@ export function CompareScreen({ route }: StaticScreenProps<{ date?: Day } | unde
             <MorePhotosNeeded
               have={counts[angle]}
               needed={2}
-              text={`A comparison takes ${angle} photos from two different days.`}
+              text={`Comparing needs photos from the ${angle} on two different days.`}
             />
           )
         }

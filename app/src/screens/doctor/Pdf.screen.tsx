@@ -29,7 +29,7 @@ export function PdfScreen({ route }: StaticScreenProps<DayRange>) {
   const status = ready ? `${counted(ready.pageCount, 'page')} · ${ready.paper.name}` : progress;
   const obstacle =
     allowedRange.safeParse(range).error?.issues[0]?.message ??
-    (query.data === null && !query.isFetching ? 'No days were logged in these dates.' : null);
+    (query.data === null && !query.isFetching ? 'No days were logged in this period.' : null);
 
   function setRange(dates: DayRange) {
     setChoosingDates(false);

@@ -35,7 +35,7 @@ const CHANGES: Record<Change, (product: Product, today: Day) => Wording> = {
     fields: (form) => <PackFields form={form} />,
   }),
   stop: (product, today) => ({
-    title: 'Stop using it',
+    title: 'Set an end date',
     text: 'Its dates and your entries stay on record. Its reminders and expiry alerts end.',
     submit: 'Stop product',
     initial: { ...fieldsOf(product), endDate: today },
@@ -43,7 +43,7 @@ const CHANGES: Record<Change, (product: Product, today: Day) => Wording> = {
   }),
   restart(product, today) {
     const initial = restartedFields(product, today);
-    const title = 'Start it again';
+    const title = 'Back in your routine';
     return initial.id === product.id
       ? {
           title,

@@ -93,7 +93,7 @@ export function Camera({ date, angle, next, onKept }: CameraProps) {
           </View>
           {next && (
             <Button
-              label={`Keep it and take the ${next}`}
+              label={`Keep it and take the ${next} side`}
               variant="secondary"
               disabled={draft.isPending}
               onPress={() => keep(next)}

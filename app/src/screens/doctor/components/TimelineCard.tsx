@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Pressable } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Card } from '@/components/Card';
 import { Overview } from '@/components/Overview';
 import { ScoreChart } from '@/components/ScoreChart';
@@ -18,6 +19,7 @@ import { TagCounts } from './TagCounts';
 
 /** What fits on one screen. The chart takes the room of up to three unused rows. */
 const LANE_ROWS = 6;
+const TALL_SCREEN = 900;
 const LOWEST_CHART = 85;
 
 export function TimelineCard({ report }: { report: PeriodReport }) {
@@ -26,7 +28,8 @@ export function TimelineCard({ report }: { report: PeriodReport }) {
   const { range, days } = report;
   const findings = report.findings();
   const lanes = lanesOf(report.courses);
-  const rows = findings.length > 0 ? LANE_ROWS - 2 : LANE_ROWS;
+  const isTall = useSafeAreaFrame().height >= TALL_SCREEN;
+  const rows = LANE_ROWS + (isTall ? 2 : 0) - (findings.length > 0 ? 2 : 0);
   const { shown, more } = fitLanes(lanes, rows);
   const unusedRows = clamp(rows - lanes.length, 0, 3);
 

@@ -39,7 +39,7 @@ export function OnePhoto({ date, angle }: { date: Day; angle: Angle }) {
           <EmptyState
             icon={ImageOff}
             tone="warning"
-            title="No photo yet"
+            title="No photo was added"
             text={explain(error)}
             action={action}
           />

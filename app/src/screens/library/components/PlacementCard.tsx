@@ -78,7 +78,7 @@ export function PlacementCard({ row, placements, onCrop }: PlacementCardProps) {
             <PickerField
               mode="date"
               label="Day"
-              aside={`${format.day(date, 'weekdayShort')} ${format.day(date)}`}
+              aside={format.day(date, 'weekday')}
               value={date}
               min={FIRST_DAY}
               max={today}

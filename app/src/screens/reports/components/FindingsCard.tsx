@@ -12,7 +12,7 @@ export function FindingsCard({ report }: { report: PeriodReport }) {
     return (
       <Card
         title="Patterns"
-        caption="None shows in this period alone. See up to a year of your diary."
+        caption="None in this period. Look across up to a year."
         onPress={() => navigate('Patterns')}
       />
     );

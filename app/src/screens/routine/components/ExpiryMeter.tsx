@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import type { Expiry } from '@/domain/routine/expiry';
 
-const FILLS = { fresh: 'bg-accent', expiring: 'bg-warning', expired: 'bg-danger' };
+const FILLS = { fresh: 'bg-accent', expiring: 'bg-warning-fill', expired: 'bg-danger' };
 
 /** The part of the period after opening that has passed. The text beside it says the same. */
 export function ExpiryMeter({ expiry, className }: { expiry: Expiry; className: string }) {

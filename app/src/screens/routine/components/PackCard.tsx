@@ -85,7 +85,7 @@ function Outlook({ product }: { product: Product }) {
   const format = useFormat();
   const text = useClock((now) => {
     if (product.openedDate === null || product.paoMonths === null)
-      return 'For a countdown and an alert before it expires, it needs an opened date and the months after opening.';
+      return 'Add the opened date and the months after opening to get a countdown and an alert.';
     const days = upcomingAlerts(product, now).map(({ day }) => format.day(day, 'short'));
     if (days.length === 0) return '';
     return `${days.length === 1 ? 'Alert' : 'Alerts'} at ${format.time(ALERT_TIME)} on ${days.join(' and ')}.`;

@@ -17,7 +17,7 @@ export function ProductActions({ product, courses, onStop }: ProductActionsProps
       {isInUse(product) && (
         <ListRow
           icon={CircleStop}
-          title="Stop using"
+          title="Mark as stopped"
           description="Sets an end date and keeps its record"
           onPress={onStop}
         />

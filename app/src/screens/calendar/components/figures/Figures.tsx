@@ -43,7 +43,7 @@ export const Figures = memo(function Figures({ page, days, daysBefore }: PageDay
         items={FIGURES.map(({ text, ...figure }) => ({
           ...figure,
           value: text(own),
-          caption: `${nameOf(before, 'monthShort')}: ${text(earlier)}`,
+          caption: `${text(earlier)} in ${nameOf(before, 'monthShort')}`,
         }))}
       />
       <View className="gap-3">
