@@ -1,13 +1,11 @@
 import * as fs from 'node:fs';
 import { dirname } from 'node:path';
-import { promisify } from 'node:util';
 import { lengthOf } from '@/lib/bytes';
 import type { Files } from '@/ports/files';
 import { plain } from './crypto';
 
 const makeFolder = (uri: string) => void fs.mkdirSync(uri, { recursive: true });
 const remove = async (uri: string) => fs.rmSync(uri, { recursive: true, force: true });
-const writev = promisify(fs.writev);
 
 function create(uri: string): number {
   if (!fs.existsSync(dirname(uri))) makeFolder(dirname(uri));
@@ -22,12 +20,11 @@ export function createNodeFiles(root: string): Files {
     remove,
     makeFolder: async (uri) => makeFolder(uri),
     read: async (uri) => plain(fs.readFileSync(uri)),
-    // As on a phone, the file is opened on the JavaScript thread and reaches the disk on another.
     async write(uri, ...parts) {
       const file = create(uri);
       try {
-        const { bytesWritten } = await writev(file, parts);
-        if (bytesWritten < lengthOf(parts)) throw new Error('No space left on device');
+        if (fs.writevSync(file, parts) < lengthOf(parts))
+          throw new Error('No space left on device');
       } finally {
         fs.closeSync(file);
       }
