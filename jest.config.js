@@ -39,6 +39,8 @@ function phoneProject(platform) {
 module.exports = {
   testTimeout: 120_000,
   maxWorkers: '100%',
+  // A worker's heap grows with each file, until freeing it outlasts the half second it gets to exit.
+  workerIdleMemoryLimit: '600MB',
   projects: [
     {
       displayName: 'unit',
