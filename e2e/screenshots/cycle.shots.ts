@@ -44,7 +44,7 @@ test('cycle with a long gap', async ({ app, page, shoot }) => {
   await shoot('cycle-analysis-gap');
 });
 
-test('cycle, late', async ({ app, shoot }) => {
+test('cycle, late', async ({ app, page, shoot }) => {
   await app.open('/cycle', { seed: started(32) });
   await shoot('cycle-late');
   await app.open('/cycle', { now: '2027-03-01T09:41' });
