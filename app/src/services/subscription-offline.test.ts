@@ -14,9 +14,9 @@ async function isOpenAt(session, moment) {
 }
 
 /** Like StoreKit, this store never fails: offline it drops a subscription once its date has passed. */
-async function offlineSubscriber() {
+async function offlineSubscriber(yes = YES) {
   const session = await openTestSession({ controls: { airplaneMode: true } });
-  const answer = async () => (Date.now() < Date.parse(YES.expiresAt) ? YES : NO);
+  const answer = async () => (Date.now() < Date.parse(YES.expiresAt) ? yes : NO);
   Object.assign(session.device.billing, { getEntitlement: answer, restore: answer });
   expect(await isOpenAt(session, '2027-05-01T12:00Z')).toBe(true);
   return session;
@@ -33,5 +33,10 @@ test('a store’s no doesn’t cut the three offline days short', async () => {
 test('the same no locks at once when the phone is back online', async () => {
   const session = await offlineSubscriber();
   session.controls.set({ airplaneMode: false });
+  expect(await isOpenAt(session, '2027-05-10T12:01Z')).toBe(false);
+});
+
+test('without a cached date, as on Play, the store’s no counts offline too', async () => {
+  const session = await offlineSubscriber({ ...YES, expiresAt: null });
   expect(await isOpenAt(session, '2027-05-10T12:01Z')).toBe(false);
 });

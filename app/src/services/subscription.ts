@@ -1,6 +1,7 @@
 import { Problem } from '@/domain/problem';
 import type { Plan, PlanType, PurchaseOutcome, StoreEntitlement } from '@/ports/billing';
 import type { Diary } from '@/storage/diary';
+import { readSettings } from '@/storage/queries/settings';
 import type { Session } from './session';
 import { updateSettings } from './settings';
 
@@ -13,11 +14,18 @@ const refuse = (message: string) => (): never => {
   throw new Problem(message);
 };
 
-/** Offline, a store answers from its own copy, which can't have heard of a renewal. Only its yes counts. */
-async function trusted({ device }: Session, asked: Promise<StoreEntitlement>) {
-  const answer = await asked;
-  if (answer.isPro || (await device.network.isOnline())) return answer;
-  throw new Problem(UNREACHABLE);
+/** Offline, a store answers from its own copy, which can't have heard of a renewal. */
+const isUnsure = async ({ device }: Session, answer: StoreEntitlement) =>
+  !answer.isPro && !(await device.network.isOnline());
+
+/** An unsure no is set aside only where the cached date will end the subscription instead. */
+async function askStore(session: Session): Promise<StoreEntitlement> {
+  const answer = await session.device.billing.getEntitlement();
+  if (await isUnsure(session, answer)) {
+    const { entitlement } = await session.diary.read(readSettings);
+    if (entitlement?.expiresAt) throw new Problem(UNREACHABLE);
+  }
+  return answer;
 }
 
 let questions = 0;
@@ -36,8 +44,7 @@ async function cacheAnswer(session: Session, answer: Promise<StoreEntitlement>):
 
 /** Whether the store confirmed a subscription. When it can't be asked, the cache stays as it is. */
 export function refreshEntitlement(session: Session): Promise<boolean> {
-  const answer = trusted(session, session.device.billing.getEntitlement());
-  return cacheAnswer(session, answer).catch(() => false);
+  return cacheAnswer(session, askStore(session)).catch(() => false);
 }
 
 export function loadPlans({ device }: Session): Promise<Plan[]> {
@@ -55,9 +62,8 @@ export async function purchasePlan(session: Session, plan: PlanType): Promise<Pu
 /** Whether the store account has a subscription. */
 export async function restorePurchases(session: Session): Promise<boolean> {
   // Signing in leaves the app, and the check made on return must not outrank this answer.
-  const answer = await trusted(session, session.device.billing.restore()).catch(
-    refuse(UNREACHABLE),
-  );
+  const answer = await session.device.billing.restore().catch(refuse(UNREACHABLE));
+  if (await isUnsure(session, answer)) throw new Problem(UNREACHABLE);
   return cacheAnswer(session, Promise.resolve(answer));
 }
 
