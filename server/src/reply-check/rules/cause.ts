@@ -37,7 +37,7 @@ export const CAUSES = phrases`
   testament, no (?:coincidence|accident|surprise|wonder), unsurprising\w*, not (?:a |just )?(?:coincidence|chance), respon[ds]\w*, react(?:s|ed|ing)?
   help\w*, benefi\w+, aggravat\w+, exacerbat\w+, provok\w+, induc\w+, spark\w*, fuel\w*, prompt\w*
   sooth(?:es?|ed), reliev\w+, relief, alleviat\w+, prevent\w*, boost\w*, clog\w*, (?:set|sets|setting|kicked) (?:\w+ ){0,2}off
-  (?<!(?:month|week) )(?:brought|brings?|bringing) (?!in )(?:\w+ ){0,3}?(?:on|about|out|down|back|${SKIN})
+  (?<!^(?:\w+ ){0,2}(?:month|week) )(?:brought|brings?|bringing) (?!in )(?:\w+ ){0,3}?(?:on|about|out|down|back|${SKIN})
   (?:is|are|was|were|be|been|started|not) (?:\w+ly )?working, works, (?<!you )worked, (?:to|not) work, pa(?:id|ys|ying) off
   (?:do|does|did|doing|done) (?:\w+ ){0,3}?(?:job|trick|wonders|good|harm|favours|work|it|this|that)
   (?:made|makes?|making) (?:\w+ ){1,3}difference, toll, (?:its|their) mark, credit, to thank, owes?
