@@ -24,7 +24,12 @@ function amountIn(text: string, unit: SleepColumn['unit']) {
   const [, amount = '', hours, minutes] = AMOUNT.exec(text) ?? [];
   const isHours = Boolean(hours) || (!minutes && unit === 'hours');
   const [, decimals = ''] = (isHours && /^\d{0,2}[.,](\d+)$/.exec(amount)) || [];
-  return { number: numberIn(isHours ? amount : amount.replace(THOUSAND, '1')), isHours, decimals };
+  return {
+    number: numberIn(isHours ? amount : amount.replace(THOUSAND, '1')),
+    isHours,
+    isBare: !hours && !minutes,
+    decimals,
+  };
 }
 
 /** 30 from the "3" of 7.3 or the "30" of 7.30. */
@@ -40,10 +45,10 @@ export function readSleep(
   const [, hours, minutes] = WITH_COLON.exec(text) ?? WITH_WORDS.exec(text) ?? [];
   if (hours) return 60 * Number(hours) + Number(minutes);
 
-  const { number, isHours, decimals } = amountIn(text, unit);
+  const { number, isHours, isBare, decimals } = amountIn(text, unit);
   if (number === null || !isHours) return number && Math.round(number);
   const part = hundredths(decimals);
-  if (notation === 'days') return Math.round(24 * 60 * number);
+  if (notation === 'days') return Math.round((isBare ? 24 : 1) * 60 * number);
   if (notation === 'decimal' || part === 0) return Math.round(60 * number);
   const isClock =
     notation === 'clock' && canBeMinutes(part) && !(keepsZeros && decimals.length < 2);
@@ -67,12 +72,12 @@ function notationOf(parts: readonly number[]): Notation | null {
 
 export function sleepColumnOf(cells: readonly string[], unit: SleepColumn['unit']): SleepColumn {
   const amounts = cells.map(plain).flatMap((text) => {
-    const { number, isHours, decimals } = amountIn(text, unit);
-    return number && isHours ? { text, number, decimals, part: hundredths(decimals) } : [];
+    const { number, isHours, isBare, decimals } = amountIn(text, unit);
+    return number && isHours ? { text, number, isBare, decimals, part: hundredths(decimals) } : [];
   });
   const keepsZeros = amounts.some(({ decimals }) => /^\d0$/.test(decimals));
   // A spreadsheet keeps 7:30 as 0.3125 of a day, and saves that once the cell has lost its format.
-  if (amounts.filter(({ number }) => number < 1).length > amounts.length / 2)
+  if (amounts.filter(({ number, isBare }) => isBare && number < 1).length > amounts.length / 2)
     return { unit, keepsZeros, settled: 'days', example: null };
 
   const fractions = amounts.filter(({ part }) => part > 0);
