@@ -3,6 +3,7 @@ import { pageOf } from '@/domain/calendar';
 import { dayOf, type Day } from '@/domain/day';
 import { useOpened } from '@/lib/useOpened';
 import { backdropQuery, pageDaysQuery } from '@/stores/calendar.store';
+import { useSession } from '@/stores/context';
 import { progressQuery } from '@/stores/progress.store';
 import { useReadAhead, type DiaryQuery } from '@/stores/query';
 import { routineQuery } from '@/stores/routine.store';
@@ -15,11 +16,17 @@ const AHEAD: { tab: string; reads(today: Day): DiaryQuery<unknown>[] }[] = [
 
 /** Lets the screen in view be painted and tapped between two tabs. */
 const PAUSE_MS = 50;
+/** Lets the screen that made a change show it first. */
+const REST_MS = 300;
 
 const BuiltContext = createContext<readonly string[]>([]);
 
-/** After launch, reads and builds one tab after another in the background, so that each opens at once. */
+/**
+ * Builds one tab after another in the background, and brings them up to date after a write, so that
+ * each opens at once and shows no old figure first.
+ */
 export function TabsAhead({ children }: { children: ReactNode }) {
+  const { diary } = useSession();
   const readAhead = useReadAhead();
   const [built, setBuilt] = useState<readonly string[]>([]);
 
@@ -32,6 +39,19 @@ export function TabsAhead({ children }: { children: ReactNode }) {
     }, PAUSE_MS);
     return () => clearTimeout(timer);
   }, [built, readAhead]);
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    const refresh = () => AHEAD.flatMap(({ reads }) => reads(dayOf(new Date()))).forEach(readAhead);
+    const stop = diary.onChange(() => {
+      clearTimeout(timer);
+      timer = setTimeout(refresh, REST_MS);
+    });
+    return () => {
+      stop();
+      clearTimeout(timer);
+    };
+  }, [diary, readAhead]);
 
   return <BuiltContext value={built}>{children}</BuiltContext>;
 }

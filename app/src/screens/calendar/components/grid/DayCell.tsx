@@ -2,17 +2,16 @@ import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { describeCell, type CalendarCell } from '@/domain/calendar';
 import { useFormat } from '@/stores/context';
-import type { DayOpener } from '../../hooks/useOpenDay';
 import { CompactDay, DayNumber, DayTile } from './cell-parts';
 
 type DayCellProps = CalendarCell & {
   compact: boolean;
   height: number | undefined;
-  opener: DayOpener;
+  onOpen(cell: CalendarCell): void;
 };
 
 export const DayCell = memo(function DayCell(cell: DayCellProps) {
-  const { date, score, isToday, upcoming, matches, compact, height, opener } = cell;
+  const { date, score, isToday, upcoming, matches, compact, height, onOpen } = cell;
   const label = `${useFormat().day(date, 'spoken')}, ${describeCell(cell)}`;
   const number = Number(date.slice(8));
 
@@ -24,8 +23,7 @@ export const DayCell = memo(function DayCell(cell: DayCellProps) {
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       disabled={upcoming}
-      onPressIn={() => opener.prepare(cell)}
-      onPress={() => opener.open(cell)}
+      onPress={() => onOpen(cell)}
       className="w-[14.28%] items-center justify-end active:opacity-60"
       style={{ height }}
     >

@@ -21,7 +21,7 @@ export const MonthGrid = memo(function MonthGrid({
   ...sources
 }: MonthGridProps) {
   const weeks = monthCells(rangeOf(month), useFirstWeekday(), { ...sources, today: useToday() });
-  const opener = useOpenDay();
+  const open = useOpenDay();
   const rowHeight = cellHeight(useWindowDimensions().fontScale);
 
   return (
@@ -35,7 +35,7 @@ export const MonthGrid = memo(function MonthGrid({
               {...cell}
               compact={compact}
               height={compact ? undefined : rowHeight}
-              opener={opener}
+              onOpen={open}
             />
           ) : (
             place < 7 && <View key={place} className="w-[14.28%]" />
