@@ -1,4 +1,4 @@
-import { memo, useCallback, useDeferredValue, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { Segmented } from '@/components/Segmented';
 import type { SearchResult } from '@/domain/search';
@@ -26,9 +26,7 @@ export const CalendarViews = memo(function CalendarViews({
   searching,
   result,
 }: CalendarViewsProps) {
-  // Typing and the list of matches don't wait for the grid.
-  const marked = useDeferredValue(result);
-  const { page, show, turn, setUnit } = useCalendarPage(marked);
+  const { page, show, turn, setUnit } = useCalendarPage(result);
   const [listOnly, setListOnly] = useState(false);
   const view = searching && listOnly ? 'list' : page.unit;
   const count = result?.dates.length;
@@ -59,7 +57,7 @@ export const CalendarViews = memo(function CalendarViews({
         <CalendarPages
           page={page}
           searching={searching}
-          dates={searching ? marked?.dates : undefined}
+          dates={result?.dates}
           onShow={show}
           onTurn={turn}
         />

@@ -5,13 +5,14 @@ import { useFormat } from '@/stores/context';
 import { CompactDay, DayNumber, DayTile } from './cell-parts';
 
 type DayCellProps = CalendarCell & {
+  focusable: boolean;
   compact: boolean;
   height: number | undefined;
   onOpen(cell: CalendarCell): void;
 };
 
 export const DayCell = memo(function DayCell(cell: DayCellProps) {
-  const { date, score, isToday, upcoming, matches, compact, height, onOpen } = cell;
+  const { date, score, isToday, upcoming, matches, focusable, compact, height, onOpen } = cell;
   const label = `${useFormat().day(date, 'spoken')}, ${describeCell(cell)}`;
   const number = Number(date.slice(8));
 
@@ -22,6 +23,7 @@ export const DayCell = memo(function DayCell(cell: DayCellProps) {
       aria-label={label}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
+      tabIndex={focusable ? 0 : -1}
       disabled={upcoming}
       onPress={() => onOpen(cell)}
       className="w-[14.28%] items-center justify-end active:opacity-60"

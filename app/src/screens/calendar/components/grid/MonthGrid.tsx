@@ -12,12 +12,15 @@ export type MonthGridProps = Omit<CellSources, 'today'> & {
   month: CalendarPage;
   compact: boolean;
   width: number;
+  /** By a keyboard. */
+  focusable: boolean;
 };
 
 export const MonthGrid = memo(function MonthGrid({
   month,
   compact,
   width,
+  focusable,
   ...sources
 }: MonthGridProps) {
   const weeks = monthCells(rangeOf(month), useFirstWeekday(), { ...sources, today: useToday() });
@@ -33,6 +36,8 @@ export const MonthGrid = memo(function MonthGrid({
             <DayCell
               key={place}
               {...cell}
+              matches={cell.score && cell.matches}
+              focusable={focusable && !cell.upcoming}
               compact={compact}
               height={compact ? undefined : rowHeight}
               onOpen={open}

@@ -33,7 +33,7 @@ export function MatchList({ result, children }: MatchListProps) {
       data={result?.dates}
       keyExtractor={keyOf}
       renderItem={renderRow}
-      initialNumToRender={2}
+      initialNumToRender={1}
       maxToRenderPerBatch={5}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
