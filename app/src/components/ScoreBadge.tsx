@@ -7,6 +7,7 @@ export function ScoreBadge({ score, size = 32 }: { score: Score; size?: number }
   const { fill, ink } = SCORE_SCALE[score];
   return (
     <View
+      accessible
       role="img"
       aria-label={scoreName(score)}
       className="items-center justify-center"

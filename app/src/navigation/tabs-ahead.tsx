@@ -17,7 +17,7 @@ const AHEAD: { tab: string; reads(today: Day): DiaryQuery<unknown>[] }[] = [
 /** Lets the screen in view be painted and tapped between two tabs. */
 const PAUSE_MS = 50;
 /** Lets the screen that made a change show it first. */
-const REST_MS = 300;
+const REST_MS = 150;
 
 const BuiltContext = createContext<readonly string[]>([]);
 

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { Loaded } from '@/components/Loaded';
 import { Swipe } from '@/components/Swipe';
+import { useAnnounce } from '@/components/useAnnounce';
 import type { Day } from '@/domain/day';
 import { Page } from '@/layouts/Page.layout';
 import { useDayDetail } from '@/stores/calendar.store';
@@ -13,7 +14,6 @@ import { DayRecord } from './components/day/DayRecord';
 import { NoEntry } from './components/day/NoEntry';
 import { ReadAhead } from './components/day/ReadAhead';
 import { Stepper } from './components/Stepper';
-import { useAnnounce } from './hooks/useAnnounce';
 import { useDayRemoval } from './hooks/useDayRemoval';
 import { useWithBackdrop } from './hooks/useWithBackdrop';
 

@@ -3,13 +3,13 @@ import { Pressable, View } from 'react-native';
 import { Chip, ChipGroup } from '@/components/Chip';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { useAnnounce } from '@/components/useAnnounce';
 import { monthsOf, pageOf, rangeOf, YEAR_LIMITS, type CalendarPage } from '@/domain/calendar';
 import { isWithin } from '@/domain/day';
 import { counted } from '@/domain/format';
 import { useFirstDate, usePageDays } from '@/stores/calendar.store';
 import { useToday } from '@/stores/clock';
 import { Stepper } from './components/Stepper';
-import { useAnnounce } from './hooks/useAnnounce';
 import { usePageName } from './hooks/usePageName';
 
 interface MonthJumpProps {

@@ -61,7 +61,7 @@ export function Camera({ date, angle, next, onKept }: CameraProps) {
                 <View className="size-28 items-center justify-center rounded-full bg-black/60">
                   <Text
                     role="timer"
-                    aria-live="assertive"
+
                     allowFontScaling={false}
                     className="font-bold text-[64px] leading-[76px] text-white"
                   >

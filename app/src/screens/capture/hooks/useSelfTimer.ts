@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useAnnounce } from '@/components/useAnnounce';
 import { useDevice } from '@/stores/context';
 
 export const TIMER_SECONDS = 3;
@@ -10,6 +11,7 @@ export function useSelfTimer(shoot: () => void) {
   const { system } = useDevice();
   const [enabled, setEnabled] = useState(false);
   const [secondsLeft, setSecondsLeft] = useState<number | null>(null);
+  useAnnounce(String(secondsLeft ?? ''));
 
   const tick = useEffectEvent((left: number) => {
     system.haptic('select');

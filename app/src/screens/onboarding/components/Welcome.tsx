@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { Swipe } from '@/components/Swipe';
 import { Heading, Text } from '@/components/Text';
 import { Wordmark } from '@/components/Wordmark';
+import { useAnnounce } from '@/components/useAnnounce';
 import { MatchedPhotos, PrivateRecord, TwoTaps } from './illustrations';
 
 const SLIDES = [
@@ -36,6 +37,7 @@ export function Welcome({ onDone }: { onDone(): void }) {
   const { height } = useSafeAreaFrame();
   const [index, setIndex] = useState(0);
   const { Picture, title, text } = SLIDES[index] ?? SLIDES[0];
+  useAnnounce(`${title}. ${text}`);
   const next = () => (index + 1 < SLIDES.length ? setIndex(index + 1) : onDone());
 
   return (
@@ -65,7 +67,7 @@ export function Welcome({ onDone }: { onDone(): void }) {
               <Picture />
             </Animated.View>
           </View>
-          <View aria-live="polite" className="gap-1">
+          <View className="gap-1">
             <Heading className="text-center font-bold text-2xl">{title}</Heading>
             <Text className="max-w-80 self-center text-center text-muted">{text}</Text>
           </View>

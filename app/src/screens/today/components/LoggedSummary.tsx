@@ -29,7 +29,7 @@ export function LoggedSummary({ day, products, onEdit, children }: LoggedSummary
 
   return (
     <>
-      <View aria-live="polite" className="gap-3">
+      <View className="gap-3">
         <DayHeading date={date} title={isToday ? 'Today is logged' : 'This day is logged'} />
         <View
           accessible

@@ -2,6 +2,7 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useConfirm } from '@/components/ask';
+import { announce } from '@/components/concealment';
 import type { Day } from '@/domain/day';
 import { entryFieldsSchema, isSameDraft, type Draft, type EntryFields } from '@/domain/draft';
 import { discardDraft, type DayForm } from '@/services/draft';
@@ -92,6 +93,7 @@ export function useEntryForm(day: DayForm | undefined, onClosed: () => void) {
         {
           onSuccess() {
             system.haptic('success');
+            announce('Saved');
             close();
           },
           onError(error, { date }) {

@@ -1,6 +1,6 @@
 import { Text } from '@/components/Text';
+import { useAnnounce } from '@/components/useAnnounce';
 import { counted } from '@/domain/format';
-import { useAnnounce } from '../../hooks/useAnnounce';
 
 /** There is no count while there is nothing to look for. */
 export function MatchCount({ count }: { count: number | undefined }) {
