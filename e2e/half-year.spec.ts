@@ -74,7 +74,7 @@ test('half a year: late nights, missed weeks, a new routine, a flight, a lapse a
     await returnAt('2027-03-01T19:00');
     await openTab(page, 'Routine');
     await button(page, /^Foaming wash,/).click();
-    await button(page, /^Stop/).click();
+    await button(page, 'Mark as stopped').click();
     await page.getByRole('dialog').getByRole('button', { name: 'Stop product' }).click();
     await button(page, 'Back').click();
     await addProduct('Milk cleanser');
