@@ -17,7 +17,8 @@ export default defineConfig({
     ...PHONE,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: installedChromium(),
+    // Where there is no graphics card, imitating one takes a tenth of the tests' time.
+    launchOptions: installedChromium('--disable-gpu'),
   },
   projects: [
     { name: 'flows', testMatch: '*.spec.ts' },

@@ -19,10 +19,10 @@ const DISABLED = [
 ];
 
 /** Playwright's launch options for the installed Chromium. */
-export function installedChromium() {
+export function installedChromium(...flags: string[]) {
   const found =
     process.env.CHROMIUM_PATH ??
     NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!found) throw new Error('Chromium isn’t on PATH. Install it, or set CHROMIUM_PATH.');
-  return { executablePath: found, args: [`--disable-features=${DISABLED.join()}`] };
+  return { executablePath: found, args: [`--disable-features=${DISABLED.join()}`, ...flags] };
 }

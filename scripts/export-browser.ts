@@ -1,0 +1,3 @@
+import { exportApp } from '../dev/browser/host/export';
+
+void exportApp();
