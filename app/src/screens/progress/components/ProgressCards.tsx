@@ -19,8 +19,6 @@ import { StripCard } from './StripCard';
 export const ProgressCards = memo(function ProgressCards({ progress }: { progress: Progress }) {
   const { navigate } = useNavigation();
   const openCompare = useOpenCompare();
-  // The lower cards work through a year of days, which is too much to do just in case.
-  const opened = useOpened();
   return (
     <>
       <GoodDaysCard progress={progress} />
@@ -30,17 +28,24 @@ export const ProgressCards = memo(function ProgressCards({ progress }: { progres
         <PaidTile feature="compare" label="Compare" onPress={() => openCompare()} />
         <PaidTile feature="timelapse" label="Timelapse" onPress={() => navigate('Timelapse')} />
       </ActionTiles>
-      {opened && (
-        <Deferred>
-          <MonthsCard months={progress.months} />
-          <PatternsCard />
-          <CycleCard />
-          <SummaryAhead today={progress.range.to} />
-        </Deferred>
-      )}
+      <LowerCards progress={progress} />
     </>
   );
 });
+
+/** These work through a year of days, which is too much to do before the tab is opened. */
+function LowerCards({ progress }: { progress: Progress }) {
+  return (
+    useOpened() && (
+      <Deferred>
+        <MonthsCard months={progress.months} />
+        <PatternsCard />
+        <CycleCard />
+        <SummaryAhead today={progress.range.to} />
+      </Deferred>
+    )
+  );
+}
 
 /** Reads the summary that Reports opens with, so that it slides in whole. */
 function SummaryAhead({ today }: { today: Day }) {

@@ -37,8 +37,8 @@ export const ShortSummary = memo(function ShortSummary({ report }: { report: Per
       ) : (
         <FiguresCard report={report} />
       )}
-      <DoctorTiles range={report.range} />
       <Deferred>
+        <DoctorTiles range={report.range} />
         {report.logged > 0 && <BulletCard title="In short" items={observations} />}
         {report.logged > 0 && <FindingsCard report={report} />}
         {report.logged > 0 && <SpreadCard report={report} />}
