@@ -1,7 +1,7 @@
 import { dayOf, type Day } from '@/domain/day';
 import { obstacleOf, takenAtOf, type DayState, type Placement } from '@/domain/photos/library';
 import { withShot, type Angle } from '@/domain/photos/photo';
-import { isDiskFull, Problem } from '@/domain/problem';
+import { explain, Problem } from '@/domain/problem';
 import type { LibraryPicture, Rect } from '@/ports/images';
 import { newId } from '@/storage/ids';
 import { putDraft } from '@/storage/queries/drafts';
@@ -10,6 +10,8 @@ import { draftPhoto, readForm, type DayForm } from '../draft';
 import type { Session } from '../session';
 import { sealPhoto } from './photo';
 
+const NOT_A_PHOTO = 'That couldn’t be opened as a photo. Try another one.';
+
 export interface PickedPictures {
   pictures: LibraryPicture[];
   unreadable: number;
@@ -17,14 +19,13 @@ export interface PickedPictures {
 
 /** Opens the phone's photo picker. Nothing at all is picked when the person cancels. */
 export async function pickPictures({ device }: Session, limit: number): Promise<PickedPictures> {
-  const failure = new Problem('That couldn’t be opened as a photo. Try another one.');
   const picked = await device.images
     .pick(limit)
-    .catch((error: unknown) => Promise.reject(isDiskFull(error) ? error : failure));
+    .catch((error: unknown) => Promise.reject(new Problem(explain(error, NOT_A_PHOTO))));
   const pictures = picked.filter(({ width, height }) => width >= 3 && height >= 4);
   const unreadable = picked.filter((picture) => !pictures.includes(picture));
   for (const picture of unreadable) await device.images.discard(picture);
-  if (picked.length > 0 && pictures.length === 0) throw failure;
+  if (picked.length > 0 && pictures.length === 0) throw new Problem(NOT_A_PHOTO);
   return { pictures, unreadable: unreadable.length };
 }
 
