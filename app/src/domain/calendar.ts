@@ -1,5 +1,14 @@
 import { cycleDayOf, type Cycle } from './cycle/cycle';
-import { addDays, compareDays, daysIn, isWithin, weekdayOf, type Day, type DayRange } from './day';
+import {
+  addDays,
+  compareDays,
+  daysIn,
+  isUpcoming,
+  isWithin,
+  weekdayOf,
+  type Day,
+  type DayRange,
+} from './day';
 import type { Product } from './routine/product';
 import type { Score, ScoredDay } from './score';
 
@@ -113,7 +122,7 @@ export function monthCells(
 
   function cellOf(date: Day): CalendarCell {
     const day = logged.get(date);
-    const upcoming = date > today && !day;
+    const upcoming = isUpcoming(date, today, day);
     return {
       date,
       score: day?.score ?? null,

@@ -36,6 +36,11 @@ export function daysBetween(from: Day, to: Day): number {
   return (Date.parse(to) - Date.parse(from)) / MS_PER_DAY;
 }
 
+/** A day that can't be logged yet. After a flight west a logged day can lie ahead, and stays open. */
+export function isUpcoming(date: Day, today: Day, entry: object | null | undefined): boolean {
+  return date > today && !entry;
+}
+
 /** Sorts days oldest first. */
 export function compareDays(one: Day, other: Day): number {
   return Number(one > other) - Number(one < other);

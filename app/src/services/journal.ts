@@ -1,4 +1,4 @@
-import { dayOf, daySchema, type Day } from '@/domain/day';
+import { dayOf, daySchema, isUpcoming, type Day } from '@/domain/day';
 import { entryFieldsSchema, type EntryFields } from '@/domain/draft';
 import { checked, Problem } from '@/domain/problem';
 import { newId } from '@/storage/ids';
@@ -17,8 +17,7 @@ export async function saveDay(
   const input = { ...checked(entryFieldsSchema, fields), date: checked(daySchema, date) };
   await diary.write(['entries', 'drafts'], async (db) => {
     const { saved, values, products } = await readForm(db, date);
-    // After a flight west, a day that is already logged can lie ahead. It stays editable.
-    if (!saved && date > dayOf(now))
+    if (isUpcoming(date, dayOf(now), saved))
       throw new Problem('That day hasn’t come yet, so it can’t be logged.');
     const productIds = offered(input.productIds, products);
     await upsertDay(db, { ...input, productIds, photos: values.photos }, newId(device.crypto), now);

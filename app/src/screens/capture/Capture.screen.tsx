@@ -10,7 +10,7 @@ import { FutureDay } from '@/components/FutureDay';
 import { IconButton } from '@/components/IconButton';
 import { Loaded } from '@/components/Loaded';
 import { Segmented } from '@/components/Segmented';
-import type { Day } from '@/domain/day';
+import { isUpcoming, type Day } from '@/domain/day';
 import { ANGLE_OPTIONS, ANGLES, type Angle } from '@/domain/photos/photo';
 import { CameraAccess } from '@/features/camera/CameraAccess';
 import { Page } from '@/layouts/Page.layout';
@@ -27,8 +27,7 @@ export function CaptureScreen({ route }: StaticScreenProps<{ date: Day; angle: A
   const inView = useIsFocused();
   const header = { title: 'Photo', subtitle: useFormat().day(date, 'heading') };
   const form = useDayForm(date);
-  // After a flight west, a day that is already logged can lie ahead. It still takes photos.
-  const isAhead = date > useToday() && !form.data?.saved;
+  const isAhead = isUpcoming(date, useToday(), form.data?.saved);
   const taken = form.data?.values.photos ?? [];
   const missing = ANGLES.find(
     (other) => other !== angle && !taken.some((shot) => shot.angle === other),

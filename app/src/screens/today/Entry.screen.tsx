@@ -1,7 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { FutureDay } from '@/components/FutureDay';
 import { Loaded } from '@/components/Loaded';
-import type { Day } from '@/domain/day';
+import { isUpcoming, type Day } from '@/domain/day';
 import { Page } from '@/layouts/Page.layout';
 import { useToday } from '@/stores/clock';
 import { useFormat } from '@/stores/context';
@@ -18,7 +18,7 @@ export function EntryScreen({ route }: StaticScreenProps<{ date: Day }>) {
   const query = useDayForm(date);
   const day = query.data;
   const entry = useEntryForm(day, () => navigation.goBack());
-  const isAhead = date > useToday() && !day?.saved;
+  const isAhead = isUpcoming(date, useToday(), day?.saved);
 
   return (
     <Page
