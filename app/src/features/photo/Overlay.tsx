@@ -37,23 +37,19 @@ export function Overlay({ date, angle, mirrored }: OverlayProps) {
             className="h-full rounded-none bg-transparent opacity-30"
           />
         ) : (
-          <Svg
-            role="img"
-            aria-label="Framing guide"
-            width="100%"
-            height="100%"
-            viewBox="0 0 300 400"
-          >
-            <G fill="none" stroke="#ffffff" strokeLinecap="round">
-              <Ellipse cx={150} cy={190} rx={96} ry={128} strokeWidth={2.5} opacity={0.9} />
-              <Path
-                d={`${GUIDES[angle].midline}M56 172H244`}
-                strokeWidth={1.5}
-                strokeDasharray="2 8"
-                opacity={0.8}
-              />
-            </G>
-          </Svg>
+          <View accessible role="img" aria-label="Framing guide" className="flex-1">
+            <Svg width="100%" height="100%" viewBox="0 0 300 400">
+              <G fill="none" stroke="#ffffff" strokeLinecap="round">
+                <Ellipse cx={150} cy={190} rx={96} ry={128} strokeWidth={2.5} opacity={0.9} />
+                <Path
+                  d={`${GUIDES[angle].midline}M56 172H244`}
+                  strokeWidth={1.5}
+                  strokeDasharray="2 8"
+                  opacity={0.8}
+                />
+              </G>
+            </Svg>
+          </View>
         )}
       </View>
       <View className="rounded-2xl bg-black/70 px-3 py-1.5">

@@ -61,7 +61,6 @@ export function Camera({ date, angle, next, onKept }: CameraProps) {
                 <View className="size-28 items-center justify-center rounded-full bg-black/60">
                   <Text
                     role="timer"
-
                     allowFontScaling={false}
                     className="font-bold text-[64px] leading-[76px] text-white"
                   >
