@@ -13,7 +13,7 @@ export interface ComparedDay {
 
 export const SIDES = ['before', 'after'] as const;
 export type Side = (typeof SIDES)[number];
-export const SIDE_NAMES: Record<Side, string> = { before: 'Before', after: 'After' };
+export const SIDE_NAMES = { before: 'Before', after: 'After' } as const;
 
 export function otherSide(side: Side): Side {
   return side === 'before' ? 'after' : 'before';

@@ -1,7 +1,8 @@
 import { useState } from 'react';
+import { SIDE_NAMES } from '@/domain/photos/comparison';
 import type { DatedPhoto } from '@/domain/photos/photo';
 
-export const SIDES = ['Before', 'After'] as const;
+export const SIDES = Object.values(SIDE_NAMES);
 export type Side = (typeof SIDES)[number];
 export type CardPhotos = ReturnType<typeof useCardPhotos>;
 
