@@ -1,10 +1,11 @@
 import { ApiError, errorResponse } from '@skin-diary/server/src/api-error';
 import type { Api } from '@skin-diary/server/src/server';
+import { dropConnection, type NodeEnv } from '@skin-diary/server/src/testing/fake-upstream';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 
 import { FAKE_MODE_HEADER, FAKE_MODES, type FakeMode } from './fake-modes';
-import { dropConnection, type FakeControl, type NodeEnv } from './fake-server';
+import type { FakeControl } from './fake-server';
 
 const LOOPBACK_ORIGIN = /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 

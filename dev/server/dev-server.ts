@@ -7,13 +7,13 @@ import {
 import { listen } from '@skin-diary/server/src/listen';
 import { createApi } from '@skin-diary/server/src/server';
 import { postgresCounters } from '@skin-diary/server/src/services/counters.store';
+import { memoryCounters } from '@skin-diary/server/src/testing/memory-counters';
 import { Hono } from 'hono';
 import { pino } from 'pino';
 
 import { withDevControls } from './dev-controls';
 import { FAKE_MODES, type FakeMode } from './fake-modes';
 import { createFakeServer, type FakeControl } from './fake-server';
-import { memoryCounters } from './memory-counters';
 
 /** A whole run of browser tests comes from one address. */
 const DEV_DEFAULTS = {

@@ -1,18 +1,21 @@
-import type { HttpBindings } from '@hono/node-server';
-import { RESPONSE_ALREADY_SENT } from '@hono/node-server/utils/response';
 import { REQUEST_TIMEOUT_MS } from '@skin-diary/contract';
+import {
+  completion,
+  dropConnection,
+  fakeUpstream,
+  forecast,
+  type NodeEnv,
+} from '@skin-diary/server/src/testing/fake-upstream';
 import { Hono, type Context } from 'hono';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { FakeMode } from './fake-modes';
 import { EMPTY_SAMPLES, SAMPLE_WEATHER, SAMPLES, UNSAFE_SAMPLES, type Samples } from './samples';
 
+export { completion };
+
 export interface FakeControl {
   mode: FakeMode;
-}
-
-export interface NodeEnv {
-  Bindings: HttpBindings;
 }
 
 interface ChatRequest {
@@ -34,20 +37,16 @@ function taskOf({ messages, response_format }: ChatRequest): keyof Samples {
   return messages.some(({ content }) => Array.isArray(content)) ? 'photo' : 'summary';
 }
 
-export function dropConnection(c: Context<NodeEnv>): Response {
-  c.env.incoming.socket.destroy();
-  return RESPONSE_ALREADY_SENT;
-}
-
-export function completion(content: string | null, finishReason = 'stop') {
-  return {
-    object: 'chat.completion',
-    choices: [{ index: 0, finish_reason: finishReason, message: { role: 'assistant', content } }],
-  };
-}
-
 /** Fixed JSON for the API's own routes, and for the two upstreams behind the real server. */
 export function createFakeServer(control: FakeControl) {
+  async function chat(c: Context) {
+    const answer = (ANSWERS[control.mode] ?? SAMPLES)[taskOf(await c.req.json())];
+    const content = JSON.stringify(answer);
+    return c.json(
+      control.mode === 'cut-off' ? completion(content.slice(0, 20), 'length') : completion(content),
+    );
+  }
+
   return new Hono<NodeEnv>()
     .use(async (c, next) => {
       const { mode } = control;
@@ -61,20 +60,5 @@ export function createFakeServer(control: FakeControl) {
     .post('/ai/photo-analysis', (c) => c.json(SAMPLES.photo))
     .post('/ai/label', (c) => c.json(SAMPLES.label))
     .get('/weather', (c) => c.json(SAMPLE_WEATHER))
-    .post('/v1/chat/completions', async (c) => {
-      const answer = (ANSWERS[control.mode] ?? SAMPLES)[taskOf(await c.req.json())];
-      const content = JSON.stringify(answer);
-      return c.json(
-        control.mode === 'cut-off'
-          ? completion(content.slice(0, 20), 'length')
-          : completion(content),
-      );
-    })
-    .get('/v1/forecast', (c) =>
-      c.json({
-        utc_offset_seconds: 0,
-        current: { relative_humidity_2m: SAMPLE_WEATHER.humidityPct },
-        daily: { uv_index_max: [SAMPLE_WEATHER.uvIndex] },
-      }),
-    );
+    .route('/', fakeUpstream(chat, forecast(SAMPLE_WEATHER.humidityPct, SAMPLE_WEATHER.uvIndex)));
 }

@@ -1,6 +1,6 @@
 import { startApi } from '../testing/api';
 import { DIARY, photo } from '../testing/client';
-import { dropConnection } from '../testing/upstream';
+import { dropConnection } from '../testing/fake-upstream';
 
 const TEXT = 'You logged 24 days.';
 const ANSWER = JSON.stringify({ text: TEXT });

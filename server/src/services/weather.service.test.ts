@@ -1,6 +1,7 @@
 import { apiSettingsSchema } from '../config/env.config';
 import { startApi } from '../testing/api';
-import { forecast, startUpstream, WEATHER_REPLY } from '../testing/upstream';
+import { forecast } from '../testing/fake-upstream';
+import { startUpstream, WEATHER_REPLY } from '../testing/upstream';
 import { createWeatherService } from './weather.service';
 
 test('the upstream is asked once for a rounded position, and learns nothing of the caller', async () => {

@@ -1,5 +1,4 @@
 import { pino } from 'pino';
-import { RateLimiterMemory } from 'rate-limiter-flexible';
 
 import { apiSettingsSchema } from '../config/env.config';
 import { listen } from '../listen';
@@ -7,13 +6,8 @@ import { createApi } from '../server';
 import { postgresCounters } from '../services/counters.store';
 import { onCleanup } from './cleanup';
 import { clientOf } from './client';
+import { memoryCounters } from './memory-counters';
 import { startUpstream } from './upstream';
-
-const IN_MEMORY = {
-  limiter: (allowance) => new RateLimiterMemory(allowance),
-  async check() {},
-  async close() {},
-};
 
 /** The API on a loopback port, in front of fake upstreams. */
 export async function startApi(env = {}) {
@@ -21,7 +15,7 @@ export async function startApi(env = {}) {
   const settings = apiSettingsSchema.parse({ ...upstream.env, ...env });
   const logged = [];
   const log = pino({ base: null }, { write: (line) => logged.push(JSON.parse(line)) });
-  const counters = env.DATABASE_URL ? postgresCounters(env.DATABASE_URL, log) : IN_MEMORY;
+  const counters = env.DATABASE_URL ? postgresCounters(env.DATABASE_URL, log) : memoryCounters();
   const listener = await listen(createApi({ settings, counters, log }));
   onCleanup(counters.close);
   onCleanup(listener.close);

@@ -1,32 +1,18 @@
-import { RESPONSE_ALREADY_SENT } from '@hono/node-server/utils/response';
 import { Hono } from 'hono';
 import { EventEmitter, once } from 'node:events';
 
 import { listen } from '../listen';
 import { onCleanup } from './cleanup';
+import { completion, fakeUpstream, forecast } from './fake-upstream';
 import './midnight';
 
 export const TEXT_REPLY = { text: 'The left cheek was red.' };
 export const LABEL_REPLY = { name: 'Gentle Cleanser', brand: 'Plain' };
 export const WEATHER_REPLY = { humidityPct: 61, uvIndex: 3.5 };
 
-export const forecast =
-  (humidity, uv, offset = 0) =>
-  (c) =>
-    c.json({
-      utc_offset_seconds: offset,
-      current: { relative_humidity_2m: humidity },
-      daily: { uv_index_max: [uv] },
-    });
-
-function completion(answer, finishReason = 'stop') {
+function saying(answer, finishReason) {
   const content = typeof answer === 'object' && answer ? JSON.stringify(answer) : answer;
-  return (c) => c.json({ choices: [{ finish_reason: finishReason, message: { content } }] });
-}
-
-export function dropConnection(c) {
-  c.env.incoming.socket.destroy();
-  return RESPONSE_ALREADY_SENT;
+  return (c) => c.json(completion(content, finishReason));
 }
 
 /** Both upstreams, with a record of their requests and a way to change the answer. */
@@ -50,8 +36,13 @@ export async function startUpstream() {
       await gate;
       return answer ? answer(c) : next();
     })
-    .post('/v1/chat/completions', completion({ ...TEXT_REPLY, ...LABEL_REPLY }))
-    .get('/v1/forecast', forecast(WEATHER_REPLY.humidityPct, WEATHER_REPLY.uvIndex));
+    .route(
+      '/',
+      fakeUpstream(
+        saying({ ...TEXT_REPLY, ...LABEL_REPLY }),
+        forecast(WEATHER_REPLY.humidityPct, WEATHER_REPLY.uvIndex),
+      ),
+    );
   const listener = await listen(app);
   onCleanup(listener.close);
   const url = `http://127.0.0.1:${listener.port}`;
@@ -68,7 +59,7 @@ export async function startUpstream() {
       answer = handler;
     },
     says(content, finishReason) {
-      answer = completion(content, finishReason);
+      answer = saying(content, finishReason);
     },
     /** Holds every request until the returned function is called. */
     hold() {

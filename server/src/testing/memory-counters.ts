@@ -1,5 +1,6 @@
-import type { Counters } from '@skin-diary/server/src/services/counters.store';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
+
+import type { Counters } from '../services/counters.store';
 
 /** Stands in for PostgreSQL. The counts last as long as the process. */
 export function memoryCounters(): Counters {
