@@ -43,5 +43,7 @@ test('a long list of unreadable files is cut short', () => {
     kind: 'photo',
     date: `2027-01-0${index + 1}`,
   }));
-  expect(leftOutText(files, createFormat('en-GB'))).toMatch(/7 files .* 5 Jan 2027 and 2 more\.$/);
+  expect(leftOutText(files, createFormat({ tag: 'en-GB', uses24HourClock: true }))).toMatch(
+    /7 files .* 5 Jan 2027 and 2 more\.$/,
+  );
 });

@@ -32,7 +32,7 @@ describe('the month grid', () => {
         fc.integer({ min: 1, max: 7 }),
         (year, month, zone, firstWeekday) => {
           setTimeZone(zone);
-          const format = createFormat('en-GB');
+          const format = createFormat({ tag: 'en-GB', uses24HourClock: true });
           const headings = columnDays(firstWeekday).map((day) => format.day(day, 'weekday'));
           const weeks = weeksOf(rangeOf({ unit: 'month', year, month }), firstWeekday);
 

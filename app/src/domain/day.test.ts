@@ -34,10 +34,10 @@ test('adding days and counting them agree, and later days sort later', () => {
 });
 
 test.each([
-  ['en-GB', '3 Jun 2027', '17:50'],
-  ['en-US', 'Jun 3, 2027', '5:50 PM'],
-])('%s writes dates and times its own way', (locale, day, time) => {
-  const format = createFormat(locale);
+  ['en-GB', true, '3 Jun 2027', '17:50'],
+  ['en-US', false, 'Jun 3, 2027', '5:50 PM'],
+])('%s writes dates and times its own way', (tag, uses24HourClock, day, time) => {
+  const format = createFormat({ tag, uses24HourClock });
   expect(format.day('2027-06-03')).toBe(day);
   expect(format.time('17:50').replace(/\s/g, ' ')).toBe(time);
 });

@@ -1,3 +1,4 @@
+import type { Locale } from '@/ports/system';
 import type { Day, DayRange } from './day';
 
 const DAY_STYLES = {
@@ -16,6 +17,12 @@ const DAY_STYLES = {
   weekdayShort: { weekday: 'short' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+/** Beside `timeStyle`, Hermes ignores `hourCycle` on iOS and counts the hours 1 to 24 on Android. */
+const CLOCKS = {
+  12: { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
+  24: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
+} satisfies Record<number, Intl.DateTimeFormatOptions>;
+
 /** The diary counts in these months, whichever calendar the locale prefers. */
 const calendar = 'gregory';
 
@@ -23,12 +30,13 @@ export type DayStyle = keyof typeof DAY_STYLES;
 export type Format = ReturnType<typeof createFormat>;
 
 /** Dates and times as the locale writes them. */
-export function createFormat(locale: string) {
+export function createFormat({ tag, uses24HourClock }: Pick<Locale, 'tag' | 'uses24HourClock'>) {
+  const clock = CLOCKS[uses24HourClock ? 24 : 12];
   const cache = new Map<string, Intl.DateTimeFormat>();
   // Days and times of day carry no zone, so they are read and written as UTC.
   const zoneless = (name: string, options: Intl.DateTimeFormatOptions, iso: string) => {
     const formatter =
-      cache.get(name) ?? new Intl.DateTimeFormat(locale, { ...options, calendar, timeZone: 'UTC' });
+      cache.get(name) ?? new Intl.DateTimeFormat(tag, { ...options, calendar, timeZone: 'UTC' });
     cache.set(name, formatter);
     return formatter.format(new Date(iso));
   };
@@ -42,9 +50,9 @@ export function createFormat(locale: string) {
       return `${day(from, sameYear ? 'short' : 'medium')} – ${day(to)}`;
     },
     /** `time` is "HH:mm". */
-    time: (time: string) => zoneless('time', { timeStyle: 'short' }, `2000-01-01T${time}:00Z`),
+    time: (time: string) => zoneless('time', clock, `2000-01-01T${time}:00Z`),
     instant: (iso: string) =>
-      new Date(iso).toLocaleString(locale, { calendar, dateStyle: 'medium', timeStyle: 'short' }),
+      new Date(iso).toLocaleString(tag, { ...DAY_STYLES.medium, ...clock, calendar }),
   };
 }
 

@@ -113,6 +113,11 @@ test.each([
   expect(system.locale()).toMatchObject({ region: 'US', firstWeekday: iso });
 });
 
+test.each([true, false])('a 24-hour switch that is %s reaches the locale', (isOn) => {
+  getCalendars.mockReturnValue([{ uses24hourClock: isOn }]);
+  expect(system.locale().uses24HourClock).toBe(isOn);
+});
+
 test('on iOS the locale itself asks for the Gregorian calendar', () => {
   getCalendars.mockReturnValue([{}]);
   expect(system.locale().tag).toBe(isAndroid ? 'en-US' : 'en-US-u-ca-gregory');

@@ -21,11 +21,13 @@ export const system: System = {
 
   locale() {
     const [{ languageTag, regionCode }] = getLocales();
-    const first = getCalendars()[0].firstWeekday ?? Weekday.MONDAY;
+    const [{ firstWeekday, uses24hourClock }] = getCalendars();
+    const first = firstWeekday ?? Weekday.MONDAY;
     return {
       tag: languageTag.includes('-u-') ? languageTag : languageTag + TAG_SUFFIX,
       region: regionCode,
       firstWeekday: first === Weekday.SUNDAY ? 7 : first - 1,
+      uses24HourClock: uses24hourClock ?? true,
     };
   },
 

@@ -5,6 +5,8 @@ export interface Locale {
   region: string | null;
   /** ISO weekday: 1 is Monday, 7 is Sunday. */
   firstWeekday: number;
+  /** The phone's own switch, which can differ from the custom of its region. */
+  uses24HourClock: boolean;
 }
 
 export interface System {

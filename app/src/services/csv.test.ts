@@ -147,7 +147,7 @@ test('a report claims no start date for a product that only an import names', as
   const session = await openTestSession();
   await importDays(session, THREE_DAYS, NOW);
   const report = await loadReport(session, { from: '2026-11-20', to: '2026-12-10' });
-  const format = createFormat('en-GB');
+  const format = createFormat({ tag: 'en-GB', uses24HourClock: true });
   expect(report.courses).toMatchObject([
     { started: false },
     { started: false, from: '2026-12-02' },

@@ -11,7 +11,7 @@ import { readSettings } from '@/storage/queries/settings';
 import type { Session } from './session';
 
 export function savePeriod({ device, diary }: Session, input: PeriodFields, now: Date) {
-  const format = createFormat(device.system.locale().tag);
+  const format = createFormat(device.system.locale());
   return diary.write(['periods'], async (db) => {
     const { cycleEnabled } = await readSettings(db);
     if (!cycleEnabled) throw new Problem('Cycle tracking is off.');

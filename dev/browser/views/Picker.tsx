@@ -13,7 +13,7 @@ export function Picker({ mode, label, value, min, max, onChange }: PickerProps) 
   useEffect(showValue, [value]);
 
   // The input writes its value in the browser's own language, so at rest this text covers it.
-  const format = createFormat(locale().tag);
+  const format = createFormat(locale());
   const text = mode === 'date' ? format.day(value) : format.time(value);
 
   return (

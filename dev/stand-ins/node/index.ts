@@ -87,7 +87,7 @@ export function createNodeDevice(options: NodeDeviceOptions = {}) {
     },
     system: {
       appVersion: '1.0.0',
-      locale: () => ({ tag: 'en-GB', region: 'GB', firstWeekday: 1 }),
+      locale: () => ({ tag: 'en-GB', region: 'GB', firstWeekday: 1, uses24HourClock: true }),
       openSettings: async () => controls.set({ settingsOpened: controls.get().settingsOpened + 1 }),
       haptic() {},
       hideSplash() {},

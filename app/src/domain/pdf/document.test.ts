@@ -12,7 +12,7 @@ import { paperFor, roomOn } from './paper';
 import { cycleSection } from './tables';
 
 const TODAY = '2027-01-21';
-const format = createFormat('en-GB');
+const format = createFormat({ tag: 'en-GB', uses24HourClock: true });
 const count = (text, part) => text.split(part).length - 1;
 const htmlOf = (blocks) => blocks.map(({ html }) => html).join('');
 

@@ -15,5 +15,7 @@ test.each([
   const product = { id: 'gel', seriesId: 'gel', ...dates, ...fields };
   const days = ['2027-05-03', '2027-05-09'].map((date) => ({ date, productIds: ['gel'] }));
   const [lane] = lanesOf(coursesIn(MAY, [product], days));
-  expect(laneDatesText(lane, MAY, createFormat('en-GB'))).toBe(text);
+  expect(laneDatesText(lane, MAY, createFormat({ tag: 'en-GB', uses24HourClock: true }))).toBe(
+    text,
+  );
 });

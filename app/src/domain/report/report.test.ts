@@ -8,7 +8,7 @@ import { periodReport } from './report';
 import { summaryText } from './wording';
 
 const FIRST = '2027-12-10';
-const format = createFormat('en-GB');
+const format = createFormat({ tag: 'en-GB', uses24HourClock: true });
 
 const slot = fc.option(
   fc.record({

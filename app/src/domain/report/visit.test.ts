@@ -31,7 +31,7 @@ const lanes = lanesOf(
 );
 
 test('a product has one lane, and medicines come before changes and the steady routine', () => {
-  const format = createFormat('en-GB');
+  const format = createFormat({ tag: 'en-GB', uses24HourClock: true });
   expect(lanes.map((lane) => [lane.product.name, laneDatesText(lane, RANGE, format)])).toEqual([
     ['Ointment', '2 courses'],
     ['Tablets', 'Since 25 Mar'],

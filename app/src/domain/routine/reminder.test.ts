@@ -2,7 +2,7 @@ import { createFormat } from '../format';
 import { nextReminderText, reminderFieldsSchema, WEEKDAYS, weekdaysText } from './reminder';
 import { aProduct, aReminder } from './testing/routine';
 
-const format = createFormat('en-GB');
+const format = createFormat({ tag: 'en-GB', uses24HourClock: true });
 
 test('times and weekdays are saved in order, each once', () => {
   const reminder = aReminder(aProduct(), { times: ['21:00', '08:00', '21:00'], weekdays: [7, 1] });

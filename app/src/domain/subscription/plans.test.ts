@@ -28,5 +28,7 @@ test.each([
     expiresAt,
     checkedAt: '2027-05-01T12:00:00Z',
   };
-  expect(subscriptionText(entitlement, createFormat('en-GB'))).toBe(text);
+  expect(subscriptionText(entitlement, createFormat({ tag: 'en-GB', uses24HourClock: true }))).toBe(
+    text,
+  );
 });

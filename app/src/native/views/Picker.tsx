@@ -2,7 +2,6 @@ import DateTimePicker, {
   DateTimePickerAndroid,
   type AndroidNativeProps,
 } from '@react-native-community/datetimepicker';
-import { getCalendars } from 'expo-localization';
 import { useThemeColor } from 'heroui-native/hooks';
 import { Platform, Pressable, Text } from 'react-native';
 import { dayOf, momentOf } from '@/domain/day';
@@ -29,6 +28,7 @@ function optionsFor({ mode, value, min, max, onChange }: PickerProps) {
   };
 }
 
+/** Given no locale, it follows the phone's own, with its 24-hour switch. */
 function CompactPicker(props: PickerProps) {
   return (
     <DateTimePicker
@@ -41,14 +41,14 @@ function CompactPicker(props: PickerProps) {
 }
 
 function DialogPicker(props: PickerProps) {
-  const { tag, firstWeekday } = system.locale();
-  const format = createFormat(tag);
+  const locale = system.locale();
+  const format = createFormat(locale);
   const text = props.mode === 'date' ? format.day(props.value) : format.time(props.value);
   const open = () =>
     DateTimePickerAndroid.open({
       ...optionsFor(props),
-      is24Hour: getCalendars()[0].uses24hourClock ?? undefined,
-      firstDayOfWeek: (firstWeekday % 7) as AndroidNativeProps['firstDayOfWeek'],
+      is24Hour: locale.uses24HourClock,
+      firstDayOfWeek: (locale.firstWeekday % 7) as AndroidNativeProps['firstDayOfWeek'],
     });
 
   return (

@@ -9,7 +9,7 @@ import { BOTH, GENERAL, openConnected, uncancelled } from '../testing/connected'
 import { revokeConsent } from './consent';
 import { writeSummary } from './summary';
 
-const format = createFormat('en-GB');
+const format = createFormat({ tag: 'en-GB', uses24HourClock: true });
 
 async function open(settings) {
   const session = await openConnected({

@@ -73,8 +73,8 @@ export async function makePdf(session: Session, order: PdfOrder): Promise<MadePd
     narrative: withNarrative ? narrative : null,
     madeOn: order.today,
   };
-  const { tag, region } = session.device.system.locale();
-  const [format, paper] = [createFormat(tag), paperFor(region)];
+  const locale = session.device.system.locale();
+  const [format, paper] = [createFormat(locale), paperFor(locale.region)];
   const { html, pageCount } = pdfDocument(contents, paper, format);
   return {
     range,

@@ -7,7 +7,7 @@ import { observationsOf, sectionsOf, summaryText } from '@/domain/report/wording
 import { updateSettings } from '../settings';
 import { loadReport } from './report';
 
-const format = createFormat('en-GB');
+const format = createFormat({ tag: 'en-GB', uses24HourClock: true });
 const may = (day) => addDays('2027-04-30', day);
 const FORTNIGHT = { from: may(1), to: may(14) };
 

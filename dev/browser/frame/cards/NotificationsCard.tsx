@@ -4,7 +4,7 @@ import { Card, type CardProps } from '../parts';
 
 export function NotificationsCard({ handle }: CardProps) {
   const pending = handle.scheduled();
-  const format = createFormat(handle.device.system.locale().tag);
+  const format = createFormat(handle.device.system.locale());
   return (
     <Card icon={Bell} title="Scheduled notifications">
       {pending.length === 0 && (

@@ -6,7 +6,7 @@ import { periodReport } from '../../report/report';
 import { observationsOf } from '../../report/wording';
 import { DEFAULT_CHOICES, outgoingOf } from './outgoing';
 
-const format = createFormat('en-GB');
+const format = createFormat({ tag: 'en-GB', uses24HourClock: true });
 const FIRST = '2027-01-01';
 
 /** One entry a day from 1 January. */
