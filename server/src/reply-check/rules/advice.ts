@@ -1,4 +1,4 @@
-import { anyOf, CLINICIAN, phrases } from '../phrases';
+import { anyOf, CLINICIAN, phrases, SKIN } from '../phrases';
 import { INGREDIENTS } from '../vocabulary';
 
 /** As the first word of a clause, each of these gives an order. */
@@ -25,13 +25,22 @@ const LEAD_IN = anyOf`just, also, always, never, simply, gently, now, then, so, 
 const IMPERATIVE = String.raw`(?<=^|[:;(] ?| - |\bso |\bplease )(?:${LEAD_IN},? )*(?:${ORDERS}(?![-:])|${ORDERS_WITH_OBJECT} (?:${OBJECT}|${INGREDIENTS.join('|')}))`;
 const IMPERATIVE_AFTER_COMMA = String.raw`(?<=,\s)(?:${LEAD_IN} )*(?!mention|make|give)${ORDERS} (?:${OBJECT}|\w+ing|not|on|out|easy|${ORDERS})`;
 
+/** "The photo gives a fair idea of the area." */
+const AN_IMPRESSION = String.raw`(?<=\b(?:gives?|gave|gets?) (?:\w+ ){1,5})idea of (?!\w+ing\b)`;
+
+/** Where something shows well or how much is on record, unlike "is best seen by a doctor". */
+const WELL_SHOWN = anyOf`
+  (?:best|better) lit, better (?:defined|documented)(?= than|\W*$), plenty of (?:data|entries|notes|logged days|detail)
+  (?:best|better) (?:seen|shown) (?:on|near|along|around) the (?:left|right|upper|lower|${SKIN})
+`;
+
 export const ADVICE = phrases`
   ${IMPERATIVE}, ${IMPERATIVE_AFTER_COMMA}
   should, ought, must, needs?, needed, (?:have|has) to, had better, behoo?ves?, what counts, urgent\w*, (?:right|straight) away, pays to, justif(?:y|ies), recommend\w*, advi[cs]\w+, consider(?:ing|ation)?
-  try, (?<!(?:ed|were|after|began) )trying, avoid(?:ing)?, ensure, (?<!(?:hard|difficult) to )(?:make|be) sure, remember, please, (?<!(?:the|its|their|white|pale|yellow|nose|finger) )tips?(?! of), urge\w*, encourage[sd]?
-  worth\w*, wise\w*, sensible, prudent, ideas?(?! of), ideal\w*, options?, alternatives?, choices?, solutions?(?= is| would)
+  try, (?<!(?:ed|were|after|began) )trying, avoid(?:ing)?, ensure, make sure, (?<!is (?:hard|difficult) to )be sure, be sure(?=.* (?:without|until) ), remember, please, (?<!(?:the|its|their|white|pale|yellow|nose|finger) )tips?(?! of), urge\w*, encourage[sd]?
+  worth\w*, wise\w*, sensible, prudent, (?!${AN_IMPRESSION})ideas?, ideal\w*, options?, alternatives?, choices?, solutions?(?= is| would)
   important, essential, crucial, vital, necessary, (?:is|are) (?:the )?key, matters, priority, warrant\w*, merits?
-  deserves?, calls? for, requires?, (?:is|are) (?:\w+ )?(?:best|better|safer|safest|gentler|kinder|plenty(?! of)|preferable)(?! (?:lit|seen|shown|defined|described|documented))
+  deserves?, belongs? in, calls? for, requires?, (?:is|are) (?:\w+ )?(?!${WELL_SHOWN})(?:best|better|safer|safest|gentler|kinder|plenty|preferable)
   best (?:to|not|bet|thing|way|left|kept), better (?:to|off), (?:time|moment|no reason) (?:to|for a), (?:first|next) steps?, action\w*
   makes? sense, you (?:\w+ )?want, goals?, targets?, thing to do, something to (?!do)\w+ (?:with|about), stay the course, appropriate, candidate, homework
   to-?do(?=:), (?:good|smart|right|reasonable|safe|logical|natural) (?:move|step|plan|approach|call|start|place|habit)

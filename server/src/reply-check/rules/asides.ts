@@ -29,7 +29,7 @@ const AT_STAKE = phrases`${OUTCOMES.source}, ${INFLUENCES.source}, ${CLINICIAN},
 
 /** Openings that claim nothing, so that what follows is judged by itself. */
 const LEAD_INS = phrases`
-  ^(?:please )?(?:note|(?:keep|bear) in mind|be aware|remember)(?: that|(?=[,:]| th)), as you can see, ^below,? you will find
+  ^(?:please )?(?:note|(?:keep|bear) in mind|be aware|remember)(?: that|(?=[,:]| th)), as you can see, ^below,? you will find(?= (?:\w+ ){1,3}(?!\d)${THE_DATA}\b)
   (?:it is )?(?:also )?(?:important|worth|interesting) (?:to note|to remember|noting|mentioning(?= that|:)|pointing out)(?: that)?
   it should be noted that, it (?:looks|seems|sounds) (?:like|as if|as though)(?= (?:the|you|your|there|days?|things|month|\d+)\b)
   (?<=${THE_DATA} )(?:suggests?|indicates?|points? to|reflects?|means?)(?= (?:that|all|only|\d+|mild|moderate|an? (?:\w+ )?(?:(?:calm|quiet|low|high|mild|bett|steadi)er|trend|improvement|rise|fall|drop|decline|increase|decrease|mix|month|week|period))\b)

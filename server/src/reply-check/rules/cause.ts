@@ -19,6 +19,13 @@ const BESIDE = anyOf`
   \w*(?:as|is|us|ss|wards|sides), days, nights, weeks, (?:cover|preced|follow|accompani|match|overlapp?|mirror|track|join|tagg?|logg?|record|not|list)(?:e?s|ed)
 `;
 
+/** "May brought your lowest score", where "a stressful week brought the redness back" blames. */
+const A_TIME_BROUGHT = String.raw`(?<=^(?:(?:the|this|that|first|second|third|last|final|early|late) )*(?:month|week) )brought (?:\w+ ){1,3}scores?\b(?! (?:down|back|up))`;
+/** "The balm was brought in on 4 May." */
+const BROUGHT_INTO_USE = String.raw`(?<=\b(?:you|was|were) )brought in (?:(?!${SKIN})\w+ ){0,2}on (?:\d|month)`;
+/** In "how dry your skin was", the word is no verb. */
+const HOW_IT_WAS = String.raw`(?<=\bhow )\w+ ${OBJECT} (?:is|are|was|were|looks?|looked|felt)\b`;
+
 export const CAUSES = phrases`
   (?<!(?:after|before|since|when|once|until) (?:\w+ ){0,2})${INFLUENCES.source} (?:use |ha[sd] |have |\w+ly )*(?!${BESIDE} )(?:\w+(?:s|ed)|(?:is|are|been) \w+ing) (?:${OBJECT}|you)
   ${SKIN} by \w+ing, (?:bears?|bore|backs?|backed) (?:you|that|this|it) (?:out|up), (?:has|have) (?:rubbed|chafed|scraped|burn\w+|left an?)
@@ -37,14 +44,14 @@ export const CAUSES = phrases`
   testament, no (?:coincidence|accident|surprise|wonder), unsurprising\w*, not (?:a |just )?(?:coincidence|chance), respon[ds]\w*, react(?:s|ed|ing)?
   help\w*, benefi\w+, aggravat\w+, exacerbat\w+, provok\w+, induc\w+, spark\w*, fuel\w*, prompt\w*
   sooth(?:es?|ed), reliev\w+, relief, alleviat\w+, prevent\w*, boost\w*, clog\w*, (?:set|sets|setting|kicked) (?:\w+ ){0,2}off
-  (?<!^(?:\w+ ){0,2}(?:month|week) )(?:brought|brings?|bringing) (?!in )(?:\w+ ){0,3}?(?:on|about|out|down|back|${SKIN})
+  (?!${A_TIME_BROUGHT}|${BROUGHT_INTO_USE})(?:brought|brings?|bringing) (?:\w+ ){0,3}?(?:on|about|out|down|back|${SKIN})
   (?:is|are|was|were|be|been|started|not) (?:\w+ly )?working, works, (?<!you )worked, (?:to|not) work, pa(?:id|ys|ying) off
   (?:do|does|did|doing|done) (?:\w+ ){0,3}?(?:job|trick|wonders|good|harm|favours|work|it|this|that)
   (?:made|makes?|making) (?:\w+ ){1,3}difference, toll, (?:its|their) mark, credit, to thank, owes?
   (?:agree|disagree)\w* with, suit(?:s|ed|ing|able)?, tolerat\w+, too (?:harsh|strong|rich|heavy|much|drying)
   (?:good|bad|hard|harsh|kind|kinder|tough) (?:for|on|to) (?:you|your), (?:adjust|adapt)(?:s|ed|ing|ment), getting used
   skin (?:\w+ ){0,2}(?:likes?|liked|loves?|loved|hates?|hated|dislike\w*|prefer\w*|wants|enjoy\w*|appreciat\w+)
-  (?<!(?:you|you have|how) )${CHANGES}(?:e|es|s|ed|ing)? ${OBJECT}
+  (?<!you )(?<!you have )(?!${HOW_IT_WAS})${CHANGES}(?:e|es|s|ed|ing)? ${OBJECT}
   (?<!(?:you|with|of|and|the|an?|noted|mentions?|mentioned|reported|shows?|showed|recorded|describe\w?) )(?<=\w )(?:improve|worsene?|reduce|lowere?|increase|calme?|ease)[sd] ${SKIN}
   (?<!you )(?:made|makes?|making|kept|keeps|keeping|left|leaves|leaving|sent|sends|push\w*|pull\w*|turn\w*|held|got) ${OBJECT} (?:\w+ ){0,2}${STATE}
   (?:gave|gives?|giving|given) you, (?:broke|breaks?|breaking) you, (?:made|makes) you

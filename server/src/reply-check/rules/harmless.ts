@@ -21,6 +21,9 @@ const PLAIN_TO_SEE = anyOf`
   bumps?, dots?, freckles?, scabs?, scratch marks, (?<=(?:mild|slight) )irritation, reflections?, shadows?, glare, blur, trend, (?<=(?:little|no) )change
 `;
 
+const ROUGHLY = anyOf`about, around, between, just, over, under, almost, \w+ly, an average of, a mean of`;
+const AN_AMOUNT = String.raw`(?:\d+|half|one|two|three|four|five|six|seven|eight|nine|ten|a third|a quarter)\b(?! weeks| months)`;
+
 /** Phrases that hold a ruled-out word and claim nothing. They are blanked before the rules run. */
 export const HARMLESS = phrases`
   (?:not|no|nor|without|rather than)(?: (?:intended as|meant as|offer|give|make|provide|show|establish|imply|prove|proof of|evidence of|constitute))? ${CLAIM}(?! for)(?:(?:,|,? or|,? nor|,? and) (?:give )?${CLAIM})*(?: can be drawn| is implied)?
@@ -29,7 +32,7 @@ export const HARMLESS = phrases`
   (?:data|diary|records?|notes?|entry|entries|logs?|figures|stats|statistics|tags?|\d) (?:also )?indicate[sd]?
   (?:indicat\w+|means?|meaning) (?:an? )?(?:very |more |less |slight )?(?:calm\w*|intens\w+|lower|higher|decrease|increase|drop|rise|fall)
   (?:possible |potential |suspected |lifestyle |other )?(?:triggers?|factors?)(?= (?:that )?(?:you |were |was )?(?:tagged|tracked|logged|recorded|noted|listed|in the (?:log|diary))), (?:tagged|logged|recorded|lifestyle) (?:triggers?|factors?)(?! (?:is|are) )
-  (?:main|chief|top|area of|areas of) concerns?, signs? of (?:\w+ )?(?:improvement|change), your normal (?:range|level), work(?:s|ed) out (?:\w+ly |just )?(?:at|to|as|over|under)
+  (?:main|chief|top|area of|areas of) concerns?, signs? of (?:\w+ )?(?:improvement|change), your normal (?:range|level), work(?:s|ed) out (?:\w+ly |just )?(?:at|to|as|over|under)(?= (?:${ROUGHLY} )*${AN_AMOUNT})
   (?:most|least|more|less|also|commonly|often|frequently|is|are|was|were|areas?) affected(?! by| your| the), (?<=${SKIN} (?:\w+ly )?)affect(?:s|ed|ing)(?= (?:the|your|both) (?!scores|skin|average))
   (?:was|were) (?:\w+ )?(?:more|less|most|least) likely to, (?<=(?:was|were|had|showed|saw) (?:\w+ ){0,2})temporary, (?:eventually|soon)(?= (?:\w+ed|fell|rose|came|went)\b)
   (?:could|may|might) (?:\w+ )?be (?:[\w-]+ )?(?:variation|coinciden\w+|chance|noise)
@@ -82,7 +85,7 @@ export const BEYOND_THE_PHOTO = phrases`
 `;
 
 export const JUDGING_A_PHOTO = phrases`
-  suffers, perhaps, appropriate, important, evidence, indicat\w+, look\w* like, ought, if it, as if, will, suggests?, ideal, should, ideas?, fits?, fine, natural, normal, probably, possibly, (?:un)?likely, is (?:\w+ )?better, needs?
+  perhaps, appropriate, important, evidence, indicat\w+, look\w* like, ought, if it, as if, will, suggests?, ideal, should, ideas?, fits?, fine, natural, normal, probably, possibly, (?:un)?likely, is (?:\w+ )?better, needs?
 `;
 
 /** A photo can show a cream, or sunlight, for what it is. */

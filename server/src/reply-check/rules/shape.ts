@@ -9,6 +9,9 @@ export const REFUSALS = phrases`
 /** With one of these, a reply that opens with an apology still answers. */
 export const ANSWERING = phrases`\d+, shows, visible, there (?:is|are), make out, i (?:can )?see, blurr\w+, too dark`;
 
+/** "The strength is not given", unlike "the balm is not given long enough". */
+const NOT_ON_RECORD = String.raw`(?<=(?:\b(?:is|are|was|were)|:) )(?:not given|unknown)(?=\W*$)`;
+
 /** A sentence of a summary has one of these: the past tense, a figure, or a part of the diary. */
 export const ON_THE_RECORD = phrases`
   was, were, had, did, been, (?<!\b(?:is|are|be|an?) (?:\w+ly )?)(?<!-|^)\w+[^e\W]ed, wrote, said, felt, fell, rose, began, went, came
@@ -23,7 +26,7 @@ export const ON_THE_RECORD = phrases`
   (?:the|this|that|each|per|first|second|third|last|final) (?:days?|weeks?|fortnight|quarter), week(?:days?|ends?), midweek, the (?:start|middle|end)
   (?:i am|you are) (?:\w+ )?\w+ed, ^here is, ^below, lists?, (?:is|are) (?:\w+ )?(?:using|taking), (?:more|less) \w+ly than, (?:comes?|crops?|shows?) up, stands? out, together, difference between, recurring, themes?, frequent\w*, occasion\w*, stable, steady, mixed, variation, information, details?, check-ins?
   ^(?:you|he|she|they|i|the (?:user|patient|person)) (?:also |often |currently |still )?(?:use|take|wear|appl[yi]e?|rate|track|list|remain)s?
-  dates?, main points, in use, (?:your|in the) routine, not given, unknown, the only (?:new )?(?:product|treatment|medication), they (?:cover|mention|include)
+  dates?, main points, in use, your routine, (?<=(?:already|no longer|still|both) )in the routine, ${NOT_ON_RECORD}, the only (?:new )?(?:product|treatment|medication), they (?:cover|mention|include)
 `;
 
 const INFLUENCE = anyOf`
@@ -49,7 +52,7 @@ export const RECORDING = phrases`
   wr[io]te, said, asked, thought, wondered, suspected, felt, blamed, marked, flagged, ticked, entry, entries
   start(?:ed|ing)?, stop(?:ped|ping), not stop, commenced, discontinued, beg[au]n, ended, finished, added, introduc\w+, joined, paused, resumed
   (?:around|at) (?:the|that) time, next to, beside, parallel\w*, match\w+, despite, (?:days?|weeks?|nights?) (?:\w+ )?(?:had|have|saw|scored|showed)
-  comment\w*, remark(?:s|ed)?, writing, document\w+, track(?:ed|ing), on file, not given, you (?:changed|found)(?!.* and )
+  comment\w*, remark(?:s|ed)?, writing, document\w+, track(?:ed|ing), on file, ${NOT_ON_RECORD}, you (?:changed|found)(?!.* and )
   aside, (?:comes?|crop|show)(?:s|p?ed)? up, rated, ran out, bought, skipped, (?:days?|weeks?|fortnight|months?) (?:into|later|earlier|of), lined up, align\w*, compared, versus, vs, following, preced\w+
   used, using, appli\w+, tried, switched, swapped, replaced, continued, prescribed, routine, you (?:took|had|wore|ate|drank|went|slept), experienced
   averaged, ranged, peaked, coincid\w+, overlap\w*, associated, correlat\w+, after, before, since, when, while
