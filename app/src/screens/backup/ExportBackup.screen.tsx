@@ -1,9 +1,9 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { ErrorNotice } from '@/components/Notice';
 import { newPasswordSchema } from '@/domain/backup';
 import { Page } from '@/layouts/Page.layout';
+import { schemaResolver } from '@/lib/schema-resolver';
 import { useHeld } from '@/lib/useHeld';
 import { exportBackup, type BackupFile } from '@/services/backup/export';
 import { useSession } from '@/stores/context';
@@ -18,7 +18,7 @@ export function ExportBackupScreen() {
   const { run, progress, error, cancel } = useJob();
   const [backup, setBackup] = useHeld<BackupFile>(({ uri }) => session.device.files.remove(uri));
   const form = useForm({
-    resolver: standardSchemaResolver(newPasswordSchema),
+    resolver: schemaResolver(newPasswordSchema),
     defaultValues: { password: '', repeated: '' },
   });
   const create = form.handleSubmit(({ password }) =>

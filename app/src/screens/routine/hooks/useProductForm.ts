@@ -1,9 +1,9 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { upcomingAlerts } from '@/domain/routine/expiry';
 import { isInUse, type Product } from '@/domain/routine/product';
 import { productFormSchema, type ProductFields } from '@/domain/routine/product-form';
 import { useAskForNotifications } from '@/features/reminders/useNotificationPermission';
+import { schemaResolver } from '@/lib/schema-resolver';
 import { useToday } from '@/stores/clock';
 import { useDevice } from '@/stores/context';
 import { useSaveProduct } from '@/stores/routine.store';
@@ -21,7 +21,7 @@ export function useProductForm(
   const save = useSaveProduct();
   const askForNotifications = useAskForNotifications();
   const form = useForm({
-    resolver: standardSchemaResolver(productFormSchema(products, today), undefined, { raw: true }),
+    resolver: schemaResolver(productFormSchema(products, today)),
     defaultValues: initial,
   });
 

@@ -1,9 +1,9 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useConfirm } from '@/components/ask';
 import { reminderFieldsSchema, type ReminderFields } from '@/domain/routine/reminder';
 import { fits, type Routine } from '@/domain/routine/reminder-slots';
 import { useAskForNotifications } from '@/features/reminders/useNotificationPermission';
+import { schemaResolver } from '@/lib/schema-resolver';
 import { useDevice } from '@/stores/context';
 import { useDeleteReminder, useSaveReminder } from '@/stores/routine.store';
 import { useOneAtATime } from './useOneAtATime';
@@ -17,7 +17,7 @@ export function useReminderForm(routine: Routine, initial: ReminderFields, onDon
   const save = useSaveReminder({ inlineError: true });
   const remove = useDeleteReminder();
   const { control, formState, handleSubmit } = useForm({
-    resolver: standardSchemaResolver(reminderFieldsSchema),
+    resolver: schemaResolver(reminderFieldsSchema),
     defaultValues: initial,
     mode: 'onChange',
   });

@@ -1,10 +1,10 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useConfirm } from '@/components/ask';
 import { announce } from '@/components/concealment';
 import type { Day } from '@/domain/day';
 import { entryFieldsSchema, isSameDraft, type Draft, type EntryFields } from '@/domain/draft';
+import { schemaResolver } from '@/lib/schema-resolver';
 import { discardDraft, type DayForm } from '@/services/draft';
 import { useDevice } from '@/stores/context';
 import { useKeepDraft } from '@/stores/draft.store';
@@ -34,7 +34,7 @@ export function useEntryForm(day: DayForm | undefined, onClosed: () => void) {
   const [keepError, setKeepError] = useState<unknown>(null);
   const [failedSave, setFailedSave] = useState<FailedSave | null>(null);
   const form = useForm({
-    resolver: standardSchemaResolver(entryFieldsSchema),
+    resolver: schemaResolver(entryFieldsSchema),
     defaultValues: BLANK,
     mode: 'onChange',
   });
