@@ -1,7 +1,10 @@
+import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Problem } from '@/domain/problem';
+import { RefusedRange } from '@/domain/report/range';
+import type { ButtonProps } from './Button';
 import { EmptyState } from './EmptyState';
 import { usePalette } from './palette';
 
@@ -24,11 +27,23 @@ export function Loading() {
 
 interface LoadedProps<Data> {
   query: { data: Data | undefined; error: unknown; refetch(): unknown };
+  /** The way on from refused dates, on a screen that has no picker of its own. */
+  otherDates?: ButtonProps;
   children(data: Data): ReactNode;
 }
 
 /** The loading and error states of a read, or its content. */
-export function Loaded<Data>({ query, children }: LoadedProps<Data>) {
+export function Loaded<Data>({ query, otherDates, children }: LoadedProps<Data>) {
+  if (query.error instanceof RefusedRange) {
+    return (
+      <EmptyState
+        icon={CalendarSearch}
+        title="No report for these dates"
+        text={`${query.error.message}${otherDates ? '' : ' Choose another period above.'}`}
+        action={otherDates}
+      />
+    );
+  }
   if (query.error) {
     return (
       <EmptyState

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { daySchema, lastDays, rangeLength, type Day, type DayRange } from '../day';
+import { Problem } from '../problem';
 
 /** The longest report, and the longest one that is free. */
 export const REPORT_DAYS = 365;
@@ -14,6 +15,17 @@ export function rangeSchema(limit = Infinity) {
       if (length > limit)
         context.addIssue(`This period has ${length} days. The limit is ${limit}.`);
     });
+}
+
+/** Dates that no report can have, so that trying again won't help. */
+export class RefusedRange extends Problem {}
+
+const reportRange = rangeSchema(REPORT_DAYS);
+
+/** Why there is no report for a range: it runs backwards, or is over the limit. */
+export function rangeRefusal(range: DayRange): RefusedRange | null {
+  const { error } = reportRange.safeParse(range);
+  return error ? new RefusedRange(error.issues[0]?.message) : null;
 }
 
 /** Fills in what a link leaves out. A report never reaches past today. */

@@ -13,22 +13,23 @@ export function AiSummaryScreen({ route }: StaticScreenProps<DayRange>) {
   const query = usePeriodReport(route.params);
   const range = query.data?.range ?? route.params;
   const header = { title: 'AI summary', subtitle: useFormat().range(range) };
+  const otherDates = {
+    label: 'Choose other dates',
+    onPress: () => navigation.navigate('Reports', undefined, { pop: true }),
+  };
 
   // Other dates mean other notes and photos, so the choices start again.
   if (query.data?.logged)
     return <SummaryComposer key={header.subtitle} report={query.data} header={header} />;
   return (
     <Page {...header}>
-      <Loaded query={query}>
+      <Loaded query={query} otherDates={otherDates}>
         {() => (
           <EmptyState
             icon={CalendarSearch}
             title="Nothing to summarise"
             text="No days were logged in this period."
-            action={{
-              label: 'Choose other dates',
-              onPress: () => navigation.navigate('Reports', undefined, { pop: true }),
-            }}
+            action={otherDates}
           />
         )}
       </Loaded>

@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import type { DayRange } from '@/domain/day';
 import { counted } from '@/domain/format';
-import { rangeSchema, REPORT_DAYS } from '@/domain/report/range';
+import { rangeRefusal, REPORT_DAYS } from '@/domain/report/range';
 import { RangeSheet } from '@/features/range/Range.sheet';
 import { Page } from '@/layouts/Page.layout';
 import { useFormat } from '@/stores/context';
@@ -17,7 +17,6 @@ import { PdfStage } from './components/PdfStage';
 import { usePdfOrder } from './hooks/usePdfOrder';
 
 const SHORTCUTS = [30, 90, 180, REPORT_DAYS];
-const allowedRange = rangeSchema(REPORT_DAYS);
 
 export function PdfScreen({ route }: StaticScreenProps<DayRange>) {
   const navigation = useNavigation();
@@ -28,7 +27,7 @@ export function PdfScreen({ route }: StaticScreenProps<DayRange>) {
   const progress = query.isFetching ? 'Making the PDF…' : '';
   const status = ready ? `${counted(ready.pageCount, 'page')} · ${ready.paper.name}` : progress;
   const obstacle =
-    allowedRange.safeParse(range).error?.issues[0]?.message ??
+    rangeRefusal(range)?.message ??
     (query.data === null && !query.isFetching ? 'No days were logged in this period.' : null);
 
   function setRange(dates: DayRange) {
