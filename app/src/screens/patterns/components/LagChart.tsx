@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { LegendKey } from '@/components/LegendKey';
 import { Text } from '@/components/Text';
+import { counted } from '@/domain/format';
 import type { Finding } from '@/domain/patterns/patterns';
 import { FACTOR_NAMES, groupText, LAG_NAMES } from '@/domain/patterns/wording';
 import { meanText } from '@/domain/score';
@@ -24,8 +25,8 @@ export function LagChart({ finding }: { finding: Finding }) {
               className={`flex-1 items-center justify-end gap-2 rounded-2xl py-2.5 ${isFound ? 'bg-surface-secondary' : ''}`}
             >
               <View className="flex-row items-end gap-1.5">
-                <Bar mean={exposed.mean} fill={FILLS.exposed} isFound={isFound} />
-                <Bar mean={others.mean} fill={FILLS.others} isFound={isFound} />
+                <Bar group={exposed} fill={FILLS.exposed} isFound={isFound} />
+                <Bar group={others} fill={FILLS.others} isFound={isFound} />
               </View>
               <Text
                 maxFontSizeMultiplier={1.2}
@@ -46,7 +47,13 @@ export function LagChart({ finding }: { finding: Finding }) {
   );
 }
 
-function Bar({ mean, fill, isFound }: { mean: number | null; fill: string; isFound: boolean }) {
+interface BarProps {
+  group: { mean: number | null; logged: number };
+  fill: string;
+  isFound: boolean;
+}
+
+function Bar({ group: { mean, logged }, fill, isFound }: BarProps) {
   return (
     <View className="items-center gap-1">
       <Text
@@ -59,6 +66,12 @@ function Bar({ mean, fill, isFound }: { mean: number | null; fill: string; isFou
         className={`w-7 rounded-lg ${fill} ${isFound ? '' : 'opacity-35'}`}
         style={{ height: (mean ?? 0) * POINT_HEIGHT }}
       />
+      <Text
+        maxFontSizeMultiplier={1.2}
+        className="text-center text-[12px] leading-[14px] text-muted"
+      >
+        {counted(logged, 'day').replace(' ', '\n')}
+      </Text>
     </View>
   );
 }
