@@ -4,7 +4,7 @@ import { files } from '@/native/files';
 import { images } from '@/native/images';
 import { find, launch, tap } from '../dev/phone/testing/app';
 
-test('Back straight after Use photo keeps the photo, and still removes the camera’s file', async () => {
+test('a photo holds its angle, and Back straight after Use photo keeps it but not the camera’s file', async () => {
   const picture = { uri: `${files.scratch}/shot.jpg`, width: 3024, height: 4032, format: 'jpg' };
   jest.spyOn(CameraView.prototype, 'takePictureAsync').mockImplementation(async () => {
     await files.write(picture.uri, Uint8Array.of(1, 2, 3));
@@ -29,7 +29,12 @@ test('Back straight after Use photo keeps the photo, and still removes the camer
   act(() => waiting.forEach(({ props }) => props.onLayout({ nativeEvent: { layout } })));
   act(() => screen.UNSAFE_getByType(CameraView).props.onCameraReady());
 
-  for (const name of ['Take photo', 'Use photo', 'Back']) await tap('button', name);
+  await find('tab', 'Left');
+  await tap('button', 'Take photo');
+  await find('button', 'Retake');
+  expect(screen.queryByRole('tab', { name: 'Left' })).toBeNull();
+
+  for (const name of ['Use photo', 'Back']) await tap('button', name);
   await find('button', 'Save');
   finishScaling();
   await find('button', 'Replace front photo');

@@ -9,9 +9,8 @@ import { View } from 'react-native';
 import { FutureDay } from '@/components/FutureDay';
 import { IconButton } from '@/components/IconButton';
 import { Loaded } from '@/components/Loaded';
-import { Segmented } from '@/components/Segmented';
 import { isUpcoming, type Day } from '@/domain/day';
-import { ANGLE_OPTIONS, ANGLES, type Angle } from '@/domain/photos/photo';
+import { ANGLES, type Angle } from '@/domain/photos/photo';
 import { CameraAccess } from '@/features/camera/CameraAccess';
 import { Page } from '@/layouts/Page.layout';
 import { usePaidOpen } from '@/stores/access';
@@ -66,19 +65,13 @@ export function CaptureScreen({ route }: StaticScreenProps<{ date: Day; angle: A
     >
       <CameraAccess purpose="photograph your skin">
         <View className="flex-1 gap-3 px-4 py-3">
-          <Segmented
-            role="tab"
-            label="Angle"
-            options={ANGLE_OPTIONS}
-            value={angle}
-            onChange={turnTo}
-          />
           {inView && (
             <Camera
               key={date}
               date={date}
               angle={angle}
               next={sidesOpen ? missing : undefined}
+              onTurn={turnTo}
               onKept={(next) => (next ? turnTo(next) : leave())}
             />
           )}

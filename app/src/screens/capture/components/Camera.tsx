@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { ErrorNotice } from '@/components/Notice';
 import { PhotoFrame } from '@/components/PhotoFrame';
+import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
 import type { Day } from '@/domain/day';
-import type { Angle } from '@/domain/photos/photo';
+import { ANGLE_OPTIONS, type Angle } from '@/domain/photos/photo';
 import { LiveCamera } from '@/features/camera/LiveCamera';
 import { useCapture } from '@/features/camera/useCapture';
 import { Overlay } from '@/features/photo/Overlay';
@@ -19,11 +20,12 @@ interface CameraProps {
   angle: Angle;
   /** The angle to offer after this one. */
   next: Angle | undefined;
+  onTurn(angle: Angle): void;
   onKept(next?: Angle): void;
 }
 
 /** The live view with its overlay, then the review of the picture taken. */
-export function Camera({ date, angle, next, onKept }: CameraProps) {
+export function Camera({ date, angle, next, onTurn, onKept }: CameraProps) {
   const facing = useSettings((settings) => settings.cameraFacing);
   const updateSettings = useUpdateSettings();
   const { viewfinder, ready, picture, error, take, holdFor, retake } = useCapture();
@@ -43,6 +45,19 @@ export function Camera({ date, angle, next, onKept }: CameraProps) {
 
   return (
     <>
+      {picture ? (
+        <View className="min-h-11 justify-center">
+          <Text className="text-center font-semibold">Keep this as the {angle} photo?</Text>
+        </View>
+      ) : (
+        <Segmented
+          role="tab"
+          label="Angle"
+          options={ANGLE_OPTIONS}
+          value={angle}
+          onChange={onTurn}
+        />
+      )}
       <PhotoFrame>
         {picture ? (
           <Image
