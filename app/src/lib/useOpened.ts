@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 
-/** Whether the screen is in view, or has been. */
+/** Whether the screen is in view, or has been. Leaving it redraws nothing. */
 export function useOpened(): boolean {
-  const focused = useIsFocused();
-  const [opened, setOpened] = useState(focused);
-  if (focused && !opened) setOpened(true);
+  const navigation = useNavigation();
+  const [opened, setOpened] = useState(navigation.isFocused);
+  useEffect(() => navigation.addListener('focus', () => setOpened(true)), [navigation]);
   return opened;
 }
