@@ -2,17 +2,18 @@ import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { describeCell, type CalendarCell } from '@/domain/calendar';
 import { useFormat } from '@/stores/context';
+import type { DayOpener } from '../../hooks/useOpenDay';
 import { CompactDay, DayNumber, DayTile } from './cell-parts';
 
 type DayCellProps = CalendarCell & {
   focusable: boolean;
   compact: boolean;
   height: number | undefined;
-  onOpen(cell: CalendarCell): void;
+  opener: DayOpener;
 };
 
 export const DayCell = memo(function DayCell(cell: DayCellProps) {
-  const { date, score, isToday, upcoming, matches, focusable, compact, height, onOpen } = cell;
+  const { date, score, isToday, upcoming, matches, focusable, compact, height, opener } = cell;
   const label = `${useFormat().day(date, 'spoken')}, ${describeCell(cell)}`;
   const number = Number(date.slice(8));
 
@@ -25,7 +26,8 @@ export const DayCell = memo(function DayCell(cell: DayCellProps) {
       accessibilityLargeContentTitle={label}
       tabIndex={focusable ? 0 : -1}
       disabled={upcoming}
-      onPress={() => onOpen(cell)}
+      onPressIn={() => opener.prepare(cell)}
+      onPress={() => opener.open(cell)}
       className="w-[14.28%] items-center justify-end active:opacity-60"
       style={{ height }}
     >

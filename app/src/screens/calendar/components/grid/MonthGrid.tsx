@@ -24,7 +24,7 @@ export const MonthGrid = memo(function MonthGrid({
   ...sources
 }: MonthGridProps) {
   const weeks = monthCells(rangeOf(month), useFirstWeekday(), { ...sources, today: useToday() });
-  const open = useOpenDay();
+  const opener = useOpenDay();
   const rowHeight = cellHeight(useWindowDimensions().fontScale);
 
   return (
@@ -40,7 +40,7 @@ export const MonthGrid = memo(function MonthGrid({
               focusable={focusable && !cell.upcoming}
               compact={compact}
               height={compact ? undefined : rowHeight}
-              onOpen={open}
+              opener={opener}
             />
           ) : (
             place < 7 && <View key={place} className="w-[14.28%]" />
