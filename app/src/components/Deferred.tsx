@@ -4,3 +4,8 @@ import { useDeferredValue, type ReactNode } from 'react';
 export function Deferred({ children }: { children: ReactNode }) {
   return useDeferredValue(children, null);
 }
+
+/** For what can join a screen as it slides in. Unlike `Deferred`, it is never behind after that. */
+export function Follows({ children }: { children: ReactNode }) {
+  return useDeferredValue(true, false) && children;
+}

@@ -1,6 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
+import { Follows } from '@/components/Deferred';
 import { Loaded } from '@/components/Loaded';
 import { Swipe } from '@/components/Swipe';
 import { useAnnounce } from '@/components/useAnnounce';
@@ -14,13 +14,11 @@ import { DayRecord } from './components/day/DayRecord';
 import { NoEntry } from './components/day/NoEntry';
 import { ReadAhead } from './components/day/ReadAhead';
 import { Stepper } from './components/Stepper';
-import { useDayRemoval } from './hooks/useDayRemoval';
 import { useWithBackdrop } from './hooks/useWithBackdrop';
 
 export function DayScreen({ route }: StaticScreenProps<{ date: Day }>) {
   const navigation = useNavigation();
   const format = useFormat();
-  const remove = useDayRemoval();
   const query = useWithBackdrop(useDayDetail(route.params.date));
   // While the next day loads, the title and the buttons stay with the one that is on screen.
   const { date = route.params.date, day, previous, next } = query.data ?? {};
@@ -41,25 +39,30 @@ export function DayScreen({ route }: StaticScreenProps<{ date: Day }>) {
     <Page
       title={format.day(date)}
       subtitle={date === useToday() ? `Today, ${weekday}` : weekday}
-      scroll={false}
       actions={
-        <Stepper unit="logged day" hasPrevious={!!previous} hasNext={!!next} onStep={step} />
+        <Follows>
+          <Stepper unit="logged day" hasPrevious={!!previous} hasNext={!!next} onStep={step} />
+        </Follows>
       }
-      footer={day && <DayActions date={date} onDelete={() => remove(day)} />}
+      footer={
+        day && (
+          <Follows>
+            <DayActions day={day} />
+          </Follows>
+        )
+      }
     >
-      <ScrollView tabIndex={0} contentContainerClassName="grow p-4">
-        <Swipe onPrevious={() => step(-1)} onNext={() => step(1)} className="grow gap-4">
-          <Loaded query={query}>
-            {({ products, cycles }) =>
-              day ? (
-                <DayRecord day={day} products={products} cycles={cycles} />
-              ) : (
-                <NoEntry date={date} />
-              )
-            }
-          </Loaded>
-        </Swipe>
-      </ScrollView>
+      <Swipe onPrevious={() => step(-1)} onNext={() => step(1)} className="grow gap-4">
+        <Loaded query={query}>
+          {({ products, cycles }) =>
+            day ? (
+              <DayRecord day={day} products={products} cycles={cycles} />
+            ) : (
+              <NoEntry date={date} />
+            )
+          }
+        </Loaded>
+      </Swipe>
       {ahead && <ReadAhead date={ahead} />}
     </Page>
   );

@@ -1,5 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import { Follows } from '@/components/Deferred';
 import { HeaderAction } from '@/components/HeaderAction';
 import { Loaded } from '@/components/Loaded';
 import type { DayRange } from '@/domain/day';
@@ -30,7 +31,14 @@ export function ReportsScreen({ route }: StaticScreenProps<Partial<DayRange> | u
           onPress={() => navigation.navigate('SavedReports')}
         />
       }
-      footer={report && report.logged > 0 && <SummaryActions report={report} />}
+      footer={
+        report &&
+        report.logged > 0 && (
+          <Follows>
+            <SummaryActions report={report} />
+          </Follows>
+        )
+      }
     >
       <RangePicker
         value={range}

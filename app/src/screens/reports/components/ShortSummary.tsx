@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { memo } from 'react';
 import { Card } from '@/components/Card';
-import { Deferred } from '@/components/Deferred';
+import { Deferred, Follows } from '@/components/Deferred';
 import { Disclaimer } from '@/components/Disclaimer';
 import { EmptyState } from '@/components/EmptyState';
 import type { PeriodReport } from '@/domain/report/report';
@@ -37,8 +37,10 @@ export const ShortSummary = memo(function ShortSummary({ report }: { report: Per
       ) : (
         <FiguresCard report={report} />
       )}
-      <Deferred>
+      <Follows>
         <DoctorTiles range={report.range} />
+      </Follows>
+      <Deferred>
         {report.logged > 0 && <BulletCard title="In short" items={observations} />}
         {report.logged > 0 && <FindingsCard report={report} />}
         {report.logged > 0 && <SpreadCard report={report} />}

@@ -1,5 +1,6 @@
-import { memo, useCallback, useDeferredValue, useState } from 'react';
+import { memo } from 'react';
 import { Card } from '@/components/Card';
+import { Follows } from '@/components/Deferred';
 import { Text } from '@/components/Text';
 import { cycleDayOf } from '@/domain/cycle/cycle';
 import type { LoggedDay } from '@/domain/entry';
@@ -17,27 +18,21 @@ export const DayRecord = memo(function DayRecord({
   cycles,
 }: Backdrop & { day: LoggedDay }) {
   const { date, note, photos } = day;
-  // The cards under the score wait for the first photo, so that building them can't delay it.
-  const [shown, setShown] = useState(photos.length === 0);
-  const whole = useDeferredValue(shown) || photos.length === 0;
-  const onShown = useCallback(() => setShown(true), []);
 
   return (
     <>
-      <DayPhotos date={date} photos={photos} onShown={onShown} />
+      <DayPhotos date={date} photos={photos} />
       <DayScore day={day} />
-      {whole && (
-        <>
-          <DayProducts day={day} products={products} />
-          {note !== '' && (
-            <Card title="Note" className="gap-1">
-              <Text>{note}</Text>
-            </Card>
-          )}
-          <Conditions day={day} cycleDay={cycleDayOf(cycles, date)} />
-          <PhotoDescription day={day} />
-        </>
-      )}
+      <Follows>
+        <DayProducts day={day} products={products} />
+        {note !== '' && (
+          <Card title="Note" className="gap-1">
+            <Text>{note}</Text>
+          </Card>
+        )}
+        <Conditions day={day} cycleDay={cycleDayOf(cycles, date)} />
+        <PhotoDescription day={day} />
+      </Follows>
     </>
   );
 });
