@@ -8,11 +8,8 @@ import {
 } from '@skin-diary/server/src/testing/fake-upstream';
 import { Hono, type Context } from 'hono';
 import { setTimeout as sleep } from 'node:timers/promises';
-
 import type { FakeMode } from './fake-modes';
 import { EMPTY_SAMPLES, SAMPLE_WEATHER, SAMPLES, UNSAFE_SAMPLES, type Samples } from './samples';
-
-export { completion };
 
 export interface FakeControl {
   mode: FakeMode;
