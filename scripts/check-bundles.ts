@@ -2,7 +2,6 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import { SourceMap, type SourceMapPayload, type SourceMapping } from 'node:module';
-import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 
 const MAX_BYTES = 8_000_000;
@@ -61,15 +60,7 @@ function faultsOf(platform: string): string[] {
 
 execFileSync(
   process.execPath,
-  [
-    require.resolve('expo/bin/cli'),
-    'export',
-    '--source-maps',
-    '--output-dir',
-    OUTPUT,
-    '--max-workers',
-    String(availableParallelism()),
-  ],
+  [require.resolve('expo/bin/cli'), 'export', '--source-maps', '--output-dir', OUTPUT],
   {
     cwd: join(ROOT, 'app'),
     stdio: ['ignore', 'ignore', 'inherit'],

@@ -12,8 +12,13 @@ exports.createMetroConfig = (projectRoot) => {
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });
 
-  return withUniwindConfig(config, {
+  const styled = withUniwindConfig(config, {
     cssEntryFile: inApp('global.css'),
     dtsFile: inApp('src/uniwind-types.d.ts'),
   });
+  return {
+    ...styled,
+    transformerPath: require.resolve('./compile-once'),
+    transformer: { ...styled.transformer, innerTransformerPath: styled.transformerPath },
+  };
 };

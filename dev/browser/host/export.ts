@@ -1,7 +1,7 @@
+import { transformSync } from 'esbuild';
 import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
-import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { globSync } from 'tinyglobby';
@@ -28,22 +28,22 @@ export function fingerprint(patterns: string[]): string {
   return hash.digest('hex').slice(0, 16);
 }
 
+/** esbuild takes a second over this, where Metro's minifier doubles the time of the export. */
+function minifyScripts() {
+  for (const file of globSync('_expo/**/*.js', { cwd: EXPORT_FOLDER, absolute: true })) {
+    writeFileSync(file, transformSync(readFileSync(file), { minify: true }).code);
+  }
+}
+
 /** Exports the browser entry, unless the last export is of the same sources. */
 export async function exportApp(): Promise<void> {
-  const flags = process.env.APP_BUILD === 'development' ? ['--dev', '--no-minify'] : [];
+  const isDevelopment = process.env.APP_BUILD === 'development';
+  const flags = isDevelopment ? ['--dev'] : [];
   const stamp = join(EXPORT_FOLDER, `.${fingerprint(SOURCES)}${flags.join('')}`);
   if (existsSync(stamp)) return;
 
   console.log('Exporting the app for the browser…');
-  await promisify(execFile)(
-    ...expoCommand(
-      'export',
-      '--platform',
-      'web',
-      '--max-workers',
-      String(availableParallelism()),
-      ...flags,
-    ),
-  );
+  await promisify(execFile)(...expoCommand('export', '--platform', 'web', '--no-minify', ...flags));
+  if (!isDevelopment) minifyScripts();
   writeFileSync(stamp, '');
 }
