@@ -134,6 +134,7 @@ test('Cancel and Back both end a run before its photos leave', async ({ app, pag
 test('a link, an image or HTML in a reply is inert text', async ({ app, page, baseURL }) => {
   const bait = `${baseURL}/bait`;
   const lines = [`[More](${bait})`, `![Skin](${bait}.png)`, `<img src="${bait}.gif">`, `<${bait}>`];
+  const pagesBefore = page.context().pages().length;
   const fetched = [];
   page.on('request', (request) => request.url().startsWith(bait) && fetched.push(request.url()));
   await page.route('**/ai/summary', (route) =>
@@ -145,7 +146,7 @@ test('a link, an image or HTML in a reply is inert text', async ({ app, page, ba
   for (const line of lines) await shown(page, line, { exact: true }).click();
   await app.rest();
   await expect(page.getByRole('link')).toHaveCount(0);
-  expect(page.context().pages()).toHaveLength(1);
+  expect(page.context().pages()).toHaveLength(pagesBefore);
   expect(fetched).toEqual([]);
 });
 

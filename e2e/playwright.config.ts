@@ -1,8 +1,8 @@
 import { defineConfig } from '@playwright/test';
-import { installedChromium } from '../dev/browser/host/chromium';
+import { testChromium } from '../dev/browser/host/chromium';
 import { PHONE } from './support/phone';
 
-export default defineConfig({
+export default defineConfig<{ sheetShadows: boolean }>({
   tsconfig: '../tsconfig.json',
   globalSetup: './support/global-setup.ts',
   outputDir: '../test-results',
@@ -17,11 +17,10 @@ export default defineConfig({
     ...PHONE,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    // Where there is no graphics card, imitating one takes a tenth of the tests' time.
-    launchOptions: installedChromium('--disable-gpu'),
+    launchOptions: testChromium(),
   },
   projects: [
-    { name: 'flows', testMatch: '*.spec.ts' },
+    { name: 'flows', testMatch: '*.spec.ts', use: { sheetShadows: false } },
     {
       name: 'screenshots',
       testMatch: '*.shots.ts',

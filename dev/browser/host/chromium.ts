@@ -18,11 +18,38 @@ const DISABLED = [
   'PreconnectToSearch',
 ];
 
-/** Playwright's launch options for the installed Chromium. */
-export function installedChromium(...flags: string[]) {
+/** Optimising doesn't pay in a page that lives for seconds, but keeping compiled code does. */
+const SHORT_LIVED_PAGES = [
+  '--no-maglev',
+  '--no-turbofan',
+  '--liftoff-only',
+  '--no-flush-bytecode',
+  '--no-script-streaming',
+  '--min-semi-space-size=32',
+];
+
+function launchOptions(names: string[], flags: string[] = []) {
   const found =
     process.env.CHROMIUM_PATH ??
-    NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+    names.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!found) throw new Error('Chromium isn’t on PATH. Install it, or set CHROMIUM_PATH.');
   return { executablePath: found, args: [`--disable-features=${DISABLED.join()}`, ...flags] };
 }
+
+/** Playwright's launch options for the installed Chromium. */
+export const installedChromium = () => launchOptions(NAMES);
+
+/** The same for tests, which want the least work for the processor. */
+export const testChromium = () =>
+  launchOptions(
+    ['chromium-headless-shell', 'chrome-headless-shell', ...NAMES],
+    [
+      // Where there is no graphics card, imitating one takes a tenth of the tests' time.
+      '--disable-gpu',
+      // The headless shell would round each letter's width, which no phone does.
+      '--font-render-hinting=none',
+      // A context's pages share a renderer, and so the code that it has compiled.
+      '--process-per-site',
+      `--js-flags=${SHORT_LIVED_PAGES.join(' ')}`,
+    ],
+  );
