@@ -105,7 +105,11 @@ module.exports = defineConfig([
   ]),
   expo,
   {
-    settings: { 'import/resolver': { typescript: { project: `${__dirname}/tsconfig.json` } } },
+    settings: {
+      'import/resolver': { typescript: { project: `${__dirname}/tsconfig.json` } },
+      // Otherwise the search for cycles parses every dependency, even with `ignoreExternal`.
+      'import/ignore': ['node_modules'],
+    },
     rules: {
       // The type checker covers these, and they parse every dependency.
       'import/namespace': 'off',

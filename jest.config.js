@@ -39,13 +39,14 @@ function phoneProject(platform) {
 /** @type {import('jest').Config} */
 module.exports = {
   testTimeout: 120_000,
-  maxWorkers: '100%',
   // A worker's heap grows with each file, until freeing it outlasts the half second it gets to exit.
   workerIdleMemoryLimit: '1200MB',
   projects: [
     {
       displayName: 'unit',
       testEnvironment: 'node',
+      // Reading a global is slow in Jest's sandbox, and Drizzle and jpeg-js read these in loops.
+      sandboxInjectedGlobals: ['Array', 'Math', 'Object'],
       roots: ['app', 'bench', 'contract', 'dev', 'server'],
       moduleNameMapper: APP_ALIAS,
       testMatch: ['**/*.test.ts'],

@@ -1,7 +1,7 @@
 import { decode, encode } from 'jpeg-js';
 import { readFileSync } from 'node:fs';
 import type { JpegOptions, Size } from '@/ports/images';
-import type { DrawPhoto } from '../seed';
+import type { DrawPhoto, Sitting } from '../seed';
 
 type Paint = (x: number, y: number) => ArrayLike<number>;
 
@@ -30,8 +30,7 @@ export async function toJpeg(uri: string, { crop, size, quality }: JpegOptions) 
   return makeJpeg(size, paint, quality);
 }
 
-/** A tiny picture that differs with the day, angle and score. */
-export const drawSwatch: DrawPhoto = async ({ date, angle, score }) => {
+function swatchOf({ date, angle, score }: Sitting) {
   const marks = new TextEncoder().encode(date + angle);
   const paint: Paint = (x, y) => [40 * score, 25 * (marks[(x >> 1) % marks.length] ?? 0), 6 * y];
   const size = { width: 30, height: 40 };
@@ -40,4 +39,15 @@ export const drawSwatch: DrawPhoto = async ({ date, angle, score }) => {
     full: makeJpeg(size, paint),
     thumbnail: makeJpeg({ width: 24, height: 32 }, paint),
   };
+}
+
+/** jpeg-js builds its tables anew for every picture, however small. */
+const swatches = new Map<string, ReturnType<typeof swatchOf>>();
+
+/** A tiny picture that differs with the day, angle and score. */
+export const drawSwatch: DrawPhoto = async (sitting) => {
+  const key = JSON.stringify(sitting);
+  const swatch = swatches.get(key) ?? swatchOf(sitting);
+  swatches.set(key, swatch);
+  return { ...swatch, full: swatch.full.slice(), thumbnail: swatch.thumbnail.slice() };
 };
