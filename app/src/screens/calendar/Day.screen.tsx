@@ -14,11 +14,14 @@ import { DayRecord } from './components/day/DayRecord';
 import { NoEntry } from './components/day/NoEntry';
 import { ReadAhead } from './components/day/ReadAhead';
 import { Stepper } from './components/Stepper';
+import { useDayRemoval } from './hooks/useDayRemoval';
 import { useWithBackdrop } from './hooks/useWithBackdrop';
 
 export function DayScreen({ route }: StaticScreenProps<{ date: Day }>) {
   const navigation = useNavigation();
   const format = useFormat();
+  // Not in DayActions, which is gone by the time that a deletion ends.
+  const remove = useDayRemoval();
   const query = useWithBackdrop(useDayDetail(route.params.date));
   // While the next day loads, the title and the buttons stay with the one that is on screen.
   const { date = route.params.date, day, previous, next } = query.data ?? {};
@@ -47,7 +50,7 @@ export function DayScreen({ route }: StaticScreenProps<{ date: Day }>) {
       footer={
         day && (
           <Follows>
-            <DayActions day={day} />
+            <DayActions date={date} onDelete={() => remove(day)} />
           </Follows>
         )
       }

@@ -5,23 +5,20 @@ import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
-import type { LoggedDay } from '@/domain/entry';
+import type { Day } from '@/domain/day';
 import { useOpenCompare } from '@/features/photo/useOpenCompare';
 import { usePaidOpen } from '@/stores/access';
-import { useDayRemoval } from '../../hooks/useDayRemoval';
 
-export function DayActions({ day }: { day: LoggedDay }) {
-  const { date } = day;
+export function DayActions({ date, onDelete }: { date: Day; onDelete(): void }) {
   const navigation = useNavigation();
   const openCompare = useOpenCompare();
-  const remove = useDayRemoval();
   return (
     <View className="flex-row flex-wrap items-center gap-2">
       <IconButton
         icon={Trash}
         label="Delete"
         colour="danger"
-        onPress={() => remove(day)}
+        onPress={onDelete}
         className="size-12"
       />
       <Button
