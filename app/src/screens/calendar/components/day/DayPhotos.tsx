@@ -72,7 +72,6 @@ function PhotoTile({ date, photo, size }: PhotoTileProps) {
         className="pointer-events-none absolute inset-0 aspect-auto rounded-none"
       />
       <Follows>
-        {' '}
         <View className="absolute top-2 left-2 flex-row items-center gap-1.5 rounded-full bg-black/65 px-2 py-0.5">
           {size === 'full' && <Maximize2 aria-hidden size={11} color="white" />}
           <Text
