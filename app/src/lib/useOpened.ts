@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 
-/** Whether the screen is in view, or has been. Leaving it redraws nothing. */
+/** Whether the screen is in view, or has been. */
 export function useOpened(): boolean {
-  const navigation = useNavigation();
-  const [opened, setOpened] = useState(navigation.isFocused);
-  useEffect(() => navigation.addListener('focus', () => setOpened(true)), [navigation]);
+  const focused = useIsFocused();
+  const [opened, setOpened] = useState(focused);
+  if (focused && !opened) setOpened(true);
   return opened;
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ActionTile, ActionTiles } from '@/components/ActionTile';
 import { Deferred } from '@/components/Deferred';
 import type { Day } from '@/domain/day';
@@ -28,23 +28,19 @@ export const ProgressCards = memo(function ProgressCards({ progress }: { progres
         <PaidTile feature="compare" label="Compare" onPress={() => openCompare()} />
         <PaidTile feature="timelapse" label="Timelapse" onPress={() => navigate('Timelapse')} />
       </ActionTiles>
-      <LowerCards progress={progress} />
-    </>
-  );
-});
-
-/** These work through a year of days, which is too much to do before the tab is opened. */
-function LowerCards({ progress }: { progress: Progress }) {
-  return (
-    useOpened() && (
-      <Deferred>
+      {/* These work through a year of days, which is too much to do before the tab is opened. */}
+      <OnceOpened>
         <MonthsCard months={progress.months} />
         <PatternsCard />
         <CycleCard />
         <SummaryAhead today={progress.range.to} />
-      </Deferred>
-    )
+      </OnceOpened>
+    </>
   );
+});
+
+function OnceOpened({ children }: { children: ReactNode }) {
+  return useOpened() && <Deferred>{children}</Deferred>;
 }
 
 /** Reads the summary that Reports opens with, so that it slides in whole. */
