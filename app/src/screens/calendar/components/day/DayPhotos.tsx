@@ -63,7 +63,7 @@ function PhotoTile({ date, photo, size }: PhotoTileProps) {
       onPress={() => navigation.navigate('Photo', { date, angle })}
       className="grow active:opacity-80"
     >
-      <View className="aspect-3/4 w-full" style={{ maxHeight }} />
+      {size === 'full' && <View className="aspect-3/4 w-full" style={{ maxHeight }} />}
       <SealedPhoto
         key={filePath}
         filePath={filePath}
