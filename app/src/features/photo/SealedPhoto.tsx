@@ -1,4 +1,4 @@
-import { Image } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +16,8 @@ interface SealedPhotoProps {
   className?: string;
   /** Keeps every pixel. Otherwise a phone decodes only as many as the frame shows. */
   zoomable?: boolean;
+  /** Shows the thumbnail while the full size is read and decoded. */
+  preview?: boolean;
   onLoad?(): void;
   onError?(): void;
 }
@@ -27,6 +29,7 @@ export function SealedPhoto({
   label,
   className,
   zoomable,
+  preview,
   onLoad,
   onError,
 }: SealedPhotoProps) {
@@ -46,18 +49,8 @@ export function SealedPhoto({
         className,
       )}
     >
-      {uri !== undefined && (
-        <Image
-          source={{ uri }}
-          accessibilityLabel=""
-          cachePolicy="none"
-          loading="eager"
-          allowDownscaling={!zoomable}
-          onLoad={onLoad}
-          onError={onError}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {preview && !isError && <Preview filePath={filePath} />}
+      <Layer uri={uri} allowDownscaling={!zoomable} onLoad={onLoad} onError={onError} />
       {isError && <Icon icon={ImageOff} size={size === 'full' ? 32 : 18} colour="muted" />}
       {isError && size === 'full' && (
         <Text variant="small" className="px-3 text-center text-muted">
@@ -65,5 +58,24 @@ export function SealedPhoto({
         </Text>
       )}
     </View>
+  );
+}
+
+function Preview({ filePath }: { filePath: string }) {
+  return <Layer uri={usePhotoUri(filePath, 'thumbnail').data} />;
+}
+
+function Layer({ uri, ...image }: ImageProps & { uri: string | undefined }) {
+  return (
+    uri !== undefined && (
+      <Image
+        source={{ uri }}
+        accessibilityLabel=""
+        cachePolicy="none"
+        loading="eager"
+        style={StyleSheet.absoluteFill}
+        {...image}
+      />
+    )
   );
 }
