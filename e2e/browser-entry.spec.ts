@@ -1,5 +1,5 @@
 import { makeJpeg } from '@skin-diary/stand-ins/node/images';
-import { daysAgo, expect, test } from './support';
+import { daysAgo, expect, test, TODAY } from './support';
 import { LAUNCH_TIMEOUT_MS } from './support/driver';
 
 /** For a launch that the driver doesn't make, and so doesn't wait for. */
@@ -33,6 +33,7 @@ test('a second tab explains itself, then opens the diary when the first closes',
 });
 
 test('on a wide window the panel fills the diary and taps a notification', async ({ page }) => {
+  await page.clock.setSystemTime(`${TODAY}T12:00Z`);
   await page.setViewportSize({ width: 1280, height: 900 });
   await page.goto('/');
   const phone = page.frameLocator('iframe');

@@ -40,10 +40,12 @@ test('a tour of the whole app, with weather off and no AI action, sends nothing'
 }) => {
   test.slow();
   const elsewhere = [];
-  page.context().on('request', (request) => {
+  function record(request) {
     const url = request.url();
     if (url.startsWith('http') && !url.startsWith(`${baseURL}/`)) elsewhere.push(url);
-  });
+  }
+  page.context().on('request', record);
+  page.once('close', () => page.context().off('request', record));
   const tap = (name, role = 'button') => page.getByRole(role, { name, exact: true }).click();
   /** Whatever the screen has put off for later gets its turn before the next launch. */
   async function linger() {
