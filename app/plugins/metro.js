@@ -1,4 +1,6 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { hash } = require('node:crypto');
+const { readFileSync } = require('node:fs');
 const path = require('node:path');
 const { withUniwindConfig } = require('uniwind/metro');
 
@@ -16,9 +18,12 @@ exports.createMetroConfig = (projectRoot) => {
     cssEntryFile: inApp('global.css'),
     dtsFile: inApp('src/uniwind-types.d.ts'),
   });
+  const transformerPath = require.resolve('./compile-once');
   return {
     ...styled,
-    transformerPath: require.resolve('./compile-once'),
+    transformerPath,
+    // Expo leaves a custom transformer out of the cache's key.
+    cacheVersion: hash('sha256', readFileSync(transformerPath)),
     transformer: { ...styled.transformer, innerTransformerPath: styled.transformerPath },
   };
 };
