@@ -1,5 +1,5 @@
 import { daysAgo, expect, test } from '../support';
-import { button } from '../support/steps';
+import { button, byId } from '../support/steps';
 
 test('calendar, month and year', async ({ app, page, shoot }) => {
   await app.open('/calendar', { demo: 400 });
@@ -76,4 +76,13 @@ test('day detail, sparse and long', async ({ app, page, shoot }) => {
   await button(page, 'Previous logged day').click();
   await expect(page.getByText('This photo can’t be opened.')).toBeVisible();
   await shoot('day-damaged-photo');
+});
+
+test('a screen that fails to draw', async ({ app, page, shoot, allowConsole }) => {
+  allowConsole(/Cannot read properties of null/);
+  await app.open('/calendar', { seed: { entries: [{ date: daysAgo(1), score: 2 }] } });
+  await app.sql(`UPDATE entries SET tags = 'null'`);
+  await byId(page, `day-${daysAgo(1)}`).click();
+  await expect(button(page, 'Go back')).toBeVisible();
+  await shoot('screen-failed');
 });
