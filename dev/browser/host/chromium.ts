@@ -33,7 +33,9 @@ function launchOptions(names: string[], flags: string[] = []) {
     process.env.CHROMIUM_PATH ??
     names.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!found) throw new Error('Chromium isn’t on PATH. Install it, or set CHROMIUM_PATH.');
-  return { executablePath: found, args: [`--disable-features=${DISABLED.join()}`, ...flags] };
+  // Where there is no graphics card, imitating one is slower than drawing without it.
+  const args = ['--disable-gpu', `--disable-features=${DISABLED.join()}`, ...flags];
+  return { executablePath: found, args };
 }
 
 /** Playwright's launch options for the installed Chromium. */
@@ -44,8 +46,6 @@ export const testChromium = () =>
   launchOptions(
     ['chromium-headless-shell', 'chrome-headless-shell', ...NAMES],
     [
-      // Where there is no graphics card, imitating one takes a tenth of the tests' time.
-      '--disable-gpu',
       // The headless shell would round each letter's width, which no phone does.
       '--font-render-hinting=none',
       // A context's pages share a renderer, and so the code that it has compiled.
