@@ -18,11 +18,12 @@ export const DayRecord = memo(function DayRecord({
   cycles,
 }: Backdrop & { day: LoggedDay }) {
   const { date, note, photos } = day;
+  const score = <DayScore day={day} />;
 
   return (
     <>
       <DayPhotos date={date} photos={photos} />
-      <DayScore day={day} />
+      {photos.length > 0 ? <Follows>{score}</Follows> : score}
       <Follows>
         <DayProducts day={day} products={products} />
         {note !== '' && (
