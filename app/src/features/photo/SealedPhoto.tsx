@@ -1,4 +1,4 @@
-import { Image, type ImageProps } from 'expo-image';
+import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,8 +16,6 @@ interface SealedPhotoProps {
   className?: string;
   /** Keeps every pixel. Otherwise a phone decodes only as many as the frame shows. */
   zoomable?: boolean;
-  /** Shows the thumbnail while the full size is read and decoded. */
-  preview?: boolean;
   onLoad?(): void;
   onError?(): void;
 }
@@ -29,7 +27,6 @@ export function SealedPhoto({
   label,
   className,
   zoomable,
-  preview,
   onLoad,
   onError,
 }: SealedPhotoProps) {
@@ -49,8 +46,18 @@ export function SealedPhoto({
         className,
       )}
     >
-      {preview && !isError && <Preview filePath={filePath} />}
-      <Layer uri={uri} allowDownscaling={!zoomable} onLoad={onLoad} onError={onError} />
+      {uri !== undefined && (
+        <Image
+          source={{ uri }}
+          accessibilityLabel=""
+          cachePolicy="none"
+          loading="eager"
+          allowDownscaling={!zoomable}
+          onLoad={onLoad}
+          onError={onError}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       {isError && <Icon icon={ImageOff} size={size === 'full' ? 32 : 18} colour="muted" />}
       {isError && size === 'full' && (
         <Text variant="small" className="px-3 text-center text-muted">
@@ -58,24 +65,5 @@ export function SealedPhoto({
         </Text>
       )}
     </View>
-  );
-}
-
-function Preview({ filePath }: { filePath: string }) {
-  return <Layer uri={usePhotoUri(filePath, 'thumbnail').data} />;
-}
-
-function Layer({ uri, ...image }: ImageProps & { uri: string | undefined }) {
-  return (
-    uri !== undefined && (
-      <Image
-        source={{ uri }}
-        accessibilityLabel=""
-        cachePolicy="none"
-        loading="eager"
-        style={StyleSheet.absoluteFill}
-        {...image}
-      />
-    )
   );
 }

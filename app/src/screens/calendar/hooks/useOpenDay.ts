@@ -7,14 +7,14 @@ import { useReadAhead } from '@/stores/query';
 
 export type DayOpener = ReturnType<typeof useOpenDay>;
 
-/** A day and its thumbnail are read while the finger is down, so its screen slides in with them. */
+/** A logged day and its photo are read while the finger is down, so its screen slides in with them. */
 export function useOpenDay() {
   const { navigate } = useNavigation();
   const readAhead = useReadAhead();
   return useMemo(() => {
     async function prepare({ date, score }: CalendarCell) {
       const photo = score && (await readAhead(dayDetailQuery(date)))?.day?.photos[0];
-      if (photo) await readAhead(photoQuery(photo.filePath, 'thumbnail'));
+      if (photo) await readAhead(photoQuery(photo.filePath, 'full'));
     }
     async function open(cell: CalendarCell) {
       await prepare(cell);

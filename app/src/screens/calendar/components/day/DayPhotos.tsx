@@ -68,7 +68,6 @@ function PhotoTile({ date, photo, size }: PhotoTileProps) {
         key={filePath}
         filePath={filePath}
         size={size}
-        preview={size === 'full'}
         label={`${ANGLE_NAMES[angle]} photo`}
         className="pointer-events-none absolute inset-0 aspect-auto rounded-none"
       />
