@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -9,6 +8,7 @@ import { daysBehind } from '@/domain/cycle/analysis';
 import { phaseLabel, type Phase } from '@/domain/cycle/cycle';
 import { counted } from '@/domain/format';
 import { meanText, tally, type ScoredDay } from '@/domain/score';
+import { useDayLink } from '@/features/day/useDayLink';
 import type { CycleAnalysis } from '@/services/cycle';
 import { useFormat } from '@/stores/context';
 
@@ -56,13 +56,13 @@ export function PhaseDays({ analysis, phase }: { analysis: CycleAnalysis; phase:
 }
 
 function DayTile({ date, score }: ScoredDay) {
-  const { navigate } = useNavigation();
+  const linkTo = useDayLink();
   const format = useFormat();
   return (
     <Pressable
       role="button"
       aria-label={`${format.day(date, 'spoken')}, score ${score}`}
-      onPress={() => navigate('Day', { date })}
+      {...linkTo(date)}
       className="min-w-11.5 active:opacity-70"
     >
       <View aria-hidden className="items-center gap-0.5">

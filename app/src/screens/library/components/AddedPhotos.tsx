@@ -7,6 +7,7 @@ import { ErrorNotice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { counted } from '@/domain/format';
 import type { Placement } from '@/domain/photos/library';
+import { useDayLink } from '@/features/day/useDayLink';
 import { Page } from '@/layouts/Page.layout';
 import { useFormat } from '@/stores/context';
 import type { ChoosePhotosProps } from './ChoosePhotos';
@@ -19,6 +20,7 @@ export function AddedPhotos({
   onChoose,
 }: ChoosePhotosProps & { added: readonly Placement[] }) {
   const navigation = useNavigation();
+  const linkTo = useDayLink();
   const format = useFormat();
   const footer = (
     <>
@@ -42,7 +44,7 @@ export function AddedPhotos({
                   key={picture.uri}
                   role="button"
                   aria-label={`Open ${format.day(date, 'spoken')}`}
-                  onPress={() => navigation.navigate('Day', { date })}
+                  {...linkTo(date)}
                   className="w-1/4 min-w-20 gap-1 p-1 active:opacity-70"
                 >
                   <View className="aspect-3/4 overflow-hidden rounded-2xl bg-surface">

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
@@ -8,11 +7,12 @@ import { TAG_NAMES, type LoggedDay } from '@/domain/entry';
 import { counted } from '@/domain/format';
 import { ANGLE_NAMES } from '@/domain/photos/photo';
 import type { Product } from '@/domain/routine/product';
+import { useDayLink } from '@/features/day/useDayLink';
 import { SealedPhoto } from '@/features/photo/SealedPhoto';
 
 /** What a saved day holds besides its score, leading to its detail. */
 export function DayPreview({ day, products }: { day: LoggedDay; products: Product[] }) {
-  const navigation = useNavigation();
+  const linkTo = useDayLink();
   const { date, tags, note, photos } = day;
   const [cover] = photos;
   const listed = products.filter(({ id }) => day.productIds.includes(id));
@@ -22,7 +22,7 @@ export function DayPreview({ day, products }: { day: LoggedDay; products: Produc
     <Card
       title="Day detail"
       caption={photos.length > 1 ? counted(photos.length, 'photo') : undefined}
-      onPress={() => navigation.navigate('Day', { date })}
+      {...linkTo(date)}
     >
       {(cover || note !== '') && (
         <View className="flex-row gap-3">

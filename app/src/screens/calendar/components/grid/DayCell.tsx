@@ -2,18 +2,18 @@ import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { describeCell, type CalendarCell } from '@/domain/calendar';
 import { useFormat } from '@/stores/context';
-import type { DayOpener } from '../../hooks/useOpenDay';
+import type { CellLink } from '../../hooks/useCellLink';
 import { CompactDay, DayNumber, DayTile } from './cell-parts';
 
 type DayCellProps = CalendarCell & {
   focusable: boolean;
   compact: boolean;
   height: number | undefined;
-  opener: DayOpener;
+  linkTo: CellLink;
 };
 
 export const DayCell = memo(function DayCell(cell: DayCellProps) {
-  const { date, score, isToday, upcoming, matches, focusable, compact, height, opener } = cell;
+  const { date, score, isToday, upcoming, matches, focusable, compact, height, linkTo } = cell;
   const label = `${useFormat().day(date, 'spoken')}, ${describeCell(cell)}`;
   const number = Number(date.slice(8));
 
@@ -26,8 +26,7 @@ export const DayCell = memo(function DayCell(cell: DayCellProps) {
       accessibilityLargeContentTitle={label}
       tabIndex={focusable ? 0 : -1}
       disabled={upcoming}
-      onPressIn={() => opener.prepare(cell)}
-      onPress={() => opener.open(cell)}
+      {...linkTo(cell)}
       className="w-[14.28%] items-center justify-end active:opacity-60"
       style={{ height }}
     >

@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { monthCells, rangeOf, type CalendarPage, type CellSources } from '@/domain/calendar';
 import { useToday } from '@/stores/clock';
+import { useCellLink } from '../../hooks/useCellLink';
 import { useFirstWeekday } from '../../hooks/useFirstWeekday';
-import { useOpenDay } from '../../hooks/useOpenDay';
 import { cellHeight } from './cell-parts';
 import { DayCell } from './DayCell';
 import { MonthMarks } from './marks';
@@ -24,7 +24,7 @@ export const MonthGrid = memo(function MonthGrid({
   ...sources
 }: MonthGridProps) {
   const weeks = monthCells(rangeOf(month), useFirstWeekday(), { ...sources, today: useToday() });
-  const opener = useOpenDay();
+  const linkTo = useCellLink();
   const rowHeight = cellHeight(useWindowDimensions().fontScale);
 
   return (
@@ -40,7 +40,7 @@ export const MonthGrid = memo(function MonthGrid({
               focusable={focusable && !cell.upcoming}
               compact={compact}
               height={compact ? undefined : rowHeight}
-              opener={opener}
+              linkTo={linkTo}
             />
           ) : (
             place < 7 && <View key={place} className="w-[14.28%]" />

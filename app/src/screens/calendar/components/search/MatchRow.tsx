@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { memo } from 'react';
 import { Text as NativeText, Pressable, View } from 'react-native';
@@ -9,6 +8,7 @@ import type { Day } from '@/domain/day';
 import { TAG_NAMES, type LoggedDay } from '@/domain/entry';
 import { SCORE_SCALE } from '@/domain/score';
 import { excerptOf } from '@/domain/search';
+import { useDayLink } from '@/features/day/useDayLink';
 import { SealedPhoto } from '@/features/photo/SealedPhoto';
 import { useFormat } from '@/stores/context';
 import { useDay } from '@/stores/journal.store';
@@ -18,7 +18,7 @@ const ROW =
 
 /** `text` is what was searched for. */
 export const MatchRow = memo(function MatchRow({ day, text }: { day: LoggedDay; text: string }) {
-  const navigation = useNavigation();
+  const linkTo = useDayLink();
   const format = useFormat();
   const { date, score, note, tags, photos } = day;
   const [photo] = photos;
@@ -36,7 +36,7 @@ export const MatchRow = memo(function MatchRow({ day, text }: { day: LoggedDay; 
       role="button"
       testID={`match-${date}`}
       aria-label={spoken.filter(Boolean).join(', ')}
-      onPress={() => navigation.navigate('Day', { date })}
+      {...linkTo(date)}
       className={`${ROW} active:opacity-70`}
     >
       {photo ? (
