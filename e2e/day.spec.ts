@@ -158,6 +158,35 @@ test('a photo opens full screen, where it is pinched, dragged and double-tapped'
   await expect(heading(page, 'Moderate')).toBeVisible();
 });
 
+test('a day arrives with its photo, from its cell and from a search', async ({ app, page }) => {
+  const entries = ['2027-01-11', '2027-01-12'].map((date) => ({
+    date,
+    score: 3 as const,
+    note: 'Dry',
+    photos: ['front' as const],
+  }));
+  await app.open('/calendar', { seed: { entries } });
+
+  async function photosOnArrival(control: string) {
+    const watch = await page.evaluateHandle(() => ({
+      photos: new Promise((resolve) => {
+        new MutationObserver(() => {
+          const screen = document.querySelector('main:has([aria-label="Back"])');
+          if (screen) resolve(screen.querySelectorAll('[aria-label="Front photo"] > *').length);
+        }).observe(document.body, { childList: true, subtree: true });
+      }),
+    }));
+    await byId(page, control).click();
+    await button(page, 'Back').click();
+    return watch.evaluate(({ photos }) => photos);
+  }
+
+  expect(await photosOnArrival('day-2027-01-11')).toBe(1);
+  await button(page, 'Search').click();
+  await page.getByRole('textbox', { name: 'Search notes' }).fill('dry');
+  expect(await photosOnArrival('match-2027-01-12')).toBe(1);
+});
+
 test('a photo that can’t be read leaves a placeholder, and the rest of the day', async ({
   app,
   page,
