@@ -177,6 +177,8 @@ test('a day arrives with its photo, from its cell and from a search', async ({ a
       }),
     }));
     await byId(page, control).click();
+    const photo = button(page, 'Open the front photo').locator('img');
+    await expect(photo).toHaveJSProperty('naturalHeight', 1000);
     await button(page, 'Back').click();
     return watch.evaluate(({ photos }) => photos);
   }
@@ -185,6 +187,16 @@ test('a day arrives with its photo, from its cell and from a search', async ({ a
   await button(page, 'Search').click();
   await page.getByRole('textbox', { name: 'Search notes' }).fill('dry');
   expect(await photosOnArrival('match-2027-01-12')).toBe(1);
+});
+
+test('a day that is still being read doesn’t open over another tab', async ({ app, page }) => {
+  await app.open('/calendar', { seed: { entries: [{ date: '2027-01-11', score: 3 }] } });
+  await expect(byId(page, 'day-2027-01-11')).toBeVisible();
+  await byId(page, 'day-2027-01-11')
+    .or(page.getByRole('tab', { name: 'Settings' }))
+    .evaluateAll((both: HTMLElement[]) => both.forEach((control) => control.click()));
+  await app.rest();
+  await expect(heading(page, 'Settings')).toBeVisible();
 });
 
 test('a photo that can’t be read leaves a placeholder, and the rest of the day', async ({

@@ -228,4 +228,7 @@ test('several photos go on the days they were taken, with a score where there is
     { date: '2027-01-13', score: 1, photos: [{ width: 90 }] },
   ]);
   expect(days[1].photos[0].width).toBeLessThan(60);
+
+  await page.getByRole('button', { name: /^Open .*10 January/ }).click();
+  await expect(page.getByRole('main')).toContainText(/10 Jan 2027.*Mild.*Mine/);
 });

@@ -82,8 +82,8 @@ export function useDiaryQuery<Data>({ enabled = true, ...query }: DiaryQuery<Dat
   });
 }
 
-/** Long enough for the screen to mount. */
-const HAND_OVER_MS = 250;
+/** Long enough for a slow tap to end, and its screen to mount. */
+const HAND_OVER_MS = 1000;
 
 /** Runs a read before a screen asks for it. A failure is left for that screen to meet. */
 export function useReadAhead() {

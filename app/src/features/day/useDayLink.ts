@@ -10,7 +10,7 @@ import { useReadAhead } from '@/stores/query';
  * down, so its screen slides in with them.
  */
 export function useDayLink() {
-  const { navigate } = useNavigation();
+  const { navigate, isFocused } = useNavigation();
   const readAhead = useReadAhead();
   return useCallback(
     (date: Day) => {
@@ -22,9 +22,9 @@ export function useDayLink() {
         // As on a phone. In a browser, a press would begin 50 ms after the touch.
         delayPressIn: 0,
         onPressIn: read,
-        onPress: () => read().then(() => navigate('Day', { date })),
+        onPress: () => read().then(() => isFocused() && navigate('Day', { date })),
       };
     },
-    [navigate, readAhead],
+    [navigate, isFocused, readAhead],
   );
 }

@@ -22,6 +22,6 @@ export function useOpenCompare() {
 
   return async (date?: Day) => {
     if (isOpen) await prepare(date ? [date] : []);
-    navigation.navigate('Compare', date ? { date } : undefined);
+    if (navigation.isFocused()) navigation.navigate('Compare', date ? { date } : undefined);
   };
 }
