@@ -98,6 +98,17 @@ test('acceptance 12: the last 90 days fit one screen, and their PDF can be share
   expect(app.requests()).toEqual([]);
 });
 
+test('a visit summary that is still being read doesn’t open after Back', async ({ app, page }) => {
+  await app.open('/progress', { plan: 'paid', seed: { entries: [{ date: TODAY, score: 2 }] } });
+  await button(page, 'Reports').click();
+  await expect(button(page, 'Visit summary')).toBeVisible();
+  await button(page, 'Back')
+    .or(button(page, 'Visit summary'))
+    .evaluateAll(([back, tile]: HTMLElement[]) => [tile, back].forEach((one) => one.click()));
+  await app.rest();
+  await expect(button(page, 'Reports')).toBeVisible();
+});
+
 test('20 products still fit one screen, and all are a tap away', async ({ app, page }) => {
   const seed = lightSample(90, { withPhotos: 16 });
   seed.products.push(...MANY_PRODUCTS);

@@ -8,13 +8,13 @@ import { useReadAhead } from '@/stores/query';
 import { periodReportQuery } from '@/stores/report.store';
 
 export function DoctorTiles({ range }: { range: DayRange }) {
-  const { navigate } = useNavigation();
+  const { navigate, isFocused } = useNavigation();
   const readAhead = useReadAhead();
   const today = useToday();
 
   async function openVisitSummary() {
     await readAhead(periodReportQuery(lastDays(VISIT_DAYS, today)));
-    navigate('VisitSummary');
+    if (isFocused()) navigate('VisitSummary');
   }
 
   return (
